@@ -1,0 +1,3 @@
+import Config from 'react-native-config';
+
+export const serverUrl = Config.SERVER_URL.replace(/\/+$/, '');
