@@ -1,0 +1,4 @@
+import { Chips } from '../ui/Chips';
+import { asField } from './asField';
+
+export const ChipsField = asField(Chips);

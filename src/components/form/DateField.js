@@ -1,0 +1,4 @@
+import { DateInput } from '../ui/DateInput';
+import { asField } from './asField';
+
+export const DateField = asField(DateInput);

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from '../ui/Icon';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { useFormField } from './useFormField';
+
+function Frame({ label, hint, error, noteId, children }) {
+  return (
+    <Stack gap={6}>
+      {label ? <Text variant="label">{label}</Text> : null}
+      {children}
+      {error ? (
+        <Stack row gap={6} align="flex-start" role="alert" aria-live="polite">
+          <Icon name="alert-circle" size={14} tone="danger" style={styles.icon} />
+          <Text id={noteId} variant="small" tone="danger" style={styles.error}>
+            {error}
+          </Text>
+        </Stack>
+      ) : null}
+      {hint && !error ? (
+        <Text id={noteId} variant="small" tone="faint">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+function BoundFrame({ name, ...props }) {
+  return <Frame error={useFormField(name).error} {...props} />;
+}
+
+/** A label above a control, and its error or hint below. With `name` it finds the error itself. */
+export const Field = props => (props.name ? <BoundFrame {...props} /> : <Frame {...props} />);
+
+const styles = StyleSheet.create({ icon: { marginTop: 2 }, error: { flex: 1 } });

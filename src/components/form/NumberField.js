@@ -1,0 +1,49 @@
+import { Platform, StyleSheet } from 'react-native';
+import { useTypedText } from '../../hooks/useTypedText';
+import { parseNumber } from '../../utils/typedValues';
+import { Input } from '../ui/Input';
+import { Text } from '../ui/Text';
+import { Field } from './Field';
+import { useFormField } from './useFormField';
+
+// The decimal keypad has no minus sign.
+const SIGNED_KEYPAD = Platform.select({
+  ios: { keyboardType: 'numbers-and-punctuation' },
+  android: { keyboardType: 'numeric' },
+});
+
+const format = value => (Number.isFinite(value) ? String(value) : '');
+
+/** Holds a number, or null when empty. `signed` and `whole` choose the keypad. */
+export function NumberField({ name, label, hint, onChange, unit, signed, whole, ...props }) {
+  const field = useFormField(name, { label, hint, onChange });
+  const { value, onChangeText } = useTypedText({
+    value: field.value,
+    onChange: field.setValue,
+    parse: parseNumber,
+    format,
+  });
+  return (
+    <Field {...field.frame}>
+      <Input
+        {...field.control}
+        {...(signed ? SIGNED_KEYPAD : { inputMode: whole ? 'numeric' : 'decimal' })}
+        value={value}
+        onChangeText={onChangeText}
+        autoComplete="off"
+        selectTextOnFocus
+        onSubmitEditing={field.submit}
+        after={
+          unit ? (
+            <Text tone="faint" style={styles.unit}>
+              {unit}
+            </Text>
+          ) : null
+        }
+        {...props}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ unit: { paddingRight: 12 } });

@@ -1,0 +1,28 @@
+import { Input } from '../ui/Input';
+import { Field } from './Field';
+import { useFormField } from './useFormField';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
+const KINDS = {
+  name: { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
+  email: { ...VERBATIM, autoComplete: 'email', inputMode: 'email' },
+  code: { ...VERBATIM, autoComplete: 'one-time-code' },
+  password: VERBATIM,
+};
+
+export function TextField({ name, label, hint, onChange, kind, ...props }) {
+  const field = useFormField(name, { label, hint, onChange });
+  return (
+    <Field {...field.frame}>
+      <Input
+        {...field.control}
+        autoComplete="off"
+        {...KINDS[kind]}
+        value={field.value ?? ''}
+        onChangeText={field.setValue}
+        onSubmitEditing={props.multiline ? undefined : field.submit}
+        {...props}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
+
+/** The white ground under groups, tables and figures. */
+export function Card({ padded, style, ...props }) {
+  const styles = useStyles();
+  return <View {...props} style={[styles.card, padded && styles.padded, style]} />;
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  padded: { padding: space.lg, gap: space.md },
+}));

@@ -1,0 +1,77 @@
+import { dayOf } from '@awaybook/rules/dates';
+import { formatAs } from '@awaybook/rules/format';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
+import { TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Dot } from './Dot';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** What a screen reader says for a day: its date, then whatever is on it. */
+export const spokenDay = (date, ...notes) =>
+  [formatAs(date, 'EEEE d MMMM yyyy'), ...notes].filter(Boolean).join(', ');
+
+/** A day to pick in a MonthGrid. `label` says in words what its dots and greying mean. */
+export function DayCell({
+  date,
+  label,
+  onPress,
+  selected,
+  inRange,
+  today,
+  muted,
+  disabled,
+  dots = [],
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      label={spokenDay(date, label)}
+      aria-current={today ? 'date' : undefined}
+      aria-pressed={Boolean(selected || inRange)}
+      accessibilityState={{ selected: Boolean(selected || inRange) }}
+      disabled={disabled}
+      onPress={() => onPress(date)}
+      style={[
+        styles.day,
+        inRange && styles.inRange,
+        today && styles.today,
+        selected && styles.selected,
+        disabled && styles.disabled,
+      ]}
+      activeStyle={selected ? styles.selected : undefined}
+    >
+      <Text
+        variant={muted ? 'body' : 'heading'}
+        tone={muted ? 'faint' : undefined}
+        style={selected && styles.selectedNumber}
+      >
+        {dayOf(date)}
+      </Text>
+      <View style={styles.dots}>
+        {dots.map((color, index) => (
+          <Dot key={index} size={5} color={selected ? colors.onAccent : color} />
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  day: {
+    minHeight: TARGET,
+    marginVertical: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    outlineOffset: 0,
+  },
+  inRange: { backgroundColor: colors.accentSoft },
+  today: { borderWidth: 1, borderColor: colors.accent },
+  selected: { backgroundColor: colors.accent },
+  selectedNumber: { color: colors.onAccent },
+  disabled: { opacity: 0.3 },
+  dots: { position: 'absolute', bottom: 4, flexDirection: 'row', gap: 2 },
+}));

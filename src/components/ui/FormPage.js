@@ -1,0 +1,77 @@
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useLayout } from '../../hooks/useLayout';
+import { makeStyles } from '../../theme/makeStyles';
+import { Form } from '../form/Form';
+import { FormContext } from '../form/FormContext';
+import { FormError } from '../form/FormError';
+import { SubmitButton } from '../form/SubmitButton';
+import { useDiscardQuestion } from '../form/useDiscardQuestion';
+import { ButtonBar } from './ButtonBar';
+import { ModalOverlays } from './Overlays';
+import { Scroller } from './Scroller';
+import { Sheet } from './Sheet';
+import { SheetHeader } from './SheetHeader';
+
+function FullScreen({ visible, title, subtitle, onClose, notice, footer, children }) {
+  const styles = useStyles();
+  return (
+    <SafeAreaView style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <SheetHeader level={1} title={title} subtitle={subtitle} onClose={onClose} />
+        <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
+        {footer ? <ButtonBar notice={notice}>{footer}</ButtonBar> : null}
+      </KeyboardAvoidingView>
+      {visible && <ModalOverlays />}
+    </SafeAreaView>
+  );
+}
+
+/** A form with an address of its own: a full screen on a phone, a dialog on a desktop. */
+export function FormPage({
+  form,
+  submitLabel,
+  submitDisabled,
+  footer,
+  onClose,
+  keepsDraft,
+  children,
+  ...props
+}) {
+  const Frame = useLayout().wide ? Sheet : FullScreen;
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const goBack = useGoBack();
+  const mayClose = useDiscardQuestion(form);
+
+  usePreventRemove(Boolean(form?.unsaved) && !keepsDraft, async ({ data }) => {
+    if (await mayClose()) navigation.dispatch(data.action);
+  });
+
+  const buttons = (form || footer) && (
+    <>
+      {footer}
+      {form && <SubmitButton title={submitLabel} disabled={submitDisabled} />}
+    </>
+  );
+  return (
+    <FormContext value={form}>
+      <Frame
+        {...props}
+        visible={focused}
+        onClose={onClose ?? goBack}
+        notice={<FormError />}
+        footer={buttons}
+      >
+        <Form form={form}>{children}</Form>
+      </Frame>
+    </FormContext>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  body: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: space.lg },
+}));

@@ -1,0 +1,57 @@
+import { Children, Fragment } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
+import { TARGET } from '../../theme/tokens';
+import { Card } from './Card';
+import { Hairline } from './Hairline';
+import { Link } from './Link';
+import { Text } from './Text';
+
+export function Group({ title, action, note, padded, style, children }) {
+  const styles = useStyles();
+  const rows = Children.toArray(children);
+  return (
+    <View style={[styles.group, style]}>
+      {title || action ? (
+        <View style={styles.head}>
+          <Text variant="label" heading={title && 2} style={styles.title}>
+            {title}
+          </Text>
+          {action ? (
+            <Link small title={action.label} onPress={action.onPress} style={styles.action} />
+          ) : null}
+        </View>
+      ) : null}
+      {rows.length > 0 && (
+        <Card padded={padded}>
+          {rows.map((row, index) => (
+            <Fragment key={row.key}>
+              {index > 0 && !padded && <Hairline />}
+              {row}
+            </Fragment>
+          ))}
+        </Card>
+      )}
+      {note ? (
+        <Text variant="caption" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space, text }) => ({
+  group: { gap: space.sm },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xs,
+    zIndex: 1,
+  },
+  title: { flex: 1 },
+  // Full height for the thumb, without making this heading taller than its neighbours.
+  action: { marginVertical: (text.label.lineHeight - TARGET) / 2, alignItems: 'flex-end' },
+  note: { paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,17 @@
+import { Feather } from '@react-native-vector-icons/feather/static';
+import { inkOf } from '../../theme/inkOf';
+import { useTheme } from '../../theme/useTheme';
+
+/** Always decoration: the control around it carries the label. */
+export function Icon({ name, size = 18, tone = 'soft', color, style }) {
+  const theme = useTheme();
+  return (
+    <Feather
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? inkOf(theme, tone)}
+      style={[{ minWidth: size, height: size, lineHeight: size }, style]}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { makeStyles } from '../../theme/makeStyles';
+import { TARGET } from '../../theme/tokens';
+import { CountBadge } from './CountBadge';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export function IconButton({ icon, count, tone, size = 20, onPress, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...props}
+      onPress={() => onPress()}
+      style={[styles.button, props.disabled && styles.disabled, style]}
+    >
+      <Icon name={icon} size={size} tone={tone} />
+      <CountBadge count={count} style={styles.count} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ radius }) => ({
+  button: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    outlineOffset: -2,
+  },
+  disabled: { opacity: 0.35 },
+  count: { position: 'absolute', top: 2, right: 0 },
+}));

@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { makeStyles } from '../../theme/makeStyles';
+import { ButtonBar } from './ButtonBar';
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
+import { Scroller } from './Scroller';
+import { Sheet } from './Sheet';
+import { SheetHeader } from './SheetHeader';
+
+/** A list with its chosen item: beside it on a desktop, in a sheet over it on a phone. */
+export function ListDetail({
+  list,
+  detail,
+  detailTitle,
+  detailFooter,
+  onCloseDetail,
+  placeholder = 'Choose one from the list',
+}) {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const focused = useIsFocused();
+  return (
+    <View style={styles.panes}>
+      <View style={styles.list}>{list}</View>
+      {!wide && (
+        <Sheet
+          visible={Boolean(detail) && focused}
+          title={detailTitle}
+          footer={detailFooter}
+          onClose={onCloseDetail}
+        >
+          {detail}
+        </Sheet>
+      )}
+      {wide && detail ? (
+        <Card role="region" aria-label={detailTitle} style={styles.detail}>
+          <SheetHeader title={detailTitle} onClose={onCloseDetail} />
+          <Scroller contentContainerStyle={styles.body}>{detail}</Scroller>
+          {detailFooter ? <ButtonBar>{detailFooter}</ButtonBar> : null}
+        </Card>
+      ) : null}
+      {wide && !detail && (
+        <Card style={[styles.detail, styles.vacant]}>
+          {typeof placeholder === 'string' ? (
+            <EmptyState icon="sidebar" title={placeholder} />
+          ) : (
+            placeholder
+          )}
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  panes: { flex: 1, flexDirection: 'row', gap: space.xl },
+  list: { flex: 5, gap: space.md },
+  detail: { flex: 6 },
+  vacant: { justifyContent: 'center' },
+  body: { padding: space.xl, gap: space.lg },
+}));

@@ -1,0 +1,22 @@
+import { openQuestion } from '../../hooks/useConfirm';
+import { createLayers } from '../../utils/createLayers';
+import { ConfirmSheet } from './ConfirmSheet';
+import { ToastHost } from './ToastHost';
+
+// A modal covers whatever the app's root draws, and iOS opens a modal only from the top one.
+// So toasts and confirmations are drawn by the top modal, and by the root when none is open.
+const modals = createLayers();
+
+function Hosts() {
+  const question = openQuestion.useValue();
+  return (
+    <>
+      {question && <ConfirmSheet {...question} />}
+      <ToastHost />
+    </>
+  );
+}
+
+export const Overlays = () => modals.useIsEmpty() && <Hosts />;
+
+export const ModalOverlays = () => modals.useIsTop() && <Hosts />;

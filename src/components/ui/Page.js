@@ -1,0 +1,69 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
+import { makeStyles } from '../../theme/makeStyles';
+import { useTheme } from '../../theme/useTheme';
+import { ButtonBar } from './ButtonBar';
+import { PageHeader } from './PageHeader';
+import { Scroller } from './Scroller';
+
+const WIDTHS = { narrow: 720, wide: 1120 };
+
+/** The frame of a screen. Its main button, `footer`, is pinned on a phone and heads a desktop. */
+export function Page({
+  title,
+  subtitle,
+  back,
+  actions,
+  footer,
+  onRefresh,
+  width = 'wide',
+  scroll = true,
+  children,
+}) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined && !wide;
+  const homeBar = aboveTabs ? 0 : insets.bottom;
+  const pinned = Boolean(footer) && !wide;
+
+  const gutter = wide ? space.xxl : Math.max(space.lg, insets.left, insets.right);
+  const column = [
+    styles.column,
+    { maxWidth: WIDTHS[width] + 2 * gutter, paddingHorizontal: gutter },
+  ];
+  const end = (scroll || wide ? space.xl : 0) + (pinned ? 0 : homeBar);
+  const body = [column, { paddingTop: space.xs, paddingBottom: end }];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+      <View style={[column, wide ? styles.wideHeader : styles.header]}>
+        <PageHeader title={title} subtitle={subtitle} back={back}>
+          {actions}
+          {wide && footer}
+        </PageHeader>
+      </View>
+      {scroll ? (
+        <Scroller onRefresh={onRefresh} contentContainerStyle={[body, styles.sections]}>
+          {children}
+        </Scroller>
+      ) : (
+        <View style={[body, styles.filling]}>{children}</View>
+      )}
+      {pinned && <ButtonBar style={{ paddingBottom: space.md + homeBar }}>{footer}</ButtonBar>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { paddingTop: space.md, paddingBottom: space.sm },
+  wideHeader: { paddingTop: space.xl, paddingBottom: space.lg },
+  sections: { gap: 20 },
+  filling: { flex: 1, gap: space.md },
+}));

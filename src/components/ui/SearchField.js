@@ -1,0 +1,23 @@
+import { IconButton } from './IconButton';
+import { Input } from './Input';
+
+export function SearchField({ label = 'Search', value, onChange, ...props }) {
+  return (
+    <Input
+      label={label}
+      placeholder={label}
+      icon="search"
+      role="searchbox"
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      value={value}
+      onChangeText={onChange}
+      after={
+        value ? <IconButton icon="x" size={18} label="Clear" onPress={() => onChange('')} /> : null
+      }
+      {...props}
+    />
+  );
+}

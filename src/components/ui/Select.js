@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Chip } from './Chip';
+import { OptionSheet } from './OptionSheet';
+import { PickerButton } from './PickerButton';
+
+/** `compact` draws it as a chip, for filters. */
+export function Select({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  compact,
+  ...props
+}) {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find(option => option.value === value);
+  const shown = chosen?.label ?? placeholder;
+  const opener = {
+    ...props,
+    color: chosen?.color,
+    'aria-haspopup': 'dialog',
+    onPress: () => setOpen(true),
+  };
+  return (
+    <>
+      {compact ? (
+        <Chip
+          {...opener}
+          label={shown}
+          aria-label={`${label}: ${shown}`}
+          trailingIcon="chevron-down"
+        />
+      ) : (
+        <PickerButton
+          {...opener}
+          label={label}
+          text={chosen?.label}
+          placeholder={placeholder}
+          icon="chevron-down"
+        />
+      )}
+      <OptionSheet
+        visible={open}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}

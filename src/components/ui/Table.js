@@ -1,0 +1,119 @@
+import { isValidElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
+import { TARGET } from '../../theme/tokens';
+import { Card } from './Card';
+import { Scroller } from './Scroller';
+import { Text } from './Text';
+
+const sizeOf = ({ width, flex = 1, align }) => ({
+  ...(width ? { width } : { flex }),
+  alignItems: align === 'right' ? 'flex-end' : 'stretch',
+});
+
+function Cell({ column, row, variant, onPress }) {
+  const styles = useStyles();
+  const value = column.render ? column.render(row) : row[column.key];
+  const content = isValidElement(value) ? (
+    value
+  ) : (
+    <Text variant={variant} align={column.align} style={styles.value}>
+      {value}
+    </Text>
+  );
+  return (
+    <View role="cell" style={[styles.cell, sizeOf(column)]}>
+      {onPress ? (
+        <Pressable role="button" onPress={onPress}>
+          {content}
+        </Pressable>
+      ) : (
+        content
+      )}
+    </View>
+  );
+}
+
+/** A pointer can press anywhere on the row; keyboards and screen readers use its first cell. */
+function TableRow({ columns, row, total, onPress }) {
+  const styles = useStyles();
+  const style = [styles.row, styles.ruled, total && styles.shaded];
+  const cells = columns.map((column, index) => (
+    <Cell
+      key={column.key}
+      column={column}
+      row={row}
+      variant={total ? 'heading' : 'body'}
+      onPress={index === 0 && onPress}
+    />
+  ));
+  if (!onPress)
+    return (
+      <View role="row" style={style}>
+        {cells}
+      </View>
+    );
+  return (
+    <Pressable
+      role="row"
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={({ hovered, pressed }) => [style, (hovered || pressed) && styles.shaded]}
+    >
+      {cells}
+    </Pressable>
+  );
+}
+
+export function Table({
+  label,
+  columns,
+  rows,
+  keyOf = (row, index) => row.id ?? index,
+  onRowPress,
+  totals,
+  minWidth,
+}) {
+  const styles = useStyles();
+  return (
+    <Card>
+      <Scroller horizontal contentContainerStyle={[styles.sideways, { minWidth }]}>
+        <View role="table" aria-label={label} style={styles.table}>
+          <View role="row" style={[styles.row, styles.shaded]}>
+            {columns.map(column => (
+              <View
+                key={column.key}
+                role={column.title ? 'columnheader' : 'cell'}
+                style={[styles.cell, sizeOf(column)]}
+              >
+                <Text variant="label" align={column.align} lines={3}>
+                  {column.title}
+                </Text>
+              </View>
+            ))}
+          </View>
+          {rows.map((row, index) => (
+            <TableRow
+              key={keyOf(row, index)}
+              columns={columns}
+              row={row}
+              onPress={onRowPress && (() => onRowPress(row))}
+            />
+          ))}
+          {totals ? <TableRow total columns={columns} row={totals} /> : null}
+        </View>
+      </Scroller>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  sideways: { width: '100%' },
+  table: { flex: 1 },
+  row: { minHeight: TARGET, flexDirection: 'row', paddingHorizontal: space.sm },
+  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  shaded: { backgroundColor: colors.hover },
+  cell: { justifyContent: 'center', padding: space.sm },
+  value: { fontSize: 14, fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { inkOn } from '../../theme/contrast';
+import { makeStyles } from '../../theme/makeStyles';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Tag({ label, tone = 'neutral', color, icon }) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const { fill, ink } = color ? { fill: color, ink: inkOn(color) } : tones[tone];
+  return (
+    <View style={styles.line}>
+      <View style={[styles.tag, { backgroundColor: fill }]}>
+        {icon ? <Icon name={icon} size={12} color={ink} /> : null}
+        <Text variant="caption" lines={1} style={[styles.label, { color: ink }]}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius }) => ({
+  line: { flexDirection: 'row', maxWidth: '100%' },
+  tag: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.sm,
+  },
+  label: { fontWeight: '500', flexShrink: 1 },
+}));

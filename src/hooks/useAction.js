@@ -1,0 +1,32 @@
+import { useRef, useState } from 'react';
+import { showToast } from '../components/ui/toast';
+import { messageOf } from '../utils/messageOf';
+
+/**
+ * Runs something that a button asks for. A second tap meanwhile is ignored and a failure is
+ * shown in a toast. `run` resolves to whether it worked.
+ */
+export function useAction(action, { done } = {}) {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  async function run(...args) {
+    if (running.current) return false;
+    running.current = true;
+    setBusy(true);
+    try {
+      const result = await action(...args);
+      const message = typeof done === 'function' ? done(result) : done;
+      if (message) showToast(message);
+      return true;
+    } catch (error) {
+      showToast(messageOf(error), { tone: 'danger' });
+      return false;
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return [run, busy];
+}

@@ -1,0 +1,118 @@
+import { dateOf, firstOfMonth, monthOf, yearOf } from '@awaybook/rules/dates';
+import { monthName } from '@awaybook/rules/format';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Field } from '../../components/form/Field';
+import { DayCell } from '../../components/ui/DayCell';
+import { IconButton } from '../../components/ui/IconButton';
+import { Input } from '../../components/ui/Input';
+import { MonthGrid } from '../../components/ui/MonthGrid';
+import { Select } from '../../components/ui/Select';
+import { Sheet } from '../../components/ui/Sheet';
+import { Stack } from '../../components/ui/Stack';
+import { parseDate } from '../../utils/typedValues';
+
+const YEARS_AHEAD = 10;
+const YEARS_BACK = 49;
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => ({
+  value: index + 1,
+  label: monthName(index + 1),
+}));
+
+function yearOptions({ today, min, max }) {
+  const last = max ? yearOf(max) : yearOf(today) + YEARS_AHEAD;
+  const first = min ? yearOf(min) : yearOf(today) - YEARS_BACK;
+  return Array.from({ length: last - first + 1 }, (_, index) => ({
+    value: last - index,
+    label: String(last - index),
+  }));
+}
+
+export default function DateSheet({ title, value, today, min, max, onPick, onClose }) {
+  const [shown, setShown] = useState(value);
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState(null);
+  const allowed = date => !(min && date < min) && !(max && date > max);
+  const typedDate = parseDate(typed);
+
+  function type(text) {
+    setTyped(text);
+    setProblem(null);
+    setShown(parseDate(text) ?? shown);
+  }
+
+  function pickTyped() {
+    if (!typedDate) setProblem('Type the day, month and year, such as 31/12/2026.');
+    else if (!allowed(typedDate)) setProblem('Choose a date that is not greyed out.');
+    else onPick(typedDate);
+  }
+
+  const renderDay = ({ date, inMonth }) =>
+    inMonth && (
+      <DayCell
+        date={date}
+        selected={date === (typedDate ?? value)}
+        today={date === today}
+        disabled={!allowed(date)}
+        onPress={onPick}
+      />
+    );
+
+  return (
+    <Sheet size="small" title={title} onClose={onClose}>
+      <View style={styles.month}>
+        <Stack row gap={0}>
+          <Stack row gap="xs" style={styles.jump}>
+            <Select
+              compact
+              label="Month"
+              options={MONTHS}
+              value={monthOf(shown)}
+              onChange={month => setShown(dateOf(yearOf(shown), month, 1))}
+            />
+            <View>
+              <Select
+                compact
+                label="Year"
+                options={yearOptions({ today, min, max })}
+                value={yearOf(shown)}
+                placeholder={String(yearOf(shown))}
+                onChange={year => setShown(dateOf(year, monthOf(shown), 1))}
+              />
+            </View>
+          </Stack>
+          <IconButton
+            icon="chevron-left"
+            label="Previous month"
+            onPress={() => setShown(firstOfMonth(shown, -1))}
+          />
+          <IconButton
+            icon="chevron-right"
+            label="Next month"
+            onPress={() => setShown(firstOfMonth(shown, 1))}
+          />
+        </Stack>
+        <MonthGrid month={shown.slice(0, 7)} renderDay={renderDay} />
+      </View>
+      <Field error={problem}>
+        <Input
+          label="Type a date"
+          placeholder="Or type day/month/year"
+          autoComplete="off"
+          enterKeyHint="done"
+          value={typed}
+          invalid={Boolean(problem)}
+          onChangeText={type}
+          onSubmitEditing={pickTyped}
+        />
+      </Field>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as a month of six weeks, so the arrows do not move between months.
+  month: { minHeight: 352 },
+  jump: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { IconButton } from '../../components/ui/IconButton';
+import { Input } from '../../components/ui/Input';
+import { useTypedText } from '../../hooks/useTypedText';
+import { parseTime } from '../../utils/typedValues';
+import { TimeSheet } from './TimeSheet';
+
+// Text that is no time goes to the form as it is, so that the schema can say what to do.
+const parse = text => parseTime(text) ?? (text.trim() || null);
+const format = value => value ?? '';
+
+/** A 24-hour time, typed ("830") or picked. */
+export function TimePicker({ label, value, onChange, clearable, ...props }) {
+  const [picking, setPicking] = useState(false);
+  const text = useTypedText({ value, onChange, parse, format });
+  return (
+    <>
+      <Input
+        {...props}
+        {...text}
+        label={label}
+        placeholder={props.placeholder ?? (clearable ? 'Not set' : '--:--')}
+        inputMode="numeric"
+        autoComplete="off"
+        selectTextOnFocus
+        after={
+          <IconButton
+            icon="clock"
+            size={18}
+            label={`Pick a time for ${label}`}
+            disabled={props.disabled}
+            onPress={() => setPicking(true)}
+          />
+        }
+      />
+      {picking && (
+        <TimeSheet
+          title={label}
+          value={value}
+          onChange={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

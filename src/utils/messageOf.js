@@ -1,0 +1,1 @@
+export const messageOf = error => error?.message || 'That did not work. Please try again.';
