@@ -1,0 +1,46 @@
+// How dates and amounts read on screens, in the inbox and in e-mails.
+import { format } from 'date-fns/format';
+import { toHundredths } from './amounts.js';
+import { dayOf, monthOf, weekRange, yearOf } from './dates.js';
+
+/** A local Date for libraries that need one. Midday is clear of every clock change. */
+export const toLocalNoon = date => new Date(yearOf(date), monthOf(date) - 1, dayOf(date), 12);
+
+/** Formats a YYYY-MM-DD date with a date-fns pattern. */
+export const formatAs = (date, pattern) => format(toLocalNoon(date), pattern);
+
+const yearUnlessCurrent = (date, today) => (today && yearOf(date) === yearOf(today) ? '' : ' yyyy');
+
+/** "Fri 16 Apr" in today's year; otherwise, or with no `today`, "Fri 16 Apr 2027". */
+export const formatDate = (date, today) =>
+  formatAs(date, `EEE d MMM${yearUnlessCurrent(date, today)}`);
+
+/** "Fri 16 Apr – Mon 19 Apr" */
+export const formatRange = (from, to, today) =>
+  from === to ? formatDate(from, today) : `${formatDate(from, to)} – ${formatDate(to, today)}`;
+
+/** "12 – 18 Apr" or "29 Mar – 4 Apr" */
+export function formatWeek(isoWeek, today) {
+  const { from, to } = weekRange(isoWeek);
+  const start = formatAs(from, monthOf(from) === monthOf(to) ? 'd' : 'd MMM');
+  return `${start} – ${formatAs(to, `d MMM${yearUnlessCurrent(to, today)}`)}`;
+}
+
+/** Weekdays run from 1, Monday. January 2024 began on one. */
+export const weekdayName = (weekday, pattern = 'EEEE') => formatAs(`2024-01-0${weekday}`, pattern);
+export const monthName = month => format(new Date(2024, month - 1, 1, 12), 'MMMM');
+
+export const formatNumber = amount => String(toHundredths(amount)).replace('-', '−');
+
+/** "1 request", "2 requests" */
+export const formatCount = (amount, one, many = `${one}s`) =>
+  `${formatNumber(amount)} ${Math.abs(amount) === 1 ? one : many}`;
+
+export const formatDays = days => formatCount(days, 'day');
+export const formatHours = hours => `${formatNumber(hours)} h`;
+
+/** `unit` is a balance's: days or hours. */
+export const formatAmount = (amount, unit) => (unit === 'hours' ? formatHours : formatDays)(amount);
+
+/** "+2 days", "−1.5 h" */
+export const formatChange = (amount, unit) => (amount > 0 ? '+' : '') + formatAmount(amount, unit);

@@ -1,0 +1,94 @@
+// Whose items go to whom. It is worked out on each read, so a change of approver, team or deputy
+// moves waiting items along with no write.
+import { raw, sql } from '../db/sql.js';
+
+/** The condition that the member under this alias still belongs to the organization. */
+export function currentMember(alias, today) {
+  const member = raw(alias);
+  return sql`(${member}.active and (${member}.end_date is null or ${member}.end_date >= ${today}))`;
+}
+
+/**
+ * Definitions to follow `with`. PostgreSQL folds them into the query, so a condition on either
+ * `member_id` or the reviewer's id is answered through indexes.
+ *
+ *   reviewer (id, role, user_id)         those who can review today
+ *   approval (member_id, approver_id)    each member's approver, where they have one
+ *   route (member_id, reviewer_id, via, ordinary, confidential)
+ *                                        whose queue shows a member's items, and which of them;
+ *                                        private types and give-backs are the confidential ones
+ *
+ * A member and a reviewer may share several routes.
+ */
+export const routing = ({ org, today }) => sql`
+  reviewer as not materialized (
+    select r.id, r.role, r.user_id from members r
+    where r.org_id = ${org.id} and r.role <> 'employee' and ${currentMember('r', today)}
+  ),
+  approval as not materialized (
+    select m.id as member_id, r.id as approver_id, r.user_id is not null as signs_in
+    from members m join reviewer r on r.id = m.approver_id and r.id <> m.id
+    union all
+    select m.id, r.id, r.user_id is not null
+    from members m
+    join teams t on t.id = m.team_id
+    join reviewer r on r.id = t.lead_id and r.id <> m.id
+    where not exists (select from reviewer own where own.id = m.approver_id and own.id <> m.id)
+  ),
+  cover as not materialized (
+    select a.member_id, d.deputy_id
+    from deputies d
+    join reviewer r on r.id = d.deputy_id
+    cross join lateral (select member_id from approval where approver_id = d.member_id offset 0) a
+    where d.org_id = ${org.id} and d.end_date >= ${today} and d.start_date <= ${today}
+  ),
+  route as not materialized (
+    select member_id, approver_id as reviewer_id, 'approver' as via,
+      true as ordinary, true as confidential
+    from approval
+    union all
+    select member_id, deputy_id, 'deputy', true, false from cover where deputy_id <> member_id
+    union all
+    -- What a deputy may not take, their own items included, goes to the admins meanwhile.
+    select c.member_id, admin.id, 'admin', c.deputy_id = c.member_id, true
+    from reviewer admin join cover c on c.member_id <> admin.id
+    where admin.role = 'admin'
+    union all
+    -- So do the items of those with no approver, or with one who cannot sign in.
+    select m.id, admin.id, 'admin', true, true
+    from reviewer admin join members m on m.org_id = ${org.id} and m.id <> admin.id
+    where admin.role = 'admin'
+      and not exists (select from approval a where a.member_id = m.id and a.signs_in)
+    union all
+    select admin.id, r.id, 'onlyAdmin', true, true
+    from reviewer admin join reviewer r on r.role = 'approver'
+    where admin.role = 'admin'
+      and not exists (select from approval a where a.member_id = admin.id and a.signs_in)
+      and not exists (select from reviewer other where other.role = 'admin' and other.id <> admin.id)
+  )`;
+
+/**
+ * A subquery for the ids of the people whose records the caller may read in full, those who have
+ * left included: everyone for an admin, and for an approver those whom they approve.
+ */
+export const managedMemberIds = ctx =>
+  ctx.member.role === 'admin'
+    ? sql`(select id from members where org_id = ${ctx.org.id})`
+    : sql`(with ${routing(ctx)} select member_id from approval where approver_id = ${
+        ctx.member.id
+      })`;
+
+/** Those whose queue shows a member's item: [{ id, name }]. */
+export const reviewersOf = (ctx, memberId, { confidential }) =>
+  ctx.db.all(sql`
+    with ${routing(ctx)}
+    select id, name from members where id in (
+      select reviewer_id from route
+      where member_id = ${memberId} and ${raw(confidential ? 'confidential' : 'ordinary')})`);
+
+/** False where nobody else could review, so that the member's items take effect at once. */
+export async function needsReviewer(ctx, memberId) {
+  const { needed } = await ctx.db.one(sql`
+    with ${routing(ctx)} select exists (select from reviewer where id <> ${memberId}) as needed`);
+  return needed;
+}

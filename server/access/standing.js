@@ -1,0 +1,58 @@
+// What the caller may see of, and do for, one member.
+import { notAllowed, notFound, selfApproval } from '@awaybook/rules/errors/general';
+import { sql, when } from '../db/sql.js';
+import { MEMBER_COLUMNS } from './caller.js';
+import { routing } from './routing.js';
+
+/** A member of the caller's organization, or a 404. A lock puts their writes in single file. */
+export async function findMember(ctx, memberId, { lock = false } = {}) {
+  if (memberId === ctx.member?.id && !lock) return ctx.member;
+  const member = await ctx.db.one(sql`
+    select ${MEMBER_COLUMNS} from members m where m.id = ${memberId} and m.org_id = ${ctx.org.id}
+    ${when(lock, sql`for no key update`)}`);
+  if (!member) throw notFound('person');
+  return member;
+}
+
+/**
+ * `manages`: the caller is the member's approver or an admin, and so sees all of their records.
+ * `mayDecide({confidential})`: the caller may see and decide a waiting item, as a deputy also may.
+ */
+export async function standingTowards(ctx, memberId = ctx.member.id, { lock } = {}) {
+  const isSelf = memberId === ctx.member.id;
+  const [member, routes] = await Promise.all([
+    findMember(ctx, memberId, { lock }),
+    !isSelf && ctx.member.role === 'approver'
+      ? ctx.db.all(sql`
+          with ${routing(ctx)} select via, ordinary, confidential from route
+          where member_id = ${memberId} and reviewer_id = ${ctx.member.id}`)
+      : [],
+  ]);
+  const manages =
+    !isSelf && (ctx.member.role === 'admin' || routes.some(route => route.via === 'approver'));
+  const mayDecide = ({ confidential }) =>
+    manages || routes.some(route => (confidential ? route.confidential : route.ordinary));
+  return { member, isSelf, manages, mayDecide };
+}
+
+async function ownOrManaged(ctx, memberId, options) {
+  const { member, isSelf, manages } = await standingTowards(ctx, memberId, options);
+  if (!isSelf && !manages) {
+    throw notAllowed('Only this person, their approver and the admins have access to this.');
+  }
+  return member;
+}
+
+/** The member whose records are asked for, the caller by default. */
+export const memberToSee = (ctx, memberId) => ownOrManaged(ctx, memberId);
+
+/** The member whose records are to be changed, the caller by default, locked. */
+export const memberToActFor = (ctx, memberId) => ownOrManaged(ctx, memberId, { lock: true });
+
+/** The member whose waiting item is to be decided, locked. */
+export async function memberToDecideFor(ctx, memberId, { confidential = false } = {}) {
+  const { member, isSelf, mayDecide } = await standingTowards(ctx, memberId, { lock: true });
+  if (isSelf) throw selfApproval();
+  if (!mayDecide({ confidential })) throw notAllowed('This is for another approver to decide.');
+  return member;
+}

@@ -1,0 +1,84 @@
+import pg from 'pg';
+
+export class DatabaseUnreachable extends Error {
+  constructor(cause) {
+    super(cause.message || cause.code, { cause });
+  }
+}
+
+// Connection faults, exhausted resources, shutdowns, and a database closed to connections.
+const OUTAGE_CODES = /^(08|53|57P|55000)/;
+
+function rethrowOutage(error) {
+  const answered = error instanceof pg.DatabaseError && !OUTAGE_CODES.test(error.code);
+  throw answered ? error : new DatabaseUnreachable(error);
+}
+
+// Named statements are parsed once for each connection.
+const statementNames = new Map();
+
+function statementName(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+const toCamelCase = column => column.replace(/_(\w)/g, (_match, letter) => letter.toUpperCase());
+
+function toObjects({ fields, rows }) {
+  const keys = fields.map(field => toCamelCase(field.name));
+  return rows.map(values => {
+    const row = {};
+    for (let index = 0; index < keys.length; index++) row[keys[index]] = values[index];
+    return row;
+  });
+}
+
+function queriesThrough(send) {
+  const execute = ({ text, values }) =>
+    send({ name: statementName(text), text, values, rowMode: 'array' }).catch(rethrowOutage);
+  return {
+    /** Every row, with camelCase keys. */
+    all: async query => toObjects(await execute(query)),
+    /** The first row, or undefined. */
+    one: async query => toObjects(await execute(query))[0],
+    /** The number of rows changed. */
+    run: async query => (await execute(query)).rowCount,
+  };
+}
+
+/** A connection takes one query at a time; this lets code use Promise.all in a transaction too. */
+function inTurn(client) {
+  let previous = Promise.resolve();
+  let ended = false;
+  const send = query => {
+    if (ended) return Promise.reject(new Error('The transaction has ended.'));
+    const result = previous.then(() => client.query(query));
+    previous = result.catch(() => {});
+    return result;
+  };
+  const end = statement => {
+    ended = true;
+    return previous.then(() => client.query(statement));
+  };
+  return { send, end };
+}
+
+export function createDatabase(pool) {
+  async function transaction(work, { commit = true } = {}) {
+    const client = await pool.connect().catch(rethrowOutage);
+    const { send, end } = inTurn(client);
+    let broken;
+    try {
+      await send('begin').catch(rethrowOutage);
+      const result = await work(queriesThrough(send));
+      await end(commit ? 'commit' : 'rollback').catch(rethrowOutage);
+      return result;
+    } catch (error) {
+      await end('rollback').catch(failure => (broken = failure));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+  return { ...queriesThrough(query => pool.query(query)), transaction };
+}

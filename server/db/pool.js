@@ -1,0 +1,31 @@
+import pg from 'pg';
+
+const { DATE, NUMERIC, INT8, TIME } = pg.types.builtins;
+const TEXT_ARRAY = 1009;
+const DATE_ARRAY = 1182;
+
+// Left alone, pg turns a date into local midnight, which shifts it, and gives numbers as text.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, text => text);
+types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
+types.setTypeParser(TIME, text => text.slice(0, 5));
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(INT8, Number);
+
+export function createPool(databaseUrl, log, { max = 12 } = {}) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types,
+    max,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    // Compiling costs more than it saves on queries this short.
+    options: '-c jit=off -c datestyle=ISO',
+  });
+  // A lost connection fails its own query and leaves the pool; unheard, it would end the process.
+  const noteLoss = err => log.warn({ err }, 'database connection lost');
+  pool.on('error', noteLoss);
+  pool.on('connect', client => client.on('error', noteLoss));
+  return pool;
+}

@@ -1,0 +1,44 @@
+create table requests (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null,
+  member_id uuid not null,
+  leave_type_id uuid not null,
+  -- The type's kind, which is fixed once the type is used.
+  kind text not null check (kind in ('leave', 'sick', 'wfh')),
+  start_date date not null,
+  end_date date check (end_date >= start_date),
+  expected_end_date date check (expected_end_date >= start_date),
+  -- The latest date that the record can cover, for finding those that touch a range.
+  reach date not null generated always as (coalesce(end_date, expected_end_date, 'infinity')) stored,
+  start_half boolean not null default false,
+  end_half boolean not null default false,
+  -- As last counted, so that a recount can tell what changed. Open sickness is counted when read.
+  days numeric(6, 2) not null,
+  reason text not null default '',
+  status text not null
+    check (status in ('pending', 'approved', 'rejected', 'cancelled', 'cancel_requested')),
+  reviewer_id uuid,
+  review_comment text,
+  replaces_id uuid,
+  -- For sickness that fell on leave: the halves given back, the halves that stay leave, and the
+  -- date from which some half is still to be decided.
+  given_back text[] not null default '{}',
+  kept_as_leave text[] not null default '{}',
+  give_back_due_on date,
+  waiting_since timestamptz,
+  created_at timestamptz not null,
+  updated_at timestamptz not null,
+  check (end_date is not null or kind = 'sick'),
+  unique (org_id, id),
+  foreign key (org_id, member_id) references members (org_id, id) on delete cascade,
+  foreign key (org_id, leave_type_id) references leave_types (org_id, id)
+    deferrable initially deferred,
+  foreign key (org_id, reviewer_id) references members (org_id, id) deferrable initially deferred,
+  foreign key (org_id, replaces_id) references requests (org_id, id) deferrable initially deferred
+);
+create index requests_by_member on requests (member_id, reach, start_date);
+create index requests_by_date on requests (org_id, reach, start_date);
+create index on requests (leave_type_id);
+create index on requests (replaces_id) where replaces_id is not null;
+create index requests_waiting on requests (org_id, member_id)
+  where status in ('pending', 'cancel_requested') or give_back_due_on is not null;

@@ -1,0 +1,51 @@
+import { currentMember, reviewersOf } from '../access/routing.js';
+import { json, sql } from '../db/sql.js';
+import { announceTo } from '../live/announce.js';
+import { linkTo, queueMail } from '../mail/queue.js';
+
+const toMail = (ctx, { email, text, path }) => ({
+  to: email,
+  subject: text,
+  text: [
+    `${text}.`,
+    `Open it in Awaybook: ${linkTo(ctx, path)}`,
+    `You can turn these e-mails off: ${linkTo(ctx, '/account')}`,
+  ].join('\n\n'),
+});
+
+/**
+ * Puts notices, [{ memberId, kind, text, detail?, path }], in inboxes and e-mails them. `text` is
+ * one line with no full stop. It is mailed, so it says "absent" and never a type, a reason or a
+ * comment; those belong in `detail`, which stays in the app. Nobody hears of their own doing,
+ * unless `evenToSelf` is set.
+ */
+export async function notify(ctx, notices) {
+  const wanted = notices.filter(notice => notice.evenToSelf || notice.memberId !== ctx.member?.id);
+  if (wanted.length === 0) return;
+
+  const delivered = await ctx.db.all(sql`
+    with added as (
+      insert into notices (member_id, kind, text, detail, path, created_at)
+      select n."memberId", n.kind, n.text, n.detail, n.path, ${ctx.now}
+      from jsonb_to_recordset(${json(wanted)})
+        as n ("memberId" uuid, kind text, text text, detail text, path text)
+      where (select ${currentMember('m', ctx.today)} from members m where m.id = n."memberId")
+      returning member_id, text, path)
+    select member_id, text, path,
+      (select u.email from members m join users u on u.id = m.user_id
+        where m.id = added.member_id and u.email_notices) as email
+    from added`);
+
+  const recipients = [...new Set(delivered.map(notice => notice.memberId))];
+  const mails = delivered.filter(notice => notice.email).map(notice => toMail(ctx, notice));
+  await Promise.all([announceTo(ctx, recipients, ['notices']), queueMail(ctx, mails)]);
+}
+
+/** The same notice to each of those whose queue shows the member's items of this sort. */
+export async function notifyReviewers(ctx, memberId, { confidential = false, ...notice }) {
+  const reviewers = await reviewersOf(ctx, memberId, { confidential });
+  await notify(
+    ctx,
+    reviewers.map(reviewer => ({ ...notice, memberId: reviewer.id })),
+  );
+}

@@ -1,0 +1,50 @@
+import { sql, when } from '../db/sql.js';
+
+const ALWAYS = '0000-01-01';
+
+/**
+ * The schedules (see rules/schedule.js) of the members named, or else of everyone, by member id.
+ * `from` and `to` limit the holidays that are read.
+ */
+export async function loadSchedules({ db, org }, { memberIds, from, to } = {}) {
+  const { members, workWeeks, holidays } = await db.one(sql`
+    select
+      (select json_agg(json_build_array(m.id, m.start_date, least(m.end_date, m.deactivated_on),
+          (select json_agg(json_build_object('from', from_date, 'days', days) order by from_date)
+            from work_patterns where member_id = m.id),
+          (select json_agg(json_build_array(from_date, calendar_id) order by from_date)
+            from calendar_moves where member_id = m.id)))
+        from members m
+        where ${memberIds ? sql`m.id = any(${memberIds})` : sql`m.org_id = ${org.id}`}) as members,
+      (select json_agg(json_build_object(
+          'from', from_date, 'workDays', work_days, 'dailyMinutes', daily_minutes) order by from_date)
+        from work_weeks where org_id = ${org.id}) as work_weeks,
+      (select json_object_agg(c.id,
+          (select json_agg(json_build_array(date, name, part)) from holidays where calendar_id = c.id
+            ${when(from, sql`and date >= ${from}`)} ${when(to, sql`and date <= ${to}`)}))
+        from holiday_calendars c where c.org_id = ${org.id}) as holidays`);
+
+  const holidaysByCalendar = new Map(
+    Object.entries(holidays).map(([calendarId, days]) => [
+      calendarId,
+      new Map(days?.map(([date, name, part]) => [date, { name, part }])),
+    ]),
+  );
+  const toCalendar = ([since, id]) => ({ from: since, id, holidays: holidaysByCalendar.get(id) });
+
+  return new Map(
+    members?.map(([memberId, startDate, endDate, patterns, moves]) => [
+      memberId,
+      {
+        startDate,
+        endDate,
+        workWeeks,
+        patterns: patterns ?? [],
+        calendars: [[ALWAYS, org.defaultCalendarId], ...(moves ?? [])].map(toCalendar),
+      },
+    ]),
+  );
+}
+
+export const loadSchedule = async (ctx, memberId, range) =>
+  (await loadSchedules(ctx, { ...range, memberIds: [memberId] })).get(memberId);

@@ -1,0 +1,64 @@
+import { randomBytes } from 'node:crypto';
+import { apiClient } from '../../dev/apiClient.js';
+
+export const TEST_PASSWORD = 'rye flour at dawn';
+
+export const addressFor = name =>
+  `${name
+    .toLowerCase()
+    .replace(/[^a-z]/g, '')
+    .slice(0, 12)}.${randomBytes(3).toString('hex')}@example.com`;
+
+/** A new account with no organization: an API client with its name, email and password. */
+export async function signUp(server, { name = 'Nora Newcomer', email = addressFor(name) } = {}) {
+  const account = { name, email, password: TEST_PASSWORD };
+  const { token } = await server.anonymous.post('/auth/sign-up', account);
+  return { ...apiClient(server.url, token), ...account };
+}
+
+const TYPE_NAMES = {
+  annual: 'Annual leave',
+  sick: 'Sick leave',
+  home: 'Work from home',
+  unpaid: 'Unpaid leave',
+  lieu: 'Time off in lieu',
+};
+
+/**
+ * An organization made through the API: { admin, types, join }. Each person is an API client whose
+ * `id` is their member id, and `types` holds the ids of the starting leave types.
+ */
+export async function createOrganization(
+  server,
+  { allowance, adminName = 'Ada Baker', ...settings } = {},
+) {
+  const founder = await signUp(server, { name: adminName });
+  const organization = await founder.post('/organizations', {
+    name: 'Bakery',
+    timeZone: 'Europe/Berlin',
+    workDays: [1, 2, 3, 4, 5],
+    dailyHours: 8,
+    ...settings,
+  });
+  const [me, { items }] = await Promise.all([founder.get('/me'), founder.get('/leave-types')]);
+  const admin = { ...founder, id: me.member.id };
+  const types = Object.fromEntries(
+    Object.entries(TYPE_NAMES).map(([key, name]) => [
+      key,
+      items.find(type => type.name === name).id,
+    ]),
+  );
+  if (allowance)
+    await admin.patch(`/leave-types/${types.annual}`, { yearlyAllowanceDays: allowance });
+
+  /** Invites someone and has them accept. `details` are further fields of their member record. */
+  async function join(name, { role = 'employee', ...details } = {}) {
+    const person = await signUp(server, { name });
+    const { code } = await admin.post('/invites', { email: person.email, role });
+    const { id } = await person.post('/invites/accept', { code });
+    if (Object.keys(details).length > 0) await admin.patch(`/members/${id}`, details);
+    return { ...person, id };
+  }
+
+  return { organization, admin, types, join };
+}
