@@ -1,0 +1,67 @@
+import { formatCount, formatRange } from '@awaybook/rules/format';
+import { shortageWarning } from '@awaybook/rules/staffing/wording';
+import { useState } from 'react';
+import { useMe } from '../../hooks/useMe';
+import { Avatar } from '../ui/Avatar';
+import { Callout } from '../ui/Callout';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Status } from '../ui/Status';
+import { Tag } from '../ui/Tag';
+
+const SHOWN_AT_FIRST = 4;
+
+function OverlapRow({ overlap }) {
+  const { today } = useMe();
+  const { name, startDate, endDate, days, label, color, pending } = overlap;
+  const dates = formatRange(startDate, endDate, today);
+  return (
+    <Row
+      left={<Avatar name={name} size={32} />}
+      title={name}
+      subtitle={days === 0.5 ? `${dates}, half day` : dates}
+    >
+      <Stack row wrap gap="sm">
+        <Tag label={label} color={color} />
+        {pending && <Status label="Waiting" tone="warning" />}
+      </Stack>
+    </Row>
+  );
+}
+
+/** Who else is out during a request, and a warning where that leaves the team short. */
+export function TeamOutlook({ outlook, sayWhenClear }) {
+  const { today } = useMe();
+  const [showsAll, setShowsAll] = useState(false);
+  if (!outlook) return null;
+
+  const warning = shortageWarning(outlook, today);
+  const shown = showsAll ? outlook.overlaps : outlook.overlaps.slice(0, SHOWN_AT_FIRST);
+  const hidden = outlook.overlaps.length - shown.length;
+  return (
+    <>
+      {warning && (
+        <Callout tone="warning" icon="users" title={warning.title}>
+          {warning.message}
+        </Callout>
+      )}
+      {(shown.length > 0 || sayWhenClear) && (
+        <Group title="Who else is out">
+          {shown.length === 0 && <Row icon="users" title="Nobody else on these days" />}
+          {shown.map((overlap, index) => (
+            <OverlapRow key={index} overlap={overlap} />
+          ))}
+          {hidden > 0 && (
+            <Row
+              icon="chevron-down"
+              title={`Show ${formatCount(hidden, 'more absence')}`}
+              chevron={false}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </Group>
+      )}
+    </>
+  );
+}
