@@ -13,3 +13,22 @@ export const emailTaken = () =>
 
 export const commonPassword = field =>
   brokenRule('common_password', 'This password is too common. Try three unrelated words.', field);
+
+export const wrongPassword = () =>
+  brokenRule('wrong_password', 'That is not your password. Try again.', 'password');
+
+export const emailOfColleague = () =>
+  brokenRule(
+    'email_taken',
+    'Someone else in your organization has this address. Use another.',
+    'email',
+  );
+
+export const resetLinkExpired = () =>
+  brokenRule('reset_link_expired', 'This link has expired or has been used. Ask for a new one.');
+
+export const lastAdminStays = () =>
+  brokenRule(
+    'last_admin',
+    'You are the only admin who can sign in. Make someone else an admin first.',
+  );

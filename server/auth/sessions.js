@@ -25,3 +25,17 @@ export async function endSession(ctx) {
   await ctx.db.run(sql`delete from sessions where token_hash = ${ctx.session.tokenHash}`);
   await announceTo(ctx, [ctx.user.id], ['me']);
 }
+
+/** Ends every way into an account but the caller's own: devices, half-done sign-ins, reset links. */
+export async function revokeOtherAccess(ctx, userId) {
+  await ctx.db.run(sql`
+    delete from sessions
+    where user_id = ${userId} and token_hash is distinct from ${ctx.session?.tokenHash ?? null}`);
+  await revokeLinksAndChallenges(ctx, userId);
+  await announceTo(ctx, [userId], ['me']);
+}
+
+export async function revokeLinksAndChallenges({ db }, userId) {
+  await db.run(sql`delete from password_resets where user_id = ${userId}`);
+  await db.run(sql`delete from challenges where user_id = ${userId}`);
+}

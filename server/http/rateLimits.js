@@ -3,10 +3,21 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { DatabaseUnreachable } from '../db/database.js';
 import { digest } from '../secrets.js';
 
-/** Makes the function that counts a call against a route's limits, which all processes share. */
+function refuse(outcome) {
+  throw outcome instanceof Error
+    ? new DatabaseUnreachable(outcome)
+    : tooManyTries(Math.max(1, Math.ceil(outcome.msBeforeNext / 1000)));
+}
+
+/**
+ * Makes the function that counts a call against a route's limits, which all processes share, and
+ * then runs it. A `failuresOnly` limit counts first too, so that simultaneous guesses cannot slip
+ * past it, and gives the point back on success.
+ */
 export function rateLimiter(pool, limits) {
-  const counters = limits.map(({ name, points, minutes, by }) => ({
+  const counters = limits.map(({ name, points, minutes, by, failuresOnly }) => ({
     by,
+    failuresOnly,
     limiter: new RateLimiterPostgres({
       storeClient: pool,
       storeType: 'pool',
@@ -19,13 +30,15 @@ export function rateLimiter(pool, limits) {
     }),
   }));
 
-  return async (ctx, input) => {
-    for (const { by, limiter } of counters) {
-      await limiter.consume(digest(String(by(ctx, input))).toString('base64url')).catch(outcome => {
-        throw outcome instanceof Error
-          ? new DatabaseUnreachable(outcome)
-          : tooManyTries(Math.max(1, Math.ceil(outcome.msBeforeNext / 1000)));
-      });
+  return async (ctx, input, act) => {
+    const refunds = [];
+    for (const { by, failuresOnly, limiter } of counters) {
+      const key = digest(String(by(ctx, input))).toString('base64url');
+      await limiter.consume(key).catch(refuse);
+      if (failuresOnly) refunds.push(() => limiter.reward(key));
     }
+    const answer = await act();
+    await Promise.allSettled(refunds.map(refund => refund()));
+    return answer;
   };
 }

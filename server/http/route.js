@@ -5,7 +5,7 @@
  *   caller        anyone, user, member (the default), approver or admin
  *   params, query, body   zod schemas
  *   uploadBytes   takes the body as a file of at most this size, in place of JSON
- *   limits        rate limits: [{ name, points, minutes, by: (ctx, input) => key }]
+ *   limits        rate limits: [{ name, points, minutes, by: (ctx, input) => key, failuresOnly }]
  *   transaction   on for every method but GET; the answer follows the commit
  *   exclusive     the write has the organization to itself
  *   dryRun        offers ?dryRun=true, which does everything and then rolls it back

@@ -42,7 +42,7 @@ async function send(route, settings, req, res, answer) {
 
 export function serveRoute(route, services) {
   const readInput = inputReader(route);
-  const countCall = rateLimiter(services.pool, route.limits);
+  const withinLimits = rateLimiter(services.pool, route.limits);
 
   return async (req, res) => {
     const now = services.clock.now();
@@ -53,10 +53,9 @@ export function serveRoute(route, services) {
 
     const ctx = { ...services, ...caller, now, ip: req.ip };
     const input = await readInput(req, res);
-    await countCall(ctx, input);
-    const answer = await (route.transaction
-      ? actInTransaction(route, ctx, input, token)
-      : route.handle(ctx, input));
+    const answer = await withinLimits(ctx, input, () =>
+      route.transaction ? actInTransaction(route, ctx, input, token) : route.handle(ctx, input),
+    );
     await send(route, services.settings, req, res, answer);
   };
 }

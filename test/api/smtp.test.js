@@ -1,0 +1,68 @@
+// The production entry, as a process of its own, sends to a real SMTP listener on loopback.
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { after, before, test } from 'node:test';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { createScratchDatabase } from '../../dev/database.js';
+import { signUp } from '../support/people.js';
+import { freePort, startServerProcess } from '../support/serverProcess.js';
+import { waitFor } from '../support/waitFor.js';
+
+let database, server, smtpPort;
+
+before(async () => {
+  database = await createScratchDatabase('test');
+  smtpPort = await freePort();
+  server = await startServerProcess(database, {
+    env: { SMTP_URL: `smtp://127.0.0.1:${smtpPort}` },
+  });
+});
+
+after(async () => {
+  await server.stop();
+  await database.drop();
+});
+
+/** Listens until the test ends, and gives a function that waits for the first message. */
+async function listenForMail(t) {
+  const received = [];
+  const listener = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, _session, done) {
+      received.push(await simpleParser(stream));
+      done();
+    },
+  });
+  await once(listener.listen(smtpPort, '127.0.0.1'), 'listening');
+  t.after(() => new Promise(resolve => listener.close(resolve)));
+  return () => waitFor(() => received[0]);
+}
+
+async function forgetPassword() {
+  const { email } = await signUp(server);
+  await server.anonymous.post('/auth/forgot-password', { email });
+  return email;
+}
+
+test('a reset link arrives by SMTP, and is not in the log', async t => {
+  const firstMail = await listenForMail(t);
+  const email = await forgetPassword();
+  const { from, to, subject, text } = await firstMail();
+  assert.deepEqual(
+    [from.text, to.text, subject],
+    ['awaybook@example.com', email, 'Choose a new Awaybook password'],
+  );
+
+  const [, address, token] = text.match(/(http\S+)\?token=(\S{43})/);
+  assert.equal(address, `${server.url}/reset-password`);
+  assert.ok(!server.output().includes(token));
+});
+
+test('mail waits for an SMTP server that comes up late', async t => {
+  const email = await forgetPassword();
+  await waitFor(() => server.output().includes('ECONNREFUSED'));
+  const firstMail = await listenForMail(t);
+  assert.equal((await firstMail()).to.text, email);
+});
