@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider, useSelector } from 'react-redux';
+import { CrashGuard } from './components/shell/CrashGuard';
+import { Launch } from './components/shell/Launch';
+import { Overlays } from './components/ui/Overlays';
+import { useConnectionWatch } from './hooks/useConnectionWatch';
+import { Navigation } from './navigation/Navigation';
+import { PlatformContext, usePlatform } from './platform/PlatformContext';
+import { useGetMeQuery } from './services/session.service';
+import { selectAccountId, selectStarted } from './store/session/slice';
+import { startStore } from './store/startStore';
+import { useTheme } from './theme/useTheme';
+
+function StoreProvider({ children }) {
+  const platform = usePlatform();
+  const [{ store, failure }, setRunning] = useState({});
+
+  useEffect(() => {
+    const running = startStore(platform);
+    setRunning(running);
+    running.started.catch(error => setRunning({ failure: error }));
+    return running.stop;
+  }, [platform]);
+
+  if (failure) throw failure;
+  return store ? <Provider store={store}>{children}</Provider> : <Launch />;
+}
+
+function Session() {
+  const started = useSelector(selectStarted);
+  useGetMeQuery(undefined, { skip: !useSelector(selectAccountId) });
+  useConnectionWatch();
+  return started ? <Navigation /> : <Launch />;
+}
+
+/** The whole app. `platform` is what the phone's or the browser's entry point hands in. */
+export function App({ platform }) {
+  const { dark } = useTheme();
+  return (
+    <PlatformContext value={platform}>
+      <SafeAreaProvider>
+        <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+        <CrashGuard>
+          <StoreProvider>
+            <Session />
+            <Overlays />
+          </StoreProvider>
+        </CrashGuard>
+      </SafeAreaProvider>
+    </PlatformContext>
+  );
+}

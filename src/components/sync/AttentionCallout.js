@@ -1,0 +1,21 @@
+import { formatCount } from '@awaybook/rules/format';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { selectRefusedChanges } from '../../store/queue/slice';
+import { Callout } from '../ui/Callout';
+
+/** Points to the entries that the server refused, for as long as there are any. */
+export function AttentionCallout() {
+  const navigation = useNavigation();
+  const count = useSelector(selectRefusedChanges).length;
+  if (count === 0) return null;
+  return (
+    <Callout
+      tone="warning"
+      title={`${formatCount(count, 'entry needs', 'entries need')} attention`}
+      action={{ label: 'Review', onPress: () => navigation.navigate('NeedsAttention') }}
+    >
+      What you entered couldn’t be saved, so it doesn’t count yet.
+    </Callout>
+  );
+}

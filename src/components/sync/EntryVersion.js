@@ -1,0 +1,50 @@
+import { formatDate } from '@awaybook/rules/format';
+import { View } from 'react-native';
+import { useMe } from '../../hooks/useMe';
+import { makeStyles } from '../../theme/makeStyles';
+import { Text } from '../ui/Text';
+
+function timesOf({ start, end, endsNextDay }) {
+  if (!end) return `From ${start}`;
+  return `${start} – ${end}${endsNextDay ? ' next day' : ''}`;
+}
+
+function Details({ entry }) {
+  const { today } = useMe();
+  return (
+    <>
+      <Text variant="heading">{timesOf(entry)}</Text>
+      <Text variant="small">{formatDate(entry.date, today)}</Text>
+      <Text variant="small">
+        {entry.breakMinutes ? `${entry.breakMinutes} min break` : 'No break'}
+      </Text>
+      <Text variant="small">{entry.location === 'home' ? 'At home' : 'At the office'}</Text>
+      {entry.note ? <Text variant="small">“{entry.note}”</Text> : null}
+    </>
+  );
+}
+
+/** One side of a comparison. `instead` is shown where that side has no entry. */
+export function EntryVersion({ label, entry, instead, mine }) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={[styles.version, mine && styles.mine]}>
+      <Text variant="label" tone={mine ? 'accent' : undefined} style={styles.label}>
+        {label}
+      </Text>
+      {entry ? <Details entry={entry} /> : <Text variant="heading">{instead}</Text>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  version: {
+    flex: 1,
+    gap: 2,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.page,
+  },
+  mine: { backgroundColor: colors.accentSoft },
+  label: { marginBottom: space.xs },
+}));

@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectOffline } from '../store/connection';
+
+export const useOffline = () => useSelector(selectOffline);

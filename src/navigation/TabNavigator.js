@@ -1,0 +1,77 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWaitingCounts } from '../components/shell/useWaitingCounts';
+import { Icon } from '../components/ui/Icon';
+import { useLayout } from '../hooks/useLayout';
+import { makeStyles } from '../theme/makeStyles';
+import { useTheme } from '../theme/useTheme';
+import { TABS } from './destinations';
+import { routeNamed } from './routes';
+import { inScreenFrame, SCREENS } from './ScreenFrame';
+
+const Tabs = createBottomTabNavigator();
+
+const BAR_HEIGHT = 58;
+
+const noTabBar = () => null;
+
+function optionsFor({ label, icon }, count) {
+  return {
+    title: label,
+    tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
+    tabBarBadge: count > 99 ? '99+' : count || undefined,
+    tabBarAccessibilityLabel: count ? `${label}, ${count} waiting` : label,
+  };
+}
+
+export function TabNavigator() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { wide } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const waiting = useWaitingCounts();
+  const counts = { ...waiting, More: waiting.Approvals };
+
+  return (
+    <Tabs.Navigator
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      tabBar={wide ? noTabBar : undefined}
+      screenLayout={inScreenFrame}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.inkFaint,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+      }}
+    >
+      {TABS.filter(tab => routeNamed(tab.name)).map(tab => (
+        <Tabs.Screen
+          key={tab.name}
+          name={tab.name}
+          component={SCREENS[tab.name]}
+          options={optionsFor(tab, counts[tab.name])}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+    elevation: 0,
+  },
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '600' },
+  badge: {
+    fontSize: 11,
+    fontWeight: '600',
+    color: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,44 @@
+import { accountRoutes } from './account';
+import { approvalsRoutes } from './approvals';
+import { balancesRoutes } from './balances';
+import { hoursRoutes } from './hours';
+import { insightsRoutes } from './insights';
+import { peopleRoutes } from './people';
+import { requestsRoutes } from './requests';
+import { shellRoutes } from './shell';
+
+/**
+ * Every screen, as `{name, path, title, load, access?, form?}`. A `form` opens over the screen
+ * beneath it. `access` is a key of STAGES_BY_ACCESS, and 'member' where it is left out.
+ */
+export const ROUTES = [
+  ...shellRoutes,
+  ...accountRoutes,
+  ...hoursRoutes,
+  ...requestsRoutes,
+  ...balancesRoutes,
+  ...peopleRoutes,
+  ...approvalsRoutes,
+  ...insightsRoutes,
+];
+
+export const routeNamed = name => ROUTES.find(route => route.name === name);
+
+/** A person is signed out, a newcomer who has no organization yet, or a member. */
+export function stageOf({ user, member }) {
+  if (member) return 'member';
+  return user ? 'newcomer' : 'signedOut';
+}
+
+const STAGES_BY_ACCESS = {
+  anyone: ['signedOut', 'newcomer', 'member'],
+  signedOut: ['signedOut'],
+  newcomer: ['newcomer'],
+  signedIn: ['newcomer', 'member'],
+  member: ['member'],
+  // Any member may follow such an address, and is then told that the screen is not for them.
+  approver: ['member'],
+  admin: ['member'],
+};
+
+export const existsAt = (stage, { access = 'member' }) => STAGES_BY_ACCESS[access].includes(stage);

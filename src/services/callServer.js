@@ -1,0 +1,29 @@
+import { connectionFound, connectionLost, selectOffline } from '../store/connection';
+import { selectAccountId, selectToken, signInRefused } from '../store/session/slice';
+
+/** Calls the server as whoever is signed in, and notes what the answer says of the connection. */
+export const callServer =
+  (config, formerToken) =>
+  async (dispatch, getState, { http }) => {
+    const token = formerToken ?? selectToken(getState());
+    const accountId = selectAccountId(getState());
+    const result = await http({
+      ...config,
+      headers: {
+        ...config.headers,
+        Authorization: token && `Bearer ${token}`,
+        // Tabs share one cookie, so this stops an old tab from acting as the next person.
+        'X-Account': accountId,
+      },
+    });
+    if (config.signal?.aborted) return result;
+
+    const offline = Boolean(result.error?.offline);
+    if (offline !== selectOffline(getState())) {
+      dispatch(offline ? connectionLost() : connectionFound());
+    }
+    if (result.error?.status === 401 && accountId && accountId === selectAccountId(getState())) {
+      dispatch(signInRefused());
+    }
+    return result;
+  };

@@ -1,0 +1,28 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { editShelf, shelfRead } from './device/shelves';
+import { sessionClosed, sessionOpened } from './session/slice';
+
+const newestFirst = drafts => [...drafts].sort((a, b) => b.savedAt - a.savedAt);
+
+/** Forms that were filled in and not sent, as `{id, kind, values, savedAt}`. */
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: [],
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(sessionOpened, (_drafts, { payload }) => newestFirst(payload.drafts))
+      .addCase(sessionClosed, () => [])
+      .addCase(shelfRead, (drafts, { payload }) =>
+        payload.name === 'drafts' ? newestFirst(payload.records) : drafts,
+      ),
+});
+
+export const selectDrafts = draftsSlice.selectSlice;
+
+// A draft is a courtesy: the form still holds its values if the device can't store them.
+const editDrafts = edit => dispatch => dispatch(editShelf('drafts', edit)).catch(() => {});
+
+export const keepDraft = draft => editDrafts(shelf => shelf.put({ ...draft, savedAt: Date.now() }));
+
+export const discardDraft = id => editDrafts(shelf => shelf.remove([id]));

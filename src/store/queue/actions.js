@@ -1,0 +1,83 @@
+import { v4 as makeUuid } from 'uuid';
+import { editShelf } from '../device/shelves';
+import { selectMemberId } from '../session/slice';
+import { baseVersionOf, nextChangeId } from './changes';
+import { sendWaiting } from './send';
+import { changeQueued, selectChanges, selectRefusedChanges, selectUnsentCount } from './slice';
+
+const NOT_STORED = 'This device couldn’t store the entry. Free up some space and try again.';
+
+const valuesOf = ({ date, start, end, breakMinutes, location, note, endsNextDay }) => ({
+  date,
+  start,
+  end,
+  breakMinutes,
+  location,
+  note,
+  endsNextDay,
+});
+
+const basisOf = entry => ({
+  entryId: entry.id,
+  memberId: entry.memberId,
+  version: entry.version,
+  after: entry.changeId,
+  original: entry.unsent ? undefined : entry,
+});
+
+const enqueue = fields => async (dispatch, getState) => {
+  const id = nextChangeId(selectChanges(getState()), Date.now(), makeUuid());
+  const change = { deletes: false, ...fields, id, status: 'waiting' };
+  try {
+    await dispatch(editShelf('changes', shelf => shelf.put(change)));
+  } catch (cause) {
+    throw new Error(NOT_STORED, { cause });
+  }
+  dispatch(changeQueued());
+  return change.entryId;
+};
+
+/**
+ * Stores an entry on the device and resolves with its id; sending follows. `entry` is the one being
+ * edited, as it was shown when the person opened it.
+ */
+export const saveEntry =
+  ({ values, entry, memberId }) =>
+  (dispatch, getState) => {
+    const basis = entry
+      ? basisOf(entry)
+      : { entryId: makeUuid(), memberId: memberId ?? selectMemberId(getState()) };
+    return dispatch(enqueue({ ...basis, values: valuesOf(values) }));
+  };
+
+export const deleteEntry = entry =>
+  enqueue({ ...basisOf(entry), values: valuesOf(entry), deletes: true });
+
+/** Sends what waits, and resolves with how many entries are still unsent or were just refused. */
+export const sendEntriesNow = () => async (dispatch, getState) => {
+  const earlier = new Set(selectRefusedChanges(getState()).map(change => change.id));
+  await dispatch(sendWaiting());
+  return {
+    unsent: selectUnsentCount(getState()),
+    refused: selectRefusedChanges(getState()).filter(change => !earlier.has(change.id)).length,
+  };
+};
+
+export const discardChange = change => editShelf('changes', shelf => shelf.remove([change.id]));
+
+function basisForRetry(change, changes) {
+  const { conflict, current } = change.refusal;
+  if (!conflict) return { version: baseVersionOf(change, changes), original: current };
+  // The server never brings a deleted entry back, so the person's version becomes a new one.
+  return current ? { version: current.version, original: current } : { entryId: makeUuid() };
+}
+
+/** Queues a refused change again, as it was or with new `values`, on top of the server's version. */
+export const applyAgain =
+  (change, values = change.values) =>
+  async (dispatch, getState) => {
+    const { entryId, memberId, deletes } = change;
+    const basis = basisForRetry(change, selectChanges(getState()));
+    await dispatch(enqueue({ entryId, memberId, deletes, values: valuesOf(values), ...basis }));
+    await dispatch(discardChange(change));
+  };

@@ -1,0 +1,63 @@
+import { api } from '../../services/api';
+import { callServer } from '../../services/callServer';
+import { editShelf, readShelf } from '../device/shelves';
+import { selectAccountId } from '../session/slice';
+import { baseVersionOf, isWaiting } from './changes';
+import { selectChanges } from './slice';
+
+// Any other failure says nothing against the entry itself, so it is tried again.
+const REFUSALS = [400, 403, 404, 409, 413, 422];
+
+function requestFor({ entryId, memberId, deletes, values }, version) {
+  const url = `/entries/${entryId}`;
+  return deletes
+    ? { url, method: 'DELETE', params: { version } }
+    : { url, method: 'PUT', data: { ...values, memberId, version } };
+}
+
+/** Sends one change. Resolves with what became of it, or with null if it has to wait. */
+const deliver = change => async (dispatch, getState) => {
+  const version = baseVersionOf(change, selectChanges(getState()));
+  // With no version, the server never accepted the entry that is being deleted.
+  if (change.deletes && !version) return { status: 'superseded' };
+
+  const { data, error } = await dispatch(callServer(requestFor(change, version)));
+  if (change.deletes && (!error || error.status === 404)) return { status: 'sent', saved: null };
+  if (data?.id === change.entryId) return { status: 'sent', saved: data };
+  if (!REFUSALS.includes(error?.status)) return null;
+
+  // The person has edited it again since, and only their latest version matters.
+  if (selectChanges(getState()).some(other => other.after === change.id)) {
+    return { status: 'superseded' };
+  }
+  const conflict = error.status === 409;
+  const current = conflict ? error.current : change.original;
+  return { status: 'refused', refusal: { message: error.message, conflict, current } };
+};
+
+/**
+ * Sends the waiting changes in order, until one gets no answer. A change is rewritten only after
+ * the server has answered, so a crash at any point leads to a repeat, which the server accepts.
+ */
+export const sendWaiting =
+  () =>
+  (dispatch, getState, { tabs }) => {
+    const accountId = selectAccountId(getState());
+    const next = () =>
+      accountId === selectAccountId(getState()) && selectChanges(getState()).find(isWaiting);
+
+    async function sendAll() {
+      await dispatch(readShelf('changes', accountId));
+      let settledAny = false;
+      for (let change = next(); change; change = next()) {
+        const outcome = await dispatch(deliver(change));
+        if (!outcome) break;
+        const settled = { ...change, ...outcome, settledAt: Date.now() };
+        await dispatch(editShelf('changes', shelf => shelf.put(settled), accountId));
+        settledAny = true;
+      }
+      if (settledAny) dispatch(api.util.invalidateTags(['weeks']));
+    }
+
+    return tabs.takeTurn(sendAll);
+  };
