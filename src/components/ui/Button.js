@@ -55,6 +55,7 @@ export function Button({
 const useStyles = makeStyles(({ space, radius }) => ({
   button: {
     minHeight: TARGET,
+    minWidth: 88,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
@@ -65,7 +66,7 @@ const useStyles = makeStyles(({ space, radius }) => ({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  small: { paddingHorizontal: space.md, gap: 6 },
+  small: { minWidth: TARGET, paddingHorizontal: space.md, gap: 6 },
   disabled: { opacity: 0.45 },
   title: { flexShrink: 1, textAlign: 'center' },
 }));

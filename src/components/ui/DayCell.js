@@ -44,7 +44,7 @@ export function DayCell({
       activeStyle={selected ? styles.selected : undefined}
     >
       <Text
-        variant={muted ? 'body' : 'heading'}
+        variant={muted ? 'body' : 'strong'}
         tone={muted ? 'faint' : undefined}
         style={selected && styles.selectedNumber}
       >

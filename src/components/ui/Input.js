@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { useBoxStyles } from './useBoxStyles';
+
+const IN_BROWSER = Platform.OS === 'web';
 
 export function Input({
   label,
@@ -13,6 +15,7 @@ export function Input({
   onFocus,
   onBlur,
   onSubmitEditing,
+  selectTextOnFocus,
   style,
   ...props
 }) {
@@ -33,6 +36,7 @@ export function Input({
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
+        selectTextOnFocus={selectTextOnFocus && !IN_BROWSER}
         readOnly={disabled}
         placeholderTextColor={colors.inkFaint}
         {...props}
@@ -40,6 +44,8 @@ export function Input({
         onSubmitEditing={() => onSubmitEditing?.()}
         onFocus={event => {
           setFocused(true);
+          // react-native-web would select after a delay, swallowing a quick typist's first key.
+          if (selectTextOnFocus && IN_BROWSER) event.target.select();
           onFocus?.(event);
         }}
         onBlur={event => {

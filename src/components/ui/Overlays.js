@@ -7,16 +7,16 @@ import { ToastHost } from './ToastHost';
 // So toasts and confirmations are drawn by the top modal, and by the root when none is open.
 const modals = createLayers();
 
-function Hosts() {
+function Hosts({ toastAt }) {
   const question = openQuestion.useValue();
   return (
     <>
       {question && <ConfirmSheet {...question} />}
-      <ToastHost />
+      <ToastHost position={toastAt} />
     </>
   );
 }
 
-export const Overlays = () => modals.useIsEmpty() && <Hosts />;
+export const Overlays = () => modals.useIsEmpty() && <Hosts toastAt="bottom" />;
 
-export const ModalOverlays = () => modals.useIsTop() && <Hosts />;
+export const ModalOverlays = () => modals.useIsTop() && <Hosts toastAt="top" />;

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
@@ -29,6 +29,7 @@ export function Page({
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined && !wide;
   const homeBar = aboveTabs ? 0 : insets.bottom;
+  const [scrolled, setScrolled] = useState(false);
   const pinned = Boolean(footer) && !wide;
 
   const gutter = wide ? space.xxl : Math.max(space.lg, insets.left, insets.right);
@@ -48,7 +49,13 @@ export function Page({
         </PageHeader>
       </View>
       {scroll ? (
-        <Scroller onRefresh={onRefresh} contentContainerStyle={[body, styles.sections]}>
+        <Scroller
+          onRefresh={onRefresh}
+          onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
+          scrollEventThrottle={100}
+          style={[styles.scroller, scrolled && styles.scrolled]}
+          contentContainerStyle={[body, styles.sections]}
+        >
           {children}
         </Scroller>
       ) : (
@@ -64,6 +71,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
   column: { width: '100%', alignSelf: 'center' },
   header: { paddingTop: space.md, paddingBottom: space.sm },
   wideHeader: { paddingTop: space.xl, paddingBottom: space.lg },
+  scroller: { borderTopWidth: 1, borderColor: 'transparent' },
+  scrolled: { borderColor: colors.line },
   sections: { gap: 20 },
   filling: { flex: 1, gap: space.md },
 }));

@@ -24,6 +24,6 @@ export function ProgressBar({ value, max, label, tone = 'accent', color }) {
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  track: { borderRadius: radius.pill, backgroundColor: colors.sunken },
+  track: { marginVertical: 2, borderRadius: radius.pill, backgroundColor: colors.sunken },
   fill: { height: 6, borderRadius: radius.pill },
 }));

@@ -1,40 +1,22 @@
-import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
-import Modal from 'react-native-modal';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
+import { usePlatform } from '../../platform/PlatformContext';
 import { makeStyles } from '../../theme/makeStyles';
-import { createLayers } from '../../utils/createLayers';
 
 const WIDTHS = { small: 420, medium: 540, large: 820 };
-const RISE = { from: { translateY: 12 }, to: { translateY: 0 } };
-
-const sheets = createLayers();
 
 /** An open panel over a dimmed screen: along the bottom of a phone, in the middle of a desktop. */
 export function SheetFrame({ label, size = 'medium', tall, onClose, overlay, children }) {
   const styles = useStyles();
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
-  const isTop = sheets.useIsTop();
+  const { SheetModal } = usePlatform();
   const shape = wide
     ? [styles.dialog, { maxWidth: WIDTHS[size] }]
     : [styles.sheet, { marginTop: insets.top + 24, paddingBottom: insets.bottom }];
   return (
-    <Modal
-      isVisible
-      aria-label={label}
-      aria-hidden={Platform.OS === 'web' && !isTop}
-      animationIn={wide ? RISE : 'slideInUp'}
-      animationInTiming={wide ? 120 : 220}
-      backdropTransitionInTiming={120}
-      backdropOpacity={1}
-      customBackdrop={<View style={styles.scrim} />}
-      useNativeDriver={Platform.OS !== 'web'}
-      onBackButtonPress={onClose}
-      statusBarTranslucent
-      navigationBarTranslucent
-      style={styles.modal}
-    >
+    <SheetModal label={label} centred={wide} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>
         <View
           tabIndex={-1}
@@ -47,13 +29,11 @@ export function SheetFrame({ label, size = 'medium', tall, onClose, overlay, chi
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.outside} />
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </SheetModal>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow }) => ({
-  modal: { margin: 0 },
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   centred: { justifyContent: 'center' },
   outside: { position: 'absolute', inset: 0, cursor: 'auto' },

@@ -4,11 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
-import { Button } from './Button';
+import { TARGET, themes } from '../../theme/tokens';
 import { TONE_ICONS } from './Callout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { hideToast, resumeToast } from './toast';
+import { Touchable } from './Touchable';
+
+// Toasts are dark in both themes, to stand out from the white groups under them.
+const { colors, tones } = themes.dark;
 
 // Clears a phone's tab bar and the main button pinned above it.
 const ABOVE_BARS = 140;
@@ -27,12 +31,18 @@ function Notice({ message, tone, action }) {
   return (
     <View style={styles.toast}>
       <View style={styles.words}>
-        <Icon name={TONE_ICONS[tone]} tone={tone} />
+        <Icon name={TONE_ICONS[tone]} color={tones[tone].ink} />
         <Text variant="strong" style={styles.message}>
           {message}
         </Text>
       </View>
-      {action ? <Button variant="quiet" title={action.label} onPress={act} /> : null}
+      {action ? (
+        <Touchable onPress={act} style={styles.action} activeStyle={styles.activeAction}>
+          <Text variant="heading" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      ) : null}
     </View>
   );
 }
@@ -47,7 +57,7 @@ function LiveRegion({ isVisible, props }) {
 
 const config = { notice: toast => <LiveRegion {...toast} /> };
 
-export function ToastHost() {
+export function ToastHost({ position }) {
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   useEffect(resumeToast, []);
@@ -55,23 +65,25 @@ export function ToastHost() {
     <Toast
       config={config}
       type="notice"
-      position="bottom"
+      position={position}
+      topOffset={insets.top + 8}
       bottomOffset={wide ? 32 : ABOVE_BARS + insets.bottom}
     />
   );
 }
 
 // Taps go through everything but the action, so a toast never blocks the screen under it.
-const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
-  region: { maxWidth: 520, marginHorizontal: space.lg, pointerEvents: 'box-none' },
+const useStyles = makeStyles(({ space, radius, shadow }) => ({
+  region: { maxWidth: '100%', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   toast: {
+    maxWidth: 520,
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.xs,
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.sunken,
     boxShadow: shadow.high,
     pointerEvents: 'box-none',
   },
@@ -83,5 +95,13 @@ const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
     padding: space.md,
     pointerEvents: 'none',
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, color: colors.ink },
+  action: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+  },
+  activeAction: { backgroundColor: colors.pressed },
+  actionLabel: { color: colors.accent },
 }));
