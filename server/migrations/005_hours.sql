@@ -5,7 +5,9 @@ create table weeks (
   monday date not null check (extract(isodow from monday) = 1),
   status text not null default 'draft'
     check (status in ('draft', 'submitted', 'approved', 'rejected')),
-  -- Set when the week is submitted. The target follows later changes to leave and holidays.
+  -- Rises with each change of status, so that a decision can name the week that was seen.
+  version integer not null default 0,
+  -- Set while the week is locked. An approved week's target follows changes to leave and holidays.
   worked_minutes integer,
   target_minutes integer,
   reviewer_id uuid,
@@ -50,3 +52,4 @@ create table deleted_entries (
   id uuid primary key,
   member_id uuid not null references members on delete cascade
 );
+create index on deleted_entries (member_id);

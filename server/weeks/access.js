@@ -1,0 +1,22 @@
+import { weekRange } from '@awaybook/rules/dates';
+import { assertNearToday } from '@awaybook/rules/limits';
+import { needsReviewer } from '../access/routing.js';
+
+/** The Monday of a week that holds at least one date within reach. */
+export function mondayWithinReach(isoWeek, today) {
+  const { from, to } = weekRange(isoWeek);
+  assertNearToday({ isoWeek: from < today ? to : from }, today);
+  return from;
+}
+
+/** A deputy, and an approver who stands in for a missing second admin, see less of a week. */
+export const isMaskedFor = ({ isSelf, manages }) => !isSelf && !manages;
+
+/** Its reviewer may reopen an approved week, and its owner only where there was or is none. */
+export async function mayReopen(ctx, standing, { reviewerId, status }) {
+  if (standing.isSelf) {
+    return (status === 'approved' && !reviewerId) || !(await needsReviewer(ctx, ctx.member.id));
+  }
+  const decidedIt = reviewerId === ctx.member.id;
+  return standing.manages || (decidedIt && standing.mayDecide({ confidential: false }));
+}

@@ -1,0 +1,60 @@
+import { notAllowed } from '@awaybook/rules/errors/general';
+import { statusAfter } from '@awaybook/rules/hours/weekStates';
+import { needsReviewer } from '../access/routing.js';
+import { memberToActFor, memberToDecideFor, standingTowards } from '../access/standing.js';
+import { recordHistory } from '../history/history.js';
+import { isMaskedFor, mayReopen, mondayWithinReach } from './access.js';
+import { presentWeek } from './present.js';
+import { ensureWeek, writeStatus } from './queries.js';
+import { tellOfWeek } from './tell.js';
+
+async function loadWeek(ctx, member, isoWeek, { masked } = {}) {
+  const row = await ensureWeek(ctx, member.id, mondayWithinReach(isoWeek, ctx.today));
+  return presentWeek(ctx, { ...row, masked });
+}
+
+async function move(ctx, week, { action, ...outcome }) {
+  const moved = { ...week, ...(await writeStatus(ctx, week, outcome)) };
+  await recordHistory(ctx, [{ subjectId: week.id, action, comment: outcome.comment }]);
+  await tellOfWeek(ctx, moved, action);
+  return moved;
+}
+
+export async function submitWeek(ctx, isoWeek, { memberId, version }) {
+  const member = await memberToActFor(ctx, memberId);
+  const week = await loadWeek(ctx, member, isoWeek);
+  const waiting = statusAfter('submit', week, version);
+  const status = (await needsReviewer(ctx, member.id)) ? waiting : 'approved';
+  return move(ctx, week, { action: 'submitted', status });
+}
+
+export async function withdrawWeek(ctx, isoWeek, { memberId, version }) {
+  const member = await memberToActFor(ctx, memberId);
+  const week = await loadWeek(ctx, member, isoWeek);
+  return move(ctx, week, { action: 'withdrawn', status: statusAfter('withdraw', week, version) });
+}
+
+const reviewBy = (ctx, comment) => ({ reviewerId: ctx.member.id, comment: comment || null });
+
+const decide =
+  step =>
+  async (ctx, isoWeek, { memberId, version, comment }) => {
+    const member = await memberToDecideFor(ctx, memberId);
+    const masked = isMaskedFor(await standingTowards(ctx, member.id));
+    const week = await loadWeek(ctx, member, isoWeek, { masked });
+    const status = statusAfter(step, week, version);
+    return move(ctx, week, { action: status, status, ...reviewBy(ctx, comment) });
+  };
+
+export const approveWeek = decide('approve');
+export const rejectWeek = decide('reject');
+
+export async function reopenWeek(ctx, isoWeek, { memberId, version, comment }) {
+  const standing = await standingTowards(ctx, memberId, { lock: true });
+  const week = await loadWeek(ctx, standing.member, isoWeek, { masked: isMaskedFor(standing) });
+  if (!(await mayReopen(ctx, standing, week))) {
+    throw notAllowed('Only the approver or an admin can reopen this week.');
+  }
+  const status = statusAfter('reopen', week, version);
+  return move(ctx, week, { action: 'reopened', status, ...reviewBy(ctx, comment) });
+}

@@ -1,0 +1,75 @@
+import { mondayOf } from '@awaybook/rules/dates';
+import { isLocked } from '@awaybook/rules/hours/weekStates';
+import { json, sql, when } from '../db/sql.js';
+
+/** A week `w`, as presentWeeks takes it. */
+export const WEEK_COLUMNS = sql`
+  w.id, w.member_id, w.monday, w.status, w.version, w.reviewer_id, w.comment, w.waiting_since,
+  (select name from members where id = w.member_id) as member_name,
+  (select name from members where id = w.reviewer_id) as reviewer_name`;
+
+/** A week is stored from its first entry or its submission on. Until then it is this. */
+export const blankWeek = (member, monday) => ({
+  id: null,
+  memberId: member.id,
+  monday,
+  status: 'draft',
+  version: 0,
+  reviewerId: null,
+  comment: null,
+  waitingSince: null,
+  memberName: member.name,
+  reviewerName: null,
+});
+
+export const findWeek = ({ db }, memberId, monday) =>
+  db.one(sql`
+    select ${WEEK_COLUMNS} from weeks w where w.member_id = ${memberId} and w.monday = ${monday}`);
+
+/** The member must be locked. */
+export const ensureWeek = async (ctx, memberId, monday) =>
+  (await findWeek(ctx, memberId, monday)) ??
+  ctx.db.one(sql`
+    insert into weeks as w (org_id, member_id, monday)
+    values (${ctx.org.id}, ${memberId}, ${monday}) returning ${WEEK_COLUMNS}`);
+
+/** Newest first, leaving out drafts whose entries have all been deleted. */
+export const weeksOf = ({ db }, memberId, { before, limit }) =>
+  db.all(sql`
+    select ${WEEK_COLUMNS} from weeks w
+    where w.member_id = ${memberId} ${when(before, sql`and w.monday < ${before}`)}
+      and (w.status <> 'draft' or (select true from entries where week_id = w.id limit 1))
+    order by w.monday desc limit ${limit}`);
+
+export function writeStatus({ db, now }, week, { status, reviewerId = null, comment = null }) {
+  const ifLocked = minutes => (isLocked(status) ? minutes : null);
+  return db.one(sql`
+    update weeks w set status = ${status}, version = version + 1,
+      reviewer_id = ${reviewerId}, comment = ${comment},
+      worked_minutes = ${ifLocked(week.workedMinutes)},
+      target_minutes = ${ifLocked(week.targetMinutes)},
+      waiting_since = ${status === 'submitted' ? now : null}
+    where w.id = ${week.id} returning ${WEEK_COLUMNS}`);
+}
+
+/** The approved weeks that touch a range, each with its stored target and its minutes by date. */
+export function approvedWeeks({ db, org }, { memberIds, from, to }) {
+  const members = memberIds ?? sql`array(select id from members where org_id = ${org.id})`;
+  return db.all(sql`
+    select ${WEEK_COLUMNS}, w.target_minutes,
+      (select json_object_agg(date, minutes) from (
+        select date, sum(minutes) as minutes from entries where week_id = w.id group by date
+      ) days) as worked_by_date
+    from weeks w
+    where w.member_id = any(${members}) and w.status = 'approved'
+      ${when(from, sql`and w.monday >= ${from && mondayOf(from)}`)}
+      ${when(to, sql`and w.monday <= ${to}`)}
+    order by w.monday`);
+}
+
+export const writeTargets = ({ db }, weeks) =>
+  db.run(sql`
+    update weeks w set target_minutes = changed.minutes
+    from jsonb_to_recordset(${json(weeks.map(({ id, target }) => ({ id, minutes: target })))})
+      as changed (id uuid, minutes integer)
+    where w.id = changed.id`);

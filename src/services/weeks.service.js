@@ -1,0 +1,38 @@
+import { api, pagedQuery } from './api';
+
+const weekStep = (build, step) =>
+  build.mutation({
+    query: ({ isoWeek, ...data }) => ({ url: `/weeks/${isoWeek}/${step}`, method: 'POST', data }),
+    invalidatesTags: ['weeks', 'approvals', 'balances', 'reports'],
+  });
+
+// Entries are written through the device's queue (store/queue), so only reads of them are here.
+export const {
+  useGetWeekQuery,
+  useGetWeeksInfiniteQuery,
+  useGetRecentEntriesQuery,
+  useSubmitWeekMutation,
+  useWithdrawWeekMutation,
+  useApproveWeekMutation,
+  useRejectWeekMutation,
+  useReopenWeekMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getWeek: build.query({
+      query: ({ isoWeek, memberId }) => ({ url: `/weeks/${isoWeek}`, params: { memberId } }),
+      providesTags: ['weeks'],
+      extraOptions: { keepOffline: true },
+    }),
+    getWeeks: build.infiniteQuery({ ...pagedQuery('/weeks'), providesTags: ['weeks'] }),
+    getRecentEntries: build.query({
+      query: ({ memberId }) => ({ url: '/entries/recent', params: { memberId } }),
+      providesTags: ['weeks'],
+      extraOptions: { keepOffline: true },
+    }),
+    submitWeek: weekStep(build, 'submit'),
+    withdrawWeek: weekStep(build, 'withdraw'),
+    approveWeek: weekStep(build, 'approve'),
+    rejectWeek: weekStep(build, 'reject'),
+    reopenWeek: weekStep(build, 'reopen'),
+  }),
+});
