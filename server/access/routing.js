@@ -35,17 +35,28 @@ export const routing = ({ org, today }) => sql`
     join reviewer r on r.id = t.lead_id and r.id <> m.id
     where not exists (select from reviewer own where own.id = m.approver_id and own.id <> m.id)
   ),
+  -- An approver who cannot sign in decides nothing, so for routing that is the same as none.
+  unattended as not materialized (
+    select m.id, m.role from members m
+    where m.org_id = ${org.id}
+      and not exists (select from approval a where a.member_id = m.id and a.signs_in)
+  ),
+  usual as not materialized (
+    select member_id, approver_id as reviewer_id, 'approver' as via from approval
+    union all
+    select m.id, admin.id, 'admin'
+    from reviewer admin join unattended m on m.id <> admin.id
+    where admin.role = 'admin'
+  ),
   cover as not materialized (
-    select a.member_id, d.deputy_id
+    select covered.member_id, d.deputy_id
     from deputies d
     join reviewer r on r.id = d.deputy_id
-    cross join lateral (select member_id from approval where approver_id = d.member_id offset 0) a
+    cross join lateral (select member_id from usual where reviewer_id = d.member_id) covered
     where d.org_id = ${org.id} and d.end_date >= ${today} and d.start_date <= ${today}
   ),
   route as not materialized (
-    select member_id, approver_id as reviewer_id, 'approver' as via,
-      true as ordinary, true as confidential
-    from approval
+    select member_id, reviewer_id, via, true as ordinary, true as confidential from usual
     union all
     select member_id, deputy_id, 'deputy', true, false from cover where deputy_id <> member_id
     union all
@@ -54,37 +65,37 @@ export const routing = ({ org, today }) => sql`
     from reviewer admin join cover c on c.member_id <> admin.id
     where admin.role = 'admin'
     union all
-    -- So do the items of those with no approver, or with one who cannot sign in.
-    select m.id, admin.id, 'admin', true, true
-    from reviewer admin join members m on m.org_id = ${org.id} and m.id <> admin.id
-    where admin.role = 'admin'
-      and not exists (select from approval a where a.member_id = m.id and a.signs_in)
-    union all
     select admin.id, r.id, 'onlyAdmin', true, true
-    from reviewer admin join reviewer r on r.role = 'approver'
-    where admin.role = 'admin'
-      and not exists (select from approval a where a.member_id = admin.id and a.signs_in)
-      and not exists (select from reviewer other where other.role = 'admin' and other.id <> admin.id)
+    from unattended admin join reviewer r on r.role = 'approver'
+    where admin.role = 'admin' and not exists (
+      select from reviewer other
+      where other.role = 'admin' and other.id <> admin.id and other.user_id is not null)
   )`;
 
 /**
  * A subquery for the ids of the people whose records the caller may read in full, those who have
  * left included: everyone for an admin, and for an approver those whom they approve.
  */
-export const managedMemberIds = ctx =>
-  ctx.member.role === 'admin'
-    ? sql`(select id from members where org_id = ${ctx.org.id})`
-    : sql`(with ${routing(ctx)} select member_id from approval where approver_id = ${
-        ctx.member.id
-      })`;
+export function managedMemberIds(ctx) {
+  const { org, member } = ctx;
+  if (member.role === 'admin') return sql`(select id from members where org_id = ${org.id})`;
+  return sql`(with ${routing(ctx)} select member_id from approval where approver_id = ${
+    member.id
+  })`;
+}
 
-/** Those whose queue shows a member's item: [{ id, name }]. */
+/**
+ * Those whose queue shows a member's item: [{ id, name, manages }]. One who does not manage the
+ * member only stands in, and sees the waiting item and nothing else.
+ */
 export const reviewersOf = (ctx, memberId, { confidential }) =>
   ctx.db.all(sql`
     with ${routing(ctx)}
-    select id, name from members where id in (
-      select reviewer_id from route
-      where member_id = ${memberId} and ${raw(confidential ? 'confidential' : 'ordinary')})`);
+    select reviewer_id as id, (select name from members where id = reviewer_id),
+      bool_or(via in ('approver', 'admin')) as manages
+    from route
+    where member_id = ${memberId} and ${raw(confidential ? 'confidential' : 'ordinary')}
+    group by reviewer_id order by name`);
 
 /** False where nobody else could review, so that the member's items take effect at once. */
 export async function needsReviewer(ctx, memberId) {

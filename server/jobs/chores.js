@@ -3,13 +3,16 @@ import { dateIn } from '../clock.js';
 import { lockOrganization } from '../db/locks.js';
 import { sql } from '../db/sql.js';
 import { sweepInvites } from '../invites/sweep.js';
+import { sweepNotices } from '../notices/inbox.js';
+import { sendReminders } from '../notices/reminders.js';
 
-const ORGANIZATION_CHORES = [sweepInvites];
+const ORGANIZATION_CHORES = [sweepInvites, sendReminders];
 
 /** The hourly work. An organization's chores get the context of an action with no caller. */
 export async function doChores(services) {
   const now = services.clock.now();
   await sweepExpired({ ...services, now });
+  await sweepNotices({ ...services, now });
 
   const organizations = await services.db.all(sql`
     select id, name, time_zone, leave_year_start_month, time_bank_from, default_calendar_id

@@ -10,3 +10,12 @@ create table notices (
 );
 create index on notices (member_id, id);
 create index notices_unread on notices (member_id) where read_at is null;
+create index on notices (created_at);
+
+-- The latest day (kind 'queue') or week (kind 'week', by its Monday) that a member was reminded of.
+create table reminders (
+  member_id uuid not null references members on delete cascade,
+  kind text not null check (kind in ('queue', 'week')),
+  sent_for date not null,
+  primary key (member_id, kind)
+);

@@ -1,1 +1,22 @@
-export const routes = [];
+import { LIMITS } from '@awaybook/rules/limits';
+import { id, text } from '@awaybook/rules/schemas/fields';
+import { myTeamQuery, myTeamSummaryQuery } from '@awaybook/rules/schemas/myTeam';
+import * as z from 'zod/mini';
+import { pageQuery } from '../db/paging.js';
+import { route } from '../http/route.js';
+import { listMyTeam, summarizeMyTeam } from './overview.js';
+
+export const routes = [
+  route('GET /my-team', {
+    summary: 'List the people you approve, with where they are today and their latest weeks',
+    caller: 'approver',
+    query: z.extend(myTeamQuery, pageQuery([text('', LIMITS.noteLength), id()], 30)),
+    handle: (ctx, { query }) => listMyTeam(ctx, query),
+  }),
+  route('GET /my-team/summary', {
+    summary: 'Count the people you approve by where they are today',
+    caller: 'approver',
+    query: myTeamSummaryQuery,
+    handle: (ctx, { query }) => summarizeMyTeam(ctx, query),
+  }),
+];

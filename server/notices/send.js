@@ -41,11 +41,16 @@ export async function notify(ctx, notices) {
   await Promise.all([announceTo(ctx, recipients, ['notices']), queueMail(ctx, mails)]);
 }
 
-/** The same notice to each of those whose queue shows the member's items of this sort. */
+/**
+ * The same notice to each of those whose queue shows the member's items of this sort. An inbox
+ * outlasts the wait, so one who only stands in gets no `detail`, and no link but to the queue.
+ */
 export async function notifyReviewers(ctx, memberId, { confidential = false, ...notice }) {
   const reviewers = await reviewersOf(ctx, memberId, { confidential });
+  const path = notice.path.startsWith('/approvals') ? notice.path : '/calendar';
+  const bare = { ...notice, detail: null, path };
   await notify(
     ctx,
-    reviewers.map(reviewer => ({ ...notice, memberId: reviewer.id })),
+    reviewers.map(({ id, manages }) => ({ ...(manages ? notice : bare), memberId: id })),
   );
 }

@@ -1,0 +1,34 @@
+import { routing } from '../access/routing.js';
+import { sql } from '../db/sql.js';
+
+/**
+ * Definitions to follow `with`: those of access/routing.js, and all that waits for a decision.
+ *
+ *   waiting (kind, id, member_id, since, confidential)
+ *
+ * A sick record can wait twice at once, as a cancellation and as a give-back.
+ */
+export const waitingItems = ctx => sql`
+  ${routing(ctx)},
+  waiting as not materialized (
+    select case r.status when 'pending' then 'leave' else 'cancellation' end as kind,
+      r.id, r.member_id, r.waiting_since as since,
+      r.leave_type_id in (select id from leave_types where org_id = ${ctx.org.id} and private)
+        as confidential
+    from requests r
+    where r.org_id = ${ctx.org.id} and r.status in ('pending', 'cancel_requested')
+    union all
+    select 'giveBack', r.id, r.member_id,
+      greatest(r.give_back_due_on::timestamp at time zone 'UTC', r.created_at), true
+    from requests r
+    where r.org_id = ${ctx.org.id} and r.give_back_due_on <= ${ctx.today}
+    union all
+    select 'week', w.id, w.member_id, w.waiting_since, false
+    from weeks w
+    where w.org_id = ${ctx.org.id} and w.status = 'submitted'
+  )`;
+
+/** The condition that a row of `route` carries the row of `waiting`. */
+export const ROUTE_CARRIES_ITEM = sql`
+  route.member_id = waiting.member_id
+  and case when waiting.confidential then route.confidential else route.ordinary end`;

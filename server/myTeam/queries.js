@@ -1,0 +1,45 @@
+import { mondayOf } from '@awaybook/rules/dates';
+import { currentMember, managedMemberIds } from '../access/routing.js';
+import { sql, when } from '../db/sql.js';
+import { lastMonday, unsubmittedLastWeek } from './unsubmitted.js';
+
+/** The condition that member `m` is one of the caller's people today. */
+const isOneOfMine = (ctx, { teamId }) => sql`
+  m.org_id = ${ctx.org.id} and m.id <> ${ctx.member.id} and ${currentMember('m', ctx.today)}
+  ${when(ctx.member.role !== 'admin', sql`and m.id in ${managedMemberIds(ctx)}`)}
+  ${when(teamId, sql`and m.team_id = ${teamId}`)}`;
+
+const latestLocationOn = date => sql`(
+  select location from entries where member_id = m.id and date = ${date}
+  order by start_time desc limit 1)`;
+
+const weekFrom = monday => sql`(
+  select json_build_object('id', w.id, 'status', w.status, 'minutes', (
+    select sum(minutes) from entries
+    where member_id = m.id and date between w.monday and w.monday + 6))
+  from weeks w where w.member_id = m.id and w.monday = ${monday})`;
+
+/** One page and one more of the caller's people, by name. `among` narrows them to these ids. */
+export const peopleOnPage = (ctx, { teamId, search, show, among, cursor, limit }) =>
+  ctx.db.all(sql`
+    select m.*, (select name from teams where id = m.team_id) as team,
+      ${latestLocationOn(ctx.today)} as logged_at,
+      ${weekFrom(mondayOf(ctx.today))} as this_week,
+      ${weekFrom(lastMonday(ctx.today))} as last_week
+    from (
+      select m.id, m.name, lower(m.name) as sort_name, m.team_id from members m
+      where ${isOneOfMine(ctx, { teamId })}
+        ${when(among, sql`and m.id = any(${among})`)}
+        ${when(search, sql`and strpos(lower(m.name), lower(${search})) > 0`)}
+        ${when(show === 'unsubmitted', sql`and exists ${unsubmittedLastWeek(ctx.today)}`)}
+        ${when(cursor, sql`and (lower(m.name), m.id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
+      order by lower(m.name), m.id limit ${limit + 1}
+    ) m
+    order by m.sort_name, m.id`);
+
+/** All of the caller's people, with just what it takes to count them. */
+export const peopleToCount = (ctx, { teamId }) =>
+  ctx.db.all(sql`
+    select m.id, ${latestLocationOn(ctx.today)} as logged_at,
+      exists ${unsubmittedLastWeek(ctx.today)} as unsubmitted
+    from members m where ${isOneOfMine(ctx, { teamId })}`);
