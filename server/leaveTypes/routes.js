@@ -1,10 +1,36 @@
+import { byId } from '@awaybook/rules/schemas/fields';
+import { leaveTypeChangesSchema, leaveTypeSchema } from '@awaybook/rules/schemas/leaveTypes';
 import { wholeList } from '../db/paging.js';
 import { route } from '../http/route.js';
-import { leaveTypesOf } from './queries.js';
+import { addType, changeType, deleteType } from './actions.js';
+import { listTypes } from './queries.js';
 
 export const routes = [
   route('GET /leave-types', {
-    summary: 'List the leave types',
-    handle: async ctx => wholeList(await leaveTypesOf(ctx)),
+    summary: 'List the leave types, archived ones too, with their policies',
+    handle: async ctx => wholeList(await listTypes(ctx)),
+  }),
+  route('POST /leave-types', {
+    summary: 'Add a leave type',
+    caller: 'admin',
+    exclusive: true,
+    body: leaveTypeSchema,
+    status: 201,
+    handle: (ctx, { body }) => addType(ctx, body),
+  }),
+  route('PATCH /leave-types/:id', {
+    summary: 'Change or archive a leave type; its policy changes from a leave year on',
+    caller: 'admin',
+    exclusive: true,
+    params: byId,
+    body: leaveTypeChangesSchema,
+    handle: (ctx, { params, body }) => changeType(ctx, params.id, body),
+  }),
+  route('DELETE /leave-types/:id', {
+    summary: 'Delete a leave type that has never been used',
+    caller: 'admin',
+    exclusive: true,
+    params: byId,
+    handle: (ctx, { params }) => deleteType(ctx, params.id),
   }),
 ];

@@ -57,3 +57,4 @@ create table adjustments (
 );
 create index on adjustments (member_id);
 create unique index one_opening_adjustment on adjustments (member_id, leave_type_id) where opening;
+create index on adjustments (leave_type_id);

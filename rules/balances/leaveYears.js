@@ -1,0 +1,26 @@
+// A leave year starts on the first of a month and is named by the year in which it starts.
+import { dateOf, monthOf, yearOf } from '../dates.js';
+import { invalidField } from '../errors/general.js';
+import { LIMITS } from '../limits.js';
+
+export const leaveYearOf = (date, startMonth) =>
+  yearOf(date) - (monthOf(date) < startMonth ? 1 : 0);
+
+export const leaveYearRange = (year, startMonth) => ({
+  from: dateOf(year, startMonth, 1),
+  to: dateOf(year + 1, startMonth, 0),
+});
+
+/** "2027", or "2027/28" for a year that does not start in January. */
+export const leaveYearName = (year, startMonth) =>
+  startMonth === 1 ? String(year) : `${year}/${String(year + 1).slice(2)}`;
+
+/** The leave year named at `field`, or the current one where none is. */
+export function leaveYearOrCurrent(year, { field, today, startMonth }) {
+  const current = leaveYearOf(today, startMonth);
+  if (year === undefined) return current;
+  if (Math.abs(year - current) > LIMITS.yearsFromToday) {
+    throw invalidField(field, `Pick a year within ${LIMITS.yearsFromToday} years of this one.`);
+  }
+  return year;
+}

@@ -1,0 +1,77 @@
+import { firstBankMonday } from '@awaybook/rules/balances/timeBank';
+import { sql } from '../db/sql.js';
+import { typesWithPolicies } from '../leaveTypes/queries.js';
+import { loadRecords } from '../schedules/records.js';
+import { loadSchedules } from '../schedules/schedules.js';
+
+const ALLOWANCES = sql`
+  select json_agg(json_build_object(
+    'leaveTypeId', leave_type_id, 'fromYear', from_year, 'days', days) order by from_year)
+  from member_allowances where member_id = m.id`;
+
+const ADJUSTMENTS = sql`
+  select json_agg(json_build_object(
+      'id', a.id, 'leaveTypeId', a.leave_type_id, 'date', a.date, 'amount', a.amount,
+      'reason', a.reason, 'reversesId', a.reverses_id, 'opening', a.opening,
+      'authorName', (select name from members where id = a.author_id)) order by a.created_at)
+  from adjustments a where a.member_id = m.id`;
+
+const eachWeek = since => sql`
+  select json_agg(json_build_object('monday', monday, 'status', status,
+    'workedMinutes', worked_minutes, 'targetMinutes', target_minutes) order by monday)
+  from weeks where member_id = m.id and monday >= ${since}`;
+
+const approvedWeeksAsOne = since => sql`
+  select json_build_array(json_build_object('monday', max(monday), 'status', 'approved',
+    'workedMinutes', sum(worked_minutes), 'targetMinutes', sum(target_minutes)))
+  from weeks where member_id = m.id and monday >= ${since} and status = 'approved'
+  having count(*) > 0`;
+
+function loadGrants({ db, org }, memberIds, eachWeekFor) {
+  const since = firstBankMonday(org.timeBankFrom);
+  return db.all(sql`
+    select m.id, m.start_date, m.end_date, m.added_on,
+      m.added_on <= (select (created_at + '1 day')::date from organizations where id = ${org.id})
+        as founding,
+      (${ALLOWANCES}) as allowances,
+      (${ADJUSTMENTS}) as adjustments,
+      case when m.id = any(${eachWeekFor}) then (${eachWeek(since)})
+        else (${approvedWeeksAsOne(since)}) end as weeks
+    from members m where m.id = any(${memberIds})`);
+}
+
+/**
+ * The ledgers (see rules/balances/balance.js) of the members named, by member id, in a fixed
+ * number of queries. Only those in `eachWeekFor` get their weeks one by one, which the time bank's
+ * statement and its list of unsubmitted weeks need.
+ */
+export async function loadLedgers(ctx, memberIds, { eachWeekFor = [] } = {}) {
+  if (memberIds.length === 0) return new Map();
+  const [types, schedules, records, grants] = await Promise.all([
+    typesWithPolicies(ctx),
+    loadSchedules(ctx, { memberIds }),
+    loadRecords(ctx, { memberIds }),
+    loadGrants(ctx, memberIds, eachWeekFor),
+  ]);
+  const { leaveYearStartMonth: startMonth, timeBankFrom } = ctx.org;
+  return new Map(
+    grants.map(({ allowances, adjustments, weeks, ...member }) => [
+      member.id,
+      {
+        today: ctx.today,
+        startMonth,
+        timeBankFrom,
+        types,
+        member,
+        schedule: schedules.get(member.id),
+        records: records.get(member.id) ?? [],
+        allowances: allowances ?? [],
+        adjustments: adjustments ?? [],
+        weeks: weeks ?? [],
+      },
+    ]),
+  );
+}
+
+export const loadLedger = async (ctx, memberId, options) =>
+  (await loadLedgers(ctx, [memberId], options)).get(memberId);
