@@ -19,6 +19,7 @@ create table requests (
     check (status in ('pending', 'approved', 'rejected', 'cancelled', 'cancel_requested')),
   reviewer_id uuid,
   review_comment text,
+  cancel_reason text,
   replaces_id uuid,
   -- For sickness that fell on leave: the halves given back, the halves that stay leave, and the
   -- date from which some half is still to be decided.
@@ -26,6 +27,8 @@ create table requests (
   kept_as_leave text[] not null default '{}',
   give_back_due_on date,
   waiting_since timestamptz,
+  -- Rises with each change, so that a decision can name what the reviewer saw.
+  version integer not null default 1,
   created_at timestamptz not null,
   updated_at timestamptz not null,
   check (end_date is not null or kind = 'sick'),
@@ -37,6 +40,7 @@ create table requests (
   foreign key (org_id, replaces_id) references requests (org_id, id) deferrable initially deferred
 );
 create index requests_by_member on requests (member_id, reach, start_date);
+create index requests_in_order on requests (member_id, start_date, id);
 create index requests_by_date on requests (org_id, reach, start_date);
 create index on requests (leave_type_id);
 create index on requests (replaces_id) where replaces_id is not null;

@@ -4,6 +4,7 @@ const LOOKS = {
   requested: look('Requested', 'send'),
   reported: look('Reported', 'send'),
   recorded: look('Recorded', 'edit-3', 'success'),
+  booked: look('Booked', 'check', 'success'),
   submitted: look('Submitted', 'send'),
   withdrawn: look('Withdrawn', 'corner-up-left'),
   approved: look('Approved', 'check', 'success'),
