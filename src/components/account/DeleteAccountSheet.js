@@ -1,0 +1,70 @@
+import { formatCount } from '@awaybook/rules/format';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+import { useMe } from '../../hooks/useMe';
+import { useDeleteAccountMutation } from '../../services/account.service';
+import { forgetAccount } from '../../store/session/actions';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { showToast } from '../ui/toast';
+import { ConfirmPasswordSheet } from './ConfirmPasswordSheet';
+
+function Obstacle({ message, onClose }) {
+  const navigation = useNavigation();
+  function openMembers() {
+    onClose();
+    navigation.navigate('Members');
+  }
+  return (
+    <Sheet
+      size="small"
+      title="Hand over first"
+      onClose={onClose}
+      footer={<Button title="Go to members" onPress={openMembers} />}
+    >
+      <Text tone="soft">{message}</Text>
+    </Sheet>
+  );
+}
+
+function FateOfRecords({ organization, deletion: { deletesOrganization, formerMembers } }) {
+  if (!deletesOrganization) {
+    return <Callout>{organization.name} keeps your name, e-mail address, hours and leave.</Callout>;
+  }
+  const others =
+    formerMembers > 0 && `, with those of ${formatCount(formerMembers, 'former member')}`;
+  return (
+    <Callout tone="warning" title={`${organization.name} is deleted too`}>
+      Nobody else belongs to it, so all your hours and leave go{others}. Export what you need from
+      Reports first.
+    </Callout>
+  );
+}
+
+export function DeleteAccountSheet({ deletion, onClose }) {
+  const dispatch = useDispatch();
+  const { user, organization } = useMe();
+  const [deleteAccount] = useDeleteAccountMutation();
+
+  async function deleteAndLeave(input) {
+    await deleteAccount(input).unwrap();
+    await dispatch(forgetAccount(user.id));
+    showToast('Your account has been deleted');
+  }
+
+  if (deletion.obstacle) return <Obstacle message={deletion.obstacle} onClose={onClose} />;
+  return (
+    <ConfirmPasswordSheet
+      danger
+      title="Delete your account?"
+      message="You will no longer be able to sign in. This cannot be undone."
+      submitLabel="Delete for good"
+      onConfirm={deleteAndLeave}
+      onClose={onClose}
+    >
+      {organization && <FateOfRecords organization={organization} deletion={deletion} />}
+    </ConfirmPasswordSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useSignOutOthersMutation } from '../../services/account.service';
+import { useSignOut } from '../session/useSignOut';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+
+const QUESTION = {
+  title: 'Sign out all other devices?',
+  message: 'You stay signed in here. Your other phones and browsers will ask for your password.',
+  confirmLabel: 'Sign them out',
+};
+
+export function Devices() {
+  const confirm = useConfirm();
+  const [signOut] = useSignOut();
+  const [revoke] = useSignOutOthersMutation();
+  const [signOutOthers] = useAction(() => revoke().unwrap(), { done: 'Other devices signed out' });
+  return (
+    <Group title="Devices">
+      <Row icon="log-out" title="Sign out here" chevron={false} onPress={signOut} />
+      <Row
+        icon="smartphone"
+        title="Sign out all other devices"
+        subtitle="For a lost phone or a shared computer"
+        chevron={false}
+        onPress={async () => (await confirm(QUESTION)) && signOutOthers()}
+      />
+    </Group>
+  );
+}

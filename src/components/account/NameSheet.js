@@ -1,0 +1,24 @@
+import { accountSchema } from '@awaybook/rules/schemas/account';
+import { useEditAccountMutation } from '../../services/account.service';
+import { FormSheet } from '../form/FormSheet';
+import { TextField } from '../form/TextField';
+import { useForm } from '../form/useForm';
+import { showToast } from '../ui/toast';
+
+export function NameSheet({ account, onClose }) {
+  const [editAccount] = useEditAccountMutation();
+  const form = useForm({
+    schema: accountSchema,
+    initialValues: { name: account.name },
+    async onSubmit(input) {
+      await editAccount(input).unwrap();
+      onClose();
+      showToast('Name changed');
+    },
+  });
+  return (
+    <FormSheet size="small" title="Change name" submitLabel="Save" form={form} onClose={onClose}>
+      <TextField name="name" label="Name" kind="name" hint="As your colleagues know you." />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { Linking } from 'react-native';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useGetAdminsQuery } from '../../services/account.service';
+import { Avatar } from '../ui/Avatar';
+import { Group } from '../ui/Group';
+import { Icon } from '../ui/Icon';
+import { QueryState } from '../ui/QueryState';
+import { Row } from '../ui/Row';
+import { showToast } from '../ui/toast';
+
+export function AdminContacts({ empty }) {
+  const { copyText } = usePlatform();
+  const admins = useGetAdminsQuery();
+
+  async function writeTo(email) {
+    try {
+      await Linking.openURL(`mailto:${encodeURIComponent(email).replace('%40', '@')}`);
+    } catch {
+      await copyText(email);
+      showToast('No mail app was found, so the address was copied.', { tone: 'info' });
+    }
+  }
+
+  return (
+    <QueryState query={admins}>
+      {({ items }) =>
+        items.length === 0 ? (
+          empty
+        ) : (
+          <Group
+            title="Write to an admin"
+            note="Admins can correct your allowance, working days, approver, hours and leave."
+          >
+            {items.map(({ id, name, email }) => (
+              <Row
+                key={id}
+                left={<Avatar name={name} />}
+                title={name}
+                subtitle={email}
+                right={<Icon name="mail" tone="accent" />}
+                chevron={false}
+                onPress={() => writeTo(email)}
+              />
+            ))}
+          </Group>
+        )
+      }
+    </QueryState>
+  );
+}

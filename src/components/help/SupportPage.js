@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePlatform } from '../../platform/PlatformContext';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+
+function withEmail(url, email) {
+  const address = new URL(url);
+  address.searchParams.set('email', email);
+  return address.toString();
+}
+
+export function SupportPage({ url, email }) {
+  const { EmbeddedPage } = usePlatform();
+  const [failed, setFailed] = useState(false);
+  if (failed) {
+    return (
+      <EmptyState
+        icon="alert-circle"
+        title="Support could not be loaded"
+        message="The support page is not answering just now."
+        action={{ label: 'Try again', onPress: () => setFailed(false) }}
+      />
+    );
+  }
+  return (
+    <Card style={styles.filling}>
+      <EmbeddedPage url={withEmail(url, email)} title="Support" onError={() => setFailed(true)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ filling: { flex: 1 } });

@@ -1,0 +1,39 @@
+import { confirmTwoFactorSchema } from '@awaybook/rules/schemas/twoFactor';
+import { useConfirmTwoFactorMutation } from '../../services/twoFactor.service';
+import { Form } from '../form/Form';
+import { FormError } from '../form/FormError';
+import { SubmitButton } from '../form/SubmitButton';
+import { TextField } from '../form/TextField';
+import { useForm } from '../form/useForm';
+import { Group } from '../ui/Group';
+import { Page } from '../ui/Page';
+import { Text } from '../ui/Text';
+import { SetupKey } from './SetupKey';
+
+export function AuthenticatorSetup({ setup, onConfirmed, onCancel }) {
+  const [confirmTwoFactor] = useConfirmTwoFactorMutation();
+  const form = useForm({
+    schema: confirmTwoFactorSchema,
+    initialValues: { code: '' },
+    onSubmit: input => confirmTwoFactor(input).unwrap().then(onConfirmed),
+  });
+
+  return (
+    <Page title="Turn on two-factor" width="narrow" back={onCancel}>
+      <Group padded title="1. Add Awaybook to an authenticator app">
+        <Text tone="soft">
+          Use a free app such as Google Authenticator or Microsoft Authenticator. Scan this code
+          with it, or give it the setup key.
+        </Text>
+        <SetupKey setupKey={setup.setupKey} qrPayload={setup.qrPayload} />
+      </Group>
+      <Group padded title="2. Enter the code that the app shows">
+        <Form form={form}>
+          <TextField name="code" label="6-digit code" kind="code" inputMode="numeric" />
+          <FormError />
+          <SubmitButton title="Confirm" />
+        </Form>
+      </Group>
+    </Page>
+  );
+}
