@@ -1,5 +1,5 @@
 import { balanceOf } from '@awaybook/rules/balances/balance';
-import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
+import { hasAllowance, isOfferedType } from '@awaybook/rules/balances/leaveTypes';
 import { leaveYearRange } from '@awaybook/rules/balances/leaveYears';
 import {
   absenceWithoutBalance,
@@ -10,6 +10,7 @@ import {
 import { policyFor } from '@awaybook/rules/balances/policies';
 import { timeBankOf, unsubmittedWeeksOf, waitingWeeksOf } from '@awaybook/rules/balances/timeBank';
 import { typeHasNoAllowance } from '@awaybook/rules/errors/balances';
+import { isCurrent } from '@awaybook/rules/roles';
 import { memberToSee } from '../access/standing.js';
 import { wholeList } from '../db/paging.js';
 import { typeAmong } from '../leaveTypes/queries.js';
@@ -17,6 +18,12 @@ import { loadLedger } from './ledgers.js';
 import { chosenLeaveYear } from './years.js';
 
 const whose = ({ id, name }) => ({ memberId: id, memberName: name });
+
+const headingOf = (ctx, member, type) => ({
+  ...whose(member),
+  ...labelOf(type),
+  bookable: type.kind !== 'sick' && isOfferedType(type, ctx.org) && isCurrent(member, ctx.today),
+});
 
 export async function listBalances(ctx, query) {
   const year = chosenLeaveYear(ctx, query.year);
@@ -38,8 +45,7 @@ export async function showBalance(ctx, leaveTypeId, query) {
   const type = typeAmong(ledger.types, leaveTypeId);
   if (!hasAllowance(type)) throw typeHasNoAllowance(type);
   return {
-    ...whose(member),
-    ...labelOf(type),
+    ...headingOf(ctx, member, type),
     policy: policyFor(type, year),
     ...balanceOf(ledger, type, year),
   };
@@ -50,8 +56,7 @@ export async function showTimeBank(ctx, { memberId }) {
   const ledger = await loadLedger(ctx, member.id, { eachWeekFor: [member.id] });
   const bank = timeBankOf(ledger);
   return {
-    ...whose(member),
-    ...labelOf(bankTypeOf(ledger)),
+    ...headingOf(ctx, member, bankTypeOf(ledger)),
     hours: bank.remaining,
     ...bank,
     waitingWeeks: waitingWeeksOf(ledger),

@@ -11,7 +11,7 @@ export const addStartingLeaveTypes = ({ db, org, today }) =>
         ('Annual leave', '#4F46E5', 'leave', true, true, false, 'allowance'),
         ('Sick leave', '#D92D20', 'sick', false, false, true, 'allowance'),
         ('Work from home', '#079455', 'wfh', true, false, false, 'allowance'),
-        ('Unpaid leave', '#DC6803', 'leave', true, false, true, 'allowance'),
-        ('Time off in lieu', '#088AB2', 'leave', true, true, false, 'timeBank')) as types
+        ('Unpaid leave', '#EF6820', 'leave', true, false, true, 'allowance'),
+        ('Time off in lieu', '#0E9384', 'leave', true, true, false, 'timeBank')) as types
       returning id)
     insert into leave_policies (leave_type_id, from_year) select id, ${yearOf(today)} from added`);

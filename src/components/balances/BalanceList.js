@@ -1,0 +1,36 @@
+import { leaveYearName } from '@awaybook/rules/balances/leaveYears';
+import { useNavigation } from '@react-navigation/native';
+import { useMe } from '../../hooks/useMe';
+import { useGetBalancesQuery } from '../../services/balances.service';
+import { Group } from '../ui/Group';
+import { QueryState } from '../ui/QueryState';
+import { BalanceRow, isTimeBank } from './BalanceRow';
+
+/** This leave year's balances, each leading to its statement. With no `memberId`, one's own. */
+export function BalanceList({ memberId }) {
+  const navigation = useNavigation();
+  const { organization } = useMe();
+  const query = useGetBalancesQuery({ memberId });
+  const open = balance =>
+    isTimeBank(balance)
+      ? navigation.navigate('TimeBank', { memberId })
+      : navigation.navigate('Balance', { leaveTypeId: balance.leaveTypeId, memberId });
+
+  return (
+    <QueryState query={query}>
+      {({ items, year }) =>
+        items.length > 0 && (
+          <Group title={`Balances for ${leaveYearName(year, organization.leaveYearStartMonth)}`}>
+            {items.map(balance => (
+              <BalanceRow
+                key={balance.leaveTypeId}
+                balance={balance}
+                onPress={() => open(balance)}
+              />
+            ))}
+          </Group>
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,71 @@
+import { formatAmount, formatChange, formatDays, formatNumber } from '@awaybook/rules/format';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
+import { Dot } from '../ui/Dot';
+import { Icon } from '../ui/Icon';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { BalanceBar } from './BalanceBar';
+
+export const isTimeBank = balance => balance.unit === 'hours';
+
+export const balanceName = balance => (isTimeBank(balance) ? 'Time bank' : balance.name);
+
+/** "18 days left", or "+8 h" for the time bank. */
+export const headlineOf = balance =>
+  isTimeBank(balance)
+    ? formatChange(balance.remaining, 'hours')
+    : `${formatDays(balance.remaining)} left`;
+
+function summaryOf(balance) {
+  const { remaining, used, pending, unit } = balance;
+  if (isTimeBank(balance)) {
+    if (pending) return `After ${formatAmount(pending, unit)} of time off that is waiting`;
+    return remaining < 0 ? 'Hours to make up' : 'Extra hours to take as time off';
+  }
+  const total = remaining + used + pending;
+  if (!total && !used && !pending) return 'No allowance yet';
+  return [
+    `${formatNumber(total)} in all`,
+    used && `${formatNumber(used)} approved`,
+    pending && `${formatNumber(pending)} waiting`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function BalanceRow({ balance, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <View style={styles.body}>
+        <Stack row gap="sm">
+          <Dot color={balance.color} />
+          <Text variant="strong" lines={2} style={styles.name}>
+            {balanceName(balance)}
+          </Text>
+          <Text variant="heading" tone={balance.remaining < 0 ? 'danger' : undefined}>
+            {headlineOf(balance)}
+          </Text>
+        </Stack>
+        {!isTimeBank(balance) && <BalanceBar balance={balance} />}
+        <Text variant="small">{summaryOf(balance)}</Text>
+      </View>
+      <Icon name="chevron-right" tone="faint" />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    padding: space.md,
+    outlineOffset: -3,
+  },
+  body: { flex: 1, gap: space.xs },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,39 @@
+import { useAction } from '../../hooks/useAction';
+import { useChangeLeaveTypeMutation } from '../../services/leaveTypes.service';
+import { Button } from '../ui/Button';
+import { Dot } from '../ui/Dot';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+
+function RestoreButton({ type: { id, name } }) {
+  const [changeType] = useChangeLeaveTypeMutation();
+  const [restore, busy] = useAction(() => changeType({ id, archived: false }).unwrap(), {
+    done: `${name} restored`,
+  });
+  return (
+    <Button
+      small
+      variant="quiet"
+      title="Restore"
+      label={`Restore ${name}`}
+      busy={busy}
+      onPress={restore}
+    />
+  );
+}
+
+export function ArchivedTypes({ types }) {
+  if (types.length === 0) return null;
+  return (
+    <Group title="Archived" note="These take no new requests. Their history stays.">
+      {types.map(type => (
+        <Row
+          key={type.id}
+          left={<Dot color={type.color} />}
+          title={type.name}
+          actions={<RestoreButton type={type} />}
+        />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,59 @@
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import {
+  useChangeLeaveTypeMutation,
+  useDeleteLeaveTypeMutation,
+} from '../../services/leaveTypes.service';
+import { Button } from '../ui/Button';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+/** Archives a type, or deletes one that has never been used. */
+export function RetireButtons({ type: { id, name, used }, onDone }) {
+  const confirm = useConfirm();
+  const [changeType] = useChangeLeaveTypeMutation();
+  const [deleteType] = useDeleteLeaveTypeMutation();
+  const [archive, archiving] = useAction(
+    () => changeType({ id, archived: true }).unwrap().then(onDone),
+    { done: `${name} archived` },
+  );
+  const [remove, removing] = useAction(() => deleteType(id).unwrap().then(onDone), {
+    done: `${name} deleted`,
+  });
+
+  async function askToDelete() {
+    const agreed = await confirm({
+      title: `Delete ${name}?`,
+      message: 'Nobody has used it. Its allowances go with it.',
+      confirmLabel: 'Delete type',
+      danger: true,
+    });
+    if (agreed) await remove();
+  }
+
+  return (
+    <Stack gap="sm">
+      <Stack row wrap gap="sm">
+        <Button
+          small
+          variant="secondary"
+          icon="archive"
+          title="Archive"
+          busy={archiving}
+          onPress={archive}
+        />
+        {!used && (
+          <Button
+            small
+            variant="danger"
+            icon="trash-2"
+            title="Delete"
+            busy={removing}
+            onPress={askToDelete}
+          />
+        )}
+      </Stack>
+      <Text variant="caption">An archived type takes no new requests. Its history stays.</Text>
+    </Stack>
+  );
+}

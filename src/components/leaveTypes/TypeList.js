@@ -1,0 +1,85 @@
+import { hasAllowance, usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
+import { describeType, nthMonthName } from '@awaybook/rules/balances/wording';
+import { formatDays } from '@awaybook/rules/format';
+import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { useMe } from '../../hooks/useMe';
+import { Dot } from '../ui/Dot';
+import { Group } from '../ui/Group';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Table } from '../ui/Table';
+import { Text } from '../ui/Text';
+
+function limitOf(type) {
+  if (!hasAllowance(type)) return usesTimeBank(type) ? 'Time bank' : 'No limit';
+  const pace = type.accrual === 'monthly' ? ', month by month' : '';
+  return `${formatDays(type.yearlyAllowanceDays)} a year${pace}`;
+}
+
+function carryOverOf(type, startMonth) {
+  if (!hasAllowance(type)) return '–';
+  if (!type.carryOverMaxDays) return 'None';
+  const { carryOverMonths: months } = type;
+  const deadline = months ? `, through ${nthMonthName(months, startMonth)}` : '';
+  return `Up to ${formatDays(type.carryOverMaxDays)}${deadline}`;
+}
+
+const nameOf = ({ name, color }) => (
+  <Stack row gap="sm">
+    <Dot color={color} />
+    <Text variant="strong" style={styles.name}>
+      {name}
+    </Text>
+  </Stack>
+);
+
+const columnsFor = startMonth => [
+  { key: 'name', title: 'Type', flex: 3, render: nameOf },
+  { key: 'limit', title: 'Limit', flex: 3, render: limitOf },
+  { key: 'carry', title: 'Carry-over', flex: 3, render: type => carryOverOf(type, startMonth) },
+  {
+    key: 'approval',
+    title: 'Approval',
+    flex: 2,
+    render: type => (type.requiresApproval ? 'Needed' : 'Not needed'),
+  },
+  {
+    key: 'privacy',
+    title: 'Colleagues see',
+    flex: 2,
+    render: type => (type.private ? 'Only “Absent”' : 'The type'),
+  },
+  { key: 'open', width: 34, render: () => <Icon name="chevron-right" tone="faint" /> },
+];
+
+export function TypeList({ types, onOpen }) {
+  const { wide } = useLayout();
+  const startMonth = useMe().organization.leaveYearStartMonth;
+  if (wide) {
+    return (
+      <Table
+        label="Leave types"
+        columns={columnsFor(startMonth)}
+        rows={types}
+        onRowPress={onOpen}
+      />
+    );
+  }
+  return (
+    <Group>
+      {types.map(type => (
+        <Row
+          key={type.id}
+          left={<Dot color={type.color} />}
+          title={type.name}
+          subtitle={describeType(type, startMonth)}
+          onPress={() => onOpen(type)}
+        />
+      ))}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1, paddingVertical: 6 } });

@@ -1,0 +1,83 @@
+import { firstBankMonday } from '@awaybook/rules/balances/timeBank';
+import { formatDate, formatHours } from '@awaybook/rules/format';
+import { BalanceSum } from '../../components/balances/BalanceSum';
+import { BalanceTools } from '../../components/balances/BalanceTools';
+import { BankStatement } from '../../components/balances/BankStatement';
+import { BookButton } from '../../components/balances/BookButton';
+import { StatementLayout } from '../../components/balances/StatementLayout';
+import { UncountedWeeks } from '../../components/balances/UncountedWeeks';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Group } from '../../components/ui/Group';
+import { Page } from '../../components/ui/Page';
+import { QueryState } from '../../components/ui/QueryState';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { useMe } from '../../hooks/useMe';
+import { useGetTimeBankQuery } from '../../services/balances.service';
+
+// Three minutes are 0.05 hours; any other number of them has to be rounded.
+const isRounded = line => line.minutes % 3 !== 0;
+
+function Bank({ bank }) {
+  const { today, organization, isAdmin } = useMe();
+  const since = formatDate(firstBankMonday(bank.from), today);
+  const day = formatHours(organization.dailyHours);
+  const aside = (
+    <>
+      <Group>
+        <Row
+          icon="book-open"
+          title="How it works"
+          subtitle={`From ${since}, each approved week adds the hours worked over its target. A short week takes hours out, and so does time off in lieu.`}
+        />
+        <Row
+          icon="help-circle"
+          title="Is this overtime?"
+          subtitle={`No. Overtime is the time past ${day} on a single day. The time bank looks at the whole week, so a long day and a short day cancel out.`}
+        />
+      </Group>
+      {isAdmin && <BalanceTools member={bank} balances={[bank]} />}
+    </>
+  );
+  return (
+    <StatementLayout aside={aside}>
+      <BalanceSum balance={bank} />
+      <BankStatement bank={bank} />
+      {bank.statement.some(isRounded) && (
+        <Text variant="caption">
+          Time is added up in minutes, and rounded only to show it here.
+        </Text>
+      )}
+      <UncountedWeeks bank={bank} />
+    </StatementLayout>
+  );
+}
+
+export default function TimeBankScreen({ navigation, route }) {
+  const { memberId } = route.params ?? {};
+  const { isAdmin } = useMe();
+  const query = useGetTimeBankQuery({ memberId });
+  const notStarted = (
+    <EmptyState
+      icon="clock"
+      title="The time bank has not been started"
+      message="It saves the hours worked over each week’s target, to be taken as time off or paid out. An admin chooses the date it runs from."
+      action={
+        isAdmin && { label: 'Choose a date', onPress: () => navigation.navigate('Organization') }
+      }
+    />
+  );
+  return (
+    <Page
+      back
+      title="Time bank"
+      subtitle={memberId && query.data?.memberName}
+      footer={query.data?.bookable && <BookButton balance={query.data} />}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {bank => (bank.from ? <Bank bank={bank} /> : notStarted)}
+      </QueryState>
+    </Page>
+  );
+}
