@@ -12,3 +12,8 @@ export const formatTimes = ({ start, end, endsNextDay }) =>
 /** "Fri 16 Apr, 08:00 – 16:30" */
 export const formatEntry = (entry, today) =>
   `${formatDate(entry.date, today)}, ${formatTimes(entry).toLowerCase()}`;
+
+export const formatBreak = minutes => (minutes ? `${minutes} min break` : 'No break');
+
+export const formatClockChange = minutes =>
+  `The clocks went ${minutes < 0 ? 'forward' : 'back'} by ${formatMinutes(Math.abs(minutes))}`;

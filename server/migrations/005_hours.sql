@@ -13,7 +13,7 @@ create table weeks (
   reviewer_id uuid,
   comment text,
   waiting_since timestamptz,
-  unique (member_id, monday),
+  unique (member_id, monday) include (status, worked_minutes, target_minutes),
   foreign key (org_id, member_id) references members (org_id, id) on delete cascade,
   foreign key (org_id, reviewer_id) references members (org_id, id) deferrable initially deferred
 );

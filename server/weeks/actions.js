@@ -13,7 +13,7 @@ async function loadWeek(ctx, member, isoWeek, { masked } = {}) {
   return presentWeek(ctx, { ...row, masked });
 }
 
-async function move(ctx, week, { action, ...outcome }) {
+export async function moveWeek(ctx, week, { action, ...outcome }) {
   const moved = { ...week, ...(await writeStatus(ctx, week, outcome)) };
   await recordHistory(ctx, [{ subjectId: week.id, action, comment: outcome.comment }]);
   await tellOfWeek(ctx, moved, action);
@@ -25,13 +25,16 @@ export async function submitWeek(ctx, isoWeek, { memberId, version }) {
   const week = await loadWeek(ctx, member, isoWeek);
   const waiting = statusAfter('submit', week, version);
   const status = (await needsReviewer(ctx, member.id)) ? waiting : 'approved';
-  return move(ctx, week, { action: 'submitted', status });
+  return moveWeek(ctx, week, { action: 'submitted', status });
 }
 
 export async function withdrawWeek(ctx, isoWeek, { memberId, version }) {
   const member = await memberToActFor(ctx, memberId);
   const week = await loadWeek(ctx, member, isoWeek);
-  return move(ctx, week, { action: 'withdrawn', status: statusAfter('withdraw', week, version) });
+  return moveWeek(ctx, week, {
+    action: 'withdrawn',
+    status: statusAfter('withdraw', week, version),
+  });
 }
 
 const reviewBy = (ctx, comment) => ({ reviewerId: ctx.member.id, comment: comment || null });
@@ -43,7 +46,7 @@ const decide =
     const masked = isMaskedFor(await standingTowards(ctx, member.id));
     const week = await loadWeek(ctx, member, isoWeek, { masked });
     const status = statusAfter(step, week, version);
-    return move(ctx, week, { action: status, status, ...reviewBy(ctx, comment) });
+    return moveWeek(ctx, week, { action: status, status, ...reviewBy(ctx, comment) });
   };
 
 export const approveWeek = decide('approve');
@@ -56,5 +59,5 @@ export async function reopenWeek(ctx, isoWeek, { memberId, version, comment }) {
     throw notAllowed('Only the approver or an admin can reopen this week.');
   }
   const status = statusAfter('reopen', week, version);
-  return move(ctx, week, { action: 'reopened', status, ...reviewBy(ctx, comment) });
+  return moveWeek(ctx, week, { action: 'reopened', status, ...reviewBy(ctx, comment) });
 }

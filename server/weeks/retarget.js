@@ -47,7 +47,7 @@ function tellReviewers(ctx, changed) {
       weeks.length > MOST_SINGLE_NOTICES
         ? [noticeOfMany(weeks)]
         : weeks.map(week => noticeOfOne(week, ctx.today));
-    return contents.map(content => ({ ...content, memberId, kind: 'recount', evenToSelf: true }));
+    return contents.map(content => ({ ...content, memberId, kind: 'recounted', evenToSelf: true }));
   });
   return notify(ctx, notices);
 }

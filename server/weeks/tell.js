@@ -22,14 +22,14 @@ export async function tellOfWeek(ctx, week, action) {
     {
       memberId,
       kind,
-      text: `${ctx.member.name} ${verb} your week of ${dates}`,
+      text: `${ctx.member?.name ?? 'Awaybook'} ${verb} your week of ${dates}`,
       detail: week.comment,
       path: ownWeekPath(isoWeek),
     },
   ]);
   if (week.status === 'submitted') {
     await notifyReviewers(ctx, memberId, {
-      kind: 'week',
+      kind: 'waiting',
       text: `${week.memberName}’s week of ${dates} is waiting for you`,
       detail: `${formatMinutes(week.workedMinutes)} of ${formatMinutes(week.targetMinutes)}`,
       path: `/approvals?item=${week.id}`,

@@ -1,0 +1,95 @@
+// What a person most likely worked on a date, learnt from their recent entries.
+import { sumOf } from '../amounts.js';
+import { weekdayOf } from '../dates.js';
+import { groupBy } from '../lists.js';
+import { inStartOrder, isRunning, measureEntry, refusalOfEntry } from './entries.js';
+import { DAY_MINUTES, minuteOfDay, timeOf } from './times.js';
+
+const FIRST_START = '09:00';
+const LONGEST_WITHOUT_BREAK = 6 * 60;
+const BREAK_MINUTES = 30;
+
+const timesOf = shifts => shifts.map(({ start, end, breakMinutes }) => [start, end, breakMinutes]);
+
+/** The largest group of items that are alike. Of equally large groups, the first wins. */
+function commonest(items, keyOf) {
+  const groups = [...groupBy(items, keyOf).values()];
+  return groups.reduce((best, group) => (group.length > best.length ? group : best), []);
+}
+
+const commonestDays = days => commonest(days, shifts => timesOf(shifts).join());
+
+/** A habit on that weekday comes first, then the commonest of the days meant to be as long. */
+function usualShifts(day, week, pastDays) {
+  const planOf = ([shift]) => week[weekdayOf(shift.date) - 1];
+  const habit = commonestDays(pastDays.filter(past => planOf(past).date === day.date));
+  if (habit.length > 1) return habit[0];
+
+  const alike = pastDays.filter(past => planOf(past).patternMinutes === day.patternMinutes);
+  return commonestDays(alike.length > 0 || day.patternMinutes ? alike : pastDays)[0];
+}
+
+/** One shift of the hours that are due, which starts, or for an afternoon ends, as usual. */
+function shiftOfDueHours(day, usual) {
+  const minutes = day.dueMinutes || day.patternMinutes || day.dailyMinutes;
+  const breakFor = worked => (worked > LONGEST_WITHOUT_BREAK ? BREAK_MINUTES : 0);
+  const breakMinutes = breakFor(minutes);
+  const usualStart = minuteOfDay(usual?.[0].start ?? FIRST_START);
+  const missed = day.patternMinutes + breakFor(day.patternMinutes) - minutes - breakMinutes;
+  const wanted = day.duePart === 'afternoon' ? usualStart + missed : usualStart;
+  const start = wanted < DAY_MINUTES ? wanted : usualStart;
+  const end = start + minutes + breakMinutes;
+  return { start: timeOf(start), end: timeOf(end), endsNextDay: end >= DAY_MINUTES, breakMinutes };
+}
+
+function likelyLocation(day, past) {
+  if (day.bookings.some(booking => booking.working)) return 'home';
+  const onThatWeekday = past.filter(entry => weekdayOf(entry.date) === weekdayOf(day.date));
+  const habit = commonest(onThatWeekday, entry => entry.location);
+  const [example] = habit.length > 1 ? habit : commonest(past, entry => entry.location);
+  return example?.location ?? 'office';
+}
+
+/**
+ * The entries of the person's usual day, placed on a date; a split shift has several. `week` is the
+ * seven planned days (see targets.js) among which the date lies.
+ */
+export function usualDayOn(date, week, recentEntries) {
+  const day = week[weekdayOf(date) - 1];
+  const past = inStartOrder(recentEntries).filter(each => !isRunning(each) && each.date !== date);
+  const pastDays = [...groupBy(past, entry => entry.date).values()].reverse();
+  const usual = usualShifts(day, week, pastDays);
+
+  const isPartDay = day.dueMinutes > 0 && day.dueMinutes < day.patternMinutes;
+  const fits = usual && !(isPartDay && sumOf(usual, e => measureEntry(e).minutes) > day.dueMinutes);
+  const shifts = fits ? usual : [shiftOfDueHours(day, usual ?? commonestDays(pastDays)[0])];
+  const location = likelyLocation(day, [...past].reverse());
+  return shifts.map(({ start, end, endsNextDay, breakMinutes }) => ({
+    date,
+    start,
+    end,
+    endsNextDay,
+    breakMinutes,
+    location,
+    note: '',
+  }));
+}
+
+/** What a new entry opens with: the first usual shift that is still free, or else no times. */
+export function suggestEntry(date, week, knownEntries) {
+  const shifts = usualDayOn(date, week, knownEntries);
+  const free = shifts.find(shift => !refusalOfEntry(shift, knownEntries));
+  return free ?? { ...shifts[0], start: null, end: null, endsNextDay: false, breakMinutes: 0 };
+}
+
+/** The usual day for each working day of the week that has no entry, no sickness, and room for it. */
+export function fillEmptyDays(week, knownEntries) {
+  const added = [];
+  for (const { date, dueMinutes, excused } of week) {
+    if (!dueMinutes || excused || knownEntries.some(entry => entry.date === date)) continue;
+    const shifts = usualDayOn(date, week, knownEntries);
+    const others = [...knownEntries, ...added];
+    if (!shifts.some(shift => refusalOfEntry(shift, others))) added.push(...shifts);
+  }
+  return added;
+}

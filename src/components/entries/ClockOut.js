@@ -1,0 +1,61 @@
+import { formatDate } from '@awaybook/rules/format';
+import { minutesOnClock, stopClock, wasLeftRunning } from '@awaybook/rules/hours/clock';
+import { measureEntry, refusalOfEntry } from '@awaybook/rules/hours/entries';
+import { formatMinutes } from '@awaybook/rules/hours/words';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+import { useAction } from '../../hooks/useAction';
+import { useDeviceNow } from '../../hooks/useDeviceNow';
+import { deleteEntry, saveEntry } from '../../store/queue/actions';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { Tag } from '../ui/Tag';
+import { showToast } from '../ui/toast';
+import { UNSENT_TAG } from '../weeks/EntryLine';
+
+function formatElapsed(minutes) {
+  if (minutes < 1) return 'Just started';
+  const hours = minutes < 60 ? '' : `${Math.floor(minutes / 60)} h `;
+  return `${hours}${minutes % 60} min so far`;
+}
+
+export function ClockOut({ clock, known }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const now = useDeviceNow();
+  const edit = end => navigation.navigate('LogHours', { id: clock.id, date: clock.date, end });
+
+  const [clockOut] = useAction(async () => {
+    const values = stopClock(clock, now);
+    if (minutesOnClock(clock, now) === 0) {
+      await dispatch(deleteEntry(clock));
+      showToast('That was under a minute, so nothing was logged', { tone: 'info' });
+    } else if (refusalOfEntry(values, known)) {
+      edit(now.time);
+    } else {
+      await dispatch(saveEntry({ values, entry: clock }));
+      showToast(`Clocked out after ${formatMinutes(measureEntry(values).minutes)}`, {
+        action: { label: clock.breakMinutes ? 'Edit' : 'Add a break', onPress: () => edit() },
+      });
+    }
+  });
+
+  if (wasLeftRunning(clock, now)) {
+    return (
+      <Row
+        title="The clock was left running"
+        subtitle={`Since ${clock.start} on ${formatDate(clock.date, now.date)}`}
+        right={<Button small title="Set the end" onPress={edit} />}
+      />
+    );
+  }
+  return (
+    <Row
+      title={`Clocked in at ${clock.start}`}
+      subtitle={formatElapsed(minutesOnClock(clock, now))}
+      right={<Button small icon="square" title="Clock out" onPress={clockOut} />}
+    >
+      {clock.unsent ? <Tag {...UNSENT_TAG} /> : null}
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import { formatDate } from '@awaybook/rules/format';
+import { wasLeftRunning } from '@awaybook/rules/hours/clock';
+import { isRunning } from '@awaybook/rules/hours/entries';
+import { useEffect, useState } from 'react';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useMe } from '../../hooks/useMe';
+import { deviceNow } from '../../utils/deviceNow';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { FormPage } from '../ui/FormPage';
+import { EntryFields } from './EntryFields';
+import { useDeleteEntry } from './useDeleteEntry';
+import { useEntryForm } from './useEntryForm';
+import { useSaveEntry } from './useSaveEntry';
+
+/** `end` is one to propose, as after a clock-out that could not be saved as it stood. */
+export function EditEntryForm({ entry, end = entry.end, memberId, subtitle }) {
+  const { today } = useMe();
+  const goBack = useGoBack();
+  const remove = useDeleteEntry();
+  const leftRunning = isRunning(entry) && wasLeftRunning(entry, deviceNow());
+  const mayKeepRunning = isRunning(entry) && !leftRunning;
+  const onSave = useSaveEntry({ entry, memberId });
+  const initialValues = { ...entry, end };
+  const state = useEntryForm({ initialValues, entry, memberId, mayKeepRunning, onSave });
+
+  // Leaving waits for a render in which the form no longer guards what was typed.
+  const [deleted, setDeleted] = useState(false);
+  useEffect(() => {
+    if (deleted) goBack();
+  }, [deleted, goBack]);
+
+  return (
+    <FormPage
+      title={leftRunning ? 'When did the shift end?' : 'Edit entry'}
+      subtitle={subtitle}
+      form={state.form}
+      submitLabel="Save"
+      keepsDraft={deleted}
+      footer={
+        <Button
+          variant="danger"
+          icon="trash-2"
+          title="Delete entry"
+          onPress={async () => setDeleted(await remove(entry))}
+        />
+      }
+    >
+      {leftRunning && (
+        <Callout tone="warning" icon="clock">
+          The clock has been running since {entry.start} on {formatDate(entry.date, today)}. Enter
+          the real end, and any break.
+        </Callout>
+      )}
+      {mayKeepRunning && (
+        <Callout icon="clock">The clock is running. Leave the end empty to keep it going.</Callout>
+      )}
+      <EntryFields {...state} mayKeepRunning={mayKeepRunning} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,43 @@
+import { formatDate } from '@awaybook/rules/format';
+import { formatTimes } from '@awaybook/rules/hours/words';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+import { useDrafts } from '../../hooks/useDrafts';
+import { useMe } from '../../hooks/useMe';
+import { discardDraft } from '../../store/drafts';
+import { Group } from '../ui/Group';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+
+/** Entries that were begun and not saved, to finish or to delete. */
+export function EntryDrafts({ memberId }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { today } = useMe();
+  const drafts = useDrafts('entry').filter(draft => draft.values.memberId === memberId);
+  if (drafts.length === 0) return null;
+
+  return (
+    <Group title="Drafts" note="A draft doesn’t count until you save it.">
+      {drafts.map(({ id, values }) => (
+        <Row
+          key={id}
+          icon="edit-3"
+          title={formatDate(values.date, today)}
+          subtitle={values.start && values.end ? formatTimes(values) : 'Times still to fill in'}
+          chevron={false}
+          onPress={() =>
+            navigation.navigate('LogHours', { draftId: id, date: values.date, memberId })
+          }
+          actions={
+            <IconButton
+              icon="trash-2"
+              label={`Delete the draft for ${formatDate(values.date, today)}`}
+              onPress={() => dispatch(discardDraft(id))}
+            />
+          }
+        />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,52 @@
+import { suggestEntry } from '@awaybook/rules/hours/usualDay';
+import { useState } from 'react';
+import { useDraft } from '../../hooks/useDraft';
+import { useDrafts } from '../../hooks/useDrafts';
+import { DraftKeeper } from '../drafts/DraftKeeper';
+import { Callout } from '../ui/Callout';
+import { FormPage } from '../ui/FormPage';
+import { EntryFields } from './EntryFields';
+import { useEntryForm } from './useEntryForm';
+import { useSaveEntry } from './useSaveEntry';
+
+function DraftedForm({ date, memberId, week, known, subtitle, draftId, onStartAfresh }) {
+  const draft = useDraft('entry', draftId);
+  const [initialValues] = useState(
+    () => draft.values ?? { ...suggestEntry(date, week.days, known), memberId },
+  );
+  const onSave = useSaveEntry({ memberId, draft });
+  const state = useEntryForm({ initialValues, memberId, onSave });
+
+  function startAfresh() {
+    draft.discard();
+    onStartAfresh();
+  }
+
+  return (
+    <FormPage title="Log hours" subtitle={subtitle} form={state.form} submitLabel="Save" keepsDraft>
+      <DraftKeeper draft={draft} />
+      {draft.values ? (
+        <Callout icon="edit-3" action={{ label: 'Start afresh', onPress: startAfresh }}>
+          You began this entry earlier and didn’t save it.
+        </Callout>
+      ) : null}
+      <EntryFields {...state} />
+    </FormPage>
+  );
+}
+
+/** A new entry: the draft named, else one that was begun for that date, else the usual day. */
+export function NewEntryForm({ draftId: namedId, ...props }) {
+  const begun = useDrafts('entry').find(
+    ({ values }) => values.date === props.date && values.memberId === props.memberId,
+  );
+  const [draftId, setDraftId] = useState(namedId ?? begun?.id);
+  return (
+    <DraftedForm
+      key={draftId}
+      {...props}
+      draftId={draftId}
+      onStartAfresh={() => setDraftId(undefined)}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { formatCount } from '@awaybook/rules/format';
+import { fillEmptyDays } from '@awaybook/rules/hours/usualDay';
+import { formatTimes } from '@awaybook/rules/hours/words';
+import { distinct, groupBy } from '@awaybook/rules/lists';
+import { useStore } from 'react-redux';
+import { useAction } from '../../hooks/useAction';
+import { deleteEntry, saveEntry } from '../../store/queue/actions';
+import { withChanges } from '../../store/queue/changes';
+import { selectChanges } from '../../store/queue/slice';
+import { Group } from '../ui/Group';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { showToast } from '../ui/toast';
+
+/** Logs the usual day on each of the week's empty working days, with one press. */
+export function FillWeek({ week, known, memberId }) {
+  const store = useStore();
+  const entries = fillEmptyDays(week.days, known);
+  const days = [...groupBy(entries, entry => entry.date).values()];
+
+  const [undo] = useAction(async ids => {
+    const onDevice = withChanges({}, selectChanges(store.getState()));
+    for (const entry of onDevice) {
+      if (ids.includes(entry.id)) await store.dispatch(deleteEntry(entry));
+    }
+  });
+  const [fill] = useAction(async () => {
+    const ids = [];
+    for (const values of entries) ids.push(await store.dispatch(saveEntry({ values, memberId })));
+    const action = { label: 'Undo', onPress: () => undo(ids) };
+    showToast(`${formatCount(days.length, 'day')} filled`, { action });
+  });
+  if (days.length === 0) return null;
+
+  const times = distinct(days.map(shifts => shifts.map(formatTimes).join(' and ')));
+  const usual = `With ${memberId ? 'their' : 'your'} usual`;
+  return (
+    <Group>
+      <Row
+        left={<Icon name="zap" size={20} tone="accent" />}
+        title={`Fill ${formatCount(days.length, 'empty day')}`}
+        subtitle={times.length === 1 ? `${usual} day, ${times[0]}` : `${usual} hours for each`}
+        chevron={false}
+        onPress={fill}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,48 @@
+import { formatChange } from '@awaybook/rules/format';
+import { isLocked } from '@awaybook/rules/hours/weekStates';
+import { formatMinutes } from '@awaybook/rules/hours/words';
+import { distinct } from '@awaybook/rules/lists';
+import { useNavigation } from '@react-navigation/native';
+import { useMe } from '../../hooks/useMe';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+import { useBankChange } from './useBankChange';
+
+function BankRow({ week, change, memberId }) {
+  const navigation = useNavigation();
+  const { today } = useMe();
+  // Every week is short until it has been worked, which is no news.
+  const underWay = !isLocked(week.status) && change < 0 && today <= week.days[6].date;
+  const when = week.status === 'approved' ? 'It has been counted' : 'It counts once approved';
+  return (
+    <Row
+      title="Time bank"
+      subtitle={`The whole week’s hours minus its target, saved up for time off. ${when}.`}
+      value={underWay ? null : formatChange(change, 'hours')}
+      onPress={week.canEdit ? () => navigation.navigate('TimeBank', { memberId }) : undefined}
+    />
+  );
+}
+
+/** Says in plain words what the week's figures mean, and how overtime and the time bank differ. */
+export function HoursExplained({ week, memberId }) {
+  const change = useBankChange(week);
+  const dailyHours = distinct(week.days.map(day => formatMinutes(day.dailyMinutes)));
+  return (
+    <Group title="How this week counts">
+      <Row
+        title="Target"
+        subtitle="The usual working hours, less holidays, leave and sickness."
+        value={week.assumed ? '–' : formatMinutes(week.targetMinutes)}
+      />
+      <Row
+        title="Overtime"
+        subtitle={`Time above ${dailyHours.join(
+          ', later ',
+        )} in one day. A short day doesn’t lower it.`}
+        value={formatMinutes(week.overtimeMinutes)}
+      />
+      {change !== null && <BankRow week={week} change={change} memberId={memberId} />}
+    </Group>
+  );
+}

@@ -1,0 +1,40 @@
+import { formatWeek } from '@awaybook/rules/format';
+import { reopenWeekSchema } from '@awaybook/rules/schemas/hours';
+import { useMe } from '../../hooks/useMe';
+import { useReopenWeekMutation } from '../../services/weeks.service';
+import { FormSheet } from '../form/FormSheet';
+import { TextField } from '../form/TextField';
+import { useForm } from '../form/useForm';
+import { Text } from '../ui/Text';
+import { showToast } from '../ui/toast';
+
+export function ReopenWeekSheet({ week: { isoWeek, memberId, version }, onClose }) {
+  const { today } = useMe();
+  const [reopen] = useReopenWeekMutation();
+  const form = useForm({
+    schema: reopenWeekSchema,
+    initialValues: { memberId, version, comment: '' },
+    async onSubmit(input) {
+      await reopen({ isoWeek, ...input }).unwrap();
+      onClose();
+      showToast('Week reopened');
+    },
+  });
+  return (
+    <FormSheet
+      title="Reopen this week?"
+      subtitle={formatWeek(isoWeek, today)}
+      form={form}
+      submitLabel="Reopen"
+      onClose={onClose}
+    >
+      <Text tone="soft">Its entries can be changed again, and it has to be submitted afresh.</Text>
+      <TextField
+        name="comment"
+        label="Comment"
+        hint="Say why. It stays in the history."
+        multiline
+      />
+    </FormSheet>
+  );
+}
