@@ -12,6 +12,7 @@ export function FormSheet({
   form,
   submitLabel,
   submitDisabled,
+  cancelLabel = 'Cancel',
   danger,
   footer,
   onClose,
@@ -24,7 +25,7 @@ export function FormSheet({
   const buttons = (
     <>
       {footer}
-      {wide && <Button variant="secondary" title="Cancel" onPress={close} />}
+      {wide && <Button variant="secondary" title={cancelLabel} onPress={close} />}
       <SubmitButton
         title={submitLabel}
         disabled={submitDisabled}

@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 /** A line of a list. `leading` and `actions` hold controls, so they stay outside its button. */
 export function Row({
   title,
+  titleLines = 2,
   subtitle,
   icon,
   left,
@@ -29,7 +30,7 @@ export function Row({
     <>
       {left ?? (icon ? <Icon name={icon} size={20} tone={tone} /> : null)}
       <View style={styles.words}>
-        <Text variant="strong" tone={tone} lines={2}>
+        <Text variant="strong" tone={tone} lines={titleLines || undefined}>
           {title}
         </Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
+import { TARGET } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,7 +16,7 @@ export function SheetHeader({ title, subtitle, level = 2, onClose }) {
         </Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
       </View>
-      <IconButton icon="x" label="Close" onPress={onClose} />
+      {onClose && <IconButton icon="x" label="Close" onPress={onClose} />}
     </View>
   );
 }
@@ -32,5 +33,5 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderColor: colors.line,
   },
   roomy: { paddingLeft: space.xl, paddingRight: space.md, paddingVertical: space.sm },
-  words: { flex: 1, paddingVertical: space.xs },
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingVertical: space.xs },
 }));

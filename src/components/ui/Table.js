@@ -85,11 +85,12 @@ export function Table({
               <View
                 key={column.key}
                 role={column.title ? 'columnheader' : 'cell'}
-                style={[styles.cell, sizeOf(column)]}
+                style={[styles.cell, styles.heading, sizeOf(column)]}
               >
                 <Text variant="label" align={column.align} lines={3}>
                   {column.title}
                 </Text>
+                {column.unit ? <Text variant="caption">{column.unit}</Text> : null}
               </View>
             ))}
           </View>
@@ -115,5 +116,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   shaded: { backgroundColor: colors.hover },
   cell: { justifyContent: 'center', padding: space.sm },
+  heading: { justifyContent: 'flex-end', paddingVertical: space.md },
   value: { fontSize: 14, fontVariant: ['tabular-nums'] },
 }));

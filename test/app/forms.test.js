@@ -1,0 +1,82 @@
+import { amount, name } from '@awaybook/rules/schemas/fields';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as z from 'zod/mini';
+import { FoldAway } from '../../src/components/form/FoldAway';
+import { Form } from '../../src/components/form/Form';
+import { FormError } from '../../src/components/form/FormError';
+import { NumberField } from '../../src/components/form/NumberField';
+import { SubmitButton } from '../../src/components/form/SubmitButton';
+import { TextField } from '../../src/components/form/TextField';
+import { useForm } from '../../src/components/form/useForm';
+
+const schema = z.object({ name: name(), hours: amount(1, 24) });
+
+function ShiftForm({ onSubmit, ...initial }) {
+  const form = useForm({
+    schema,
+    initialValues: { name: 'Nights', hours: 8, ...initial },
+    onSubmit,
+  });
+  return (
+    <Form form={form}>
+      <TextField name="name" label="Name" />
+      <FoldAway names={['hours']}>
+        <NumberField name="hours" label="Hours" />
+      </FoldAway>
+      <FormError />
+      <SubmitButton title="Save" />
+    </Form>
+  );
+}
+
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const save = () => act(async () => fireEvent.press(screen.getByText('Save')));
+
+test('errors unfold their fields, go as they are put right, and keep the form from being sent', async () => {
+  const onSubmit = jest.fn();
+  render(<ShiftForm name="" hours={30} onSubmit={onSubmit} />);
+  await save();
+  expect(screen.getByText('Enter a name.')).toBeVisible();
+  expect(screen.getByText('Enter a number from 1 to 24.')).toBeVisible();
+  expect(onSubmit).not.toHaveBeenCalled();
+
+  await type('Name', ' Early ');
+  await type('Hours', '7,5');
+  expect(screen.queryByText(/^Enter a/)).toBeNull();
+  await save();
+  expect(onSubmit.mock.lastCall[0]).toEqual({ name: 'Early', hours: 7.5 });
+});
+
+test('the server’s refusal stands at its field until something is changed', async () => {
+  const refusal = { message: 'Check the form.', fields: { name: 'Pick another name.' } };
+  render(<ShiftForm onSubmit={() => Promise.reject(refusal)} />);
+  await save();
+  expect(screen.getByText('Pick another name.')).toBeVisible();
+  expect(screen.queryByText('Check the form.')).toBeNull();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nights');
+
+  await type('Name', 'Early');
+  expect(screen.queryByText('Pick another name.')).toBeNull();
+});
+
+test.each([
+  ['no field', { message: 'This week is locked.' }],
+  ['a field that is not on screen', { fields: { date: 'This week is locked.' } }],
+])('a refusal that names %s is still shown', async (_case, refusal) => {
+  render(<ShiftForm onSubmit={() => Promise.reject(refusal)} />);
+  await save();
+  expect(screen.getByText('This week is locked.')).toBeVisible();
+});
+
+test('Enter submits, and further tries are ignored while that one is on its way', async () => {
+  const onSubmit = jest.fn(() => new Promise(() => {}));
+  render(<ShiftForm onSubmit={onSubmit} />);
+  await act(async () => {
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  });
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+  await save();
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+});
