@@ -1,1 +1,11 @@
-export const routes = [];
+import { calendarQuery } from '@awaybook/rules/schemas/insights';
+import { route } from '../http/route.js';
+import { readCalendar } from './calendar.js';
+
+export const routes = [
+  route('GET /calendar', {
+    summary: 'Who is away or at home on each date, with the caller’s holidays',
+    query: calendarQuery,
+    handle: (ctx, { query }) => readCalendar(ctx, query),
+  }),
+];

@@ -1,0 +1,47 @@
+import { calendarItems } from '@awaybook/rules/calendar/items';
+import { eachDate } from '@awaybook/rules/dates';
+import { assertNearToday, assertRange, LIMITS } from '@awaybook/rules/limits';
+import { holidayOn } from '@awaybook/rules/schedule';
+import { leaveTypesOf, typeAmong } from '../leaveTypes/queries.js';
+import { loadRecords } from '../schedules/records.js';
+import { loadSchedules } from '../schedules/schedules.js';
+import { findTeam } from '../teams/queries.js';
+import { peopleOnCalendar } from './queries.js';
+
+const holidaysIn = (schedule, { from, to }) =>
+  eachDate(from, to)
+    .filter(date => holidayOn(schedule, date))
+    .map(date => ({ date, ...holidayOn(schedule, date) }));
+
+export async function readCalendar(ctx, { from, to, teamId, leaveTypeId }) {
+  const range = { from, to };
+  assertNearToday(range, ctx.today);
+  assertRange(range, { field: 'to', days: LIMITS.calendarDays });
+
+  const [members, types] = await Promise.all([
+    peopleOnCalendar(ctx, { ...range, teamId }),
+    leaveTypesOf(ctx),
+  ]);
+  if (leaveTypeId) typeAmong(types, leaveTypeId);
+  if (teamId && members.length === 0) await findTeam(ctx, teamId);
+
+  const viewerId = ctx.member.id;
+  const memberIds = members.map(member => member.id);
+  const [schedules, records] = await Promise.all([
+    loadSchedules(ctx, { ...range, memberIds: [viewerId, ...memberIds] }),
+    loadRecords(ctx, { ...range, memberIds: teamId && memberIds }),
+  ]);
+  const people = members.map(({ id, name }) => ({
+    id,
+    name,
+    schedule: schedules.get(id),
+    records: records.get(id) ?? [],
+  }));
+
+  const items = calendarItems({ people, types, viewerId }, { ...range, today: ctx.today });
+  return {
+    items: leaveTypeId ? items.filter(item => item.leaveTypeId === leaveTypeId) : items,
+    nextCursor: null,
+    holidays: holidaysIn(schedules.get(viewerId), range),
+  };
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Callout } from '../ui/Callout';
+import { EmptyState } from '../ui/EmptyState';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+import { AbsenceRow } from './AbsenceRow';
+import { keyOfItem, withPart } from './calendarDays';
+
+const AT_ONCE = 30;
+
+function People({ title, items }) {
+  const [limit, setLimit] = useState(AT_ONCE);
+  if (items.length === 0) return null;
+  return (
+    <Group title={title}>
+      {items.slice(0, limit).map(item => (
+        <AbsenceRow key={keyOfItem(item)} item={item} />
+      ))}
+      {items.length > limit && (
+        <Row
+          icon="chevron-down"
+          title="Show more"
+          value={items.length - limit}
+          chevron={false}
+          onPress={() => setLimit(limit * 3)}
+        />
+      )}
+    </Group>
+  );
+}
+
+export function DayList({ day: { items, holiday }, filtered }) {
+  return (
+    <>
+      {holiday && (
+        <Callout tone="warning" icon="flag">
+          Holiday: {withPart(holiday.name, holiday.part)}
+        </Callout>
+      )}
+      <People title="Away" items={items.filter(item => !item.working)} />
+      <People title="Working at home" items={items.filter(item => item.working)} />
+      {items.length === 0 && !holiday && (
+        <Group>
+          <EmptyState
+            icon="users"
+            title={filtered ? 'Nobody has this type booked' : 'Nobody is away'}
+          />
+        </Group>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMe } from '../../hooks/useMe';
+import { useGetAwayTodayQuery } from '../../services/calendar.service';
+import { AbsenceRow } from '../calendar/AbsenceRow';
+import { keyOfItem } from '../calendar/calendarDays';
+import { Group } from '../ui/Group';
+import { QueryState } from '../ui/QueryState';
+import { Row } from '../ui/Row';
+
+const MOST_SHOWN = 4;
+
+function namesOf(items) {
+  const names = items
+    .slice(0, MOST_SHOWN)
+    .map(item => item.name)
+    .join(', ');
+  return items.length > MOST_SHOWN ? `${names} and ${items.length - MOST_SHOWN} more` : names;
+}
+
+/** Who in one's team is away, or in the whole organization for someone with no team. */
+export function AwayToday() {
+  const navigation = useNavigation();
+  const { member, today, alone } = useMe();
+  const query = useGetAwayTodayQuery(
+    { from: today, to: today, teamId: member.teamId ?? undefined },
+    { skip: alone },
+  );
+  if (alone || query.isLoading) return null;
+
+  const openCalendar = () => navigation.navigate('Calendar', { month: today.slice(0, 7) });
+
+  function list({ items }) {
+    const colleagues = items.filter(item => item.memberId !== member.id);
+    const away = colleagues.filter(item => !item.working);
+    const atHome = colleagues.filter(item => item.working);
+    return (
+      <Group title="Away today" action={{ label: 'Open calendar', onPress: openCalendar }}>
+        {away.length === 0 && (
+          <Row
+            icon="users"
+            title={member.teamId ? 'No teammates are away' : 'No colleagues are away'}
+          />
+        )}
+        {away.slice(0, MOST_SHOWN).map(item => (
+          <AbsenceRow key={keyOfItem(item)} item={item} />
+        ))}
+        {away.length > MOST_SHOWN && (
+          <Row icon="users" title={`${away.length - MOST_SHOWN} more`} onPress={openCalendar} />
+        )}
+        {atHome.length > 0 && (
+          <Row icon="home" title="Working at home" subtitle={namesOf(atHome)} />
+        )}
+      </Group>
+    );
+  }
+
+  const content = <QueryState query={query}>{list}</QueryState>;
+  return query.currentData ? content : <Group title="Away today">{content}</Group>;
+}

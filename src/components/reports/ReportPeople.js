@@ -1,0 +1,110 @@
+import { formatAmount, formatHours, formatNumber } from '@awaybook/rules/format';
+import { measuresOf } from '@awaybook/rules/reports/measures';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Stepper } from '../ui/Stepper';
+import { Table } from '../ui/Table';
+import { Text } from '../ui/Text';
+
+const PAGE_SIZE = 25;
+const COLUMN_WIDTH = 84;
+
+const PERSON_COLUMN = {
+  key: 'name',
+  title: 'Person',
+  flex: 2,
+  render: ({ name, team }) => (
+    <View>
+      <Text variant="strong" lines={2}>
+        {name}
+      </Text>
+      {team ? (
+        <Text variant="caption" lines={1}>
+          {team}
+        </Text>
+      ) : null}
+    </View>
+  ),
+};
+
+function PeopleTable({ rows, measures, onOpen }) {
+  const columns = measures.map(measure => ({
+    key: measure.key,
+    title: measure.title,
+    unit: measure.unit,
+    align: 'right',
+    render: row =>
+      measure.of(row) ? (
+        formatNumber(measure.of(row))
+      ) : (
+        <Text variant="small" tone="faint">
+          0
+        </Text>
+      ),
+  }));
+  return (
+    <Table
+      label="Report by person"
+      columns={[PERSON_COLUMN, ...columns]}
+      rows={rows}
+      keyOf={row => row.memberId}
+      minWidth={(columns.length + PERSON_COLUMN.flex) * COLUMN_WIDTH}
+      onRowPress={onOpen}
+    />
+  );
+}
+
+/** The same rows on a phone, each naming only what is not 0. */
+function PeopleList({ rows, measures, onOpen }) {
+  const summaryOf = row =>
+    measures
+      .filter(measure => measure.key !== 'hours' && measure.of(row) > 0)
+      .map(measure => `${measure.title}: ${formatAmount(measure.of(row), measure.unit)}`)
+      .join('\n');
+  return (
+    <Group>
+      {rows.map(row => (
+        <Row
+          key={row.memberId}
+          title={row.name}
+          subtitle={summaryOf(row)}
+          value={formatHours(row.hours)}
+          onPress={() => onOpen(row)}
+        />
+      ))}
+    </Group>
+  );
+}
+
+export function ReportPeople({ report: { leaveTypes, rows } }) {
+  const navigation = useNavigation();
+  const People = useLayout().wide ? PeopleTable : PeopleList;
+  const [start, setStart] = useState(0);
+  const end = Math.min(start + PAGE_SIZE, rows.length);
+  return (
+    <Stack gap="sm">
+      {rows.length > PAGE_SIZE ? (
+        <Stepper
+          unit="page"
+          title="By person"
+          caption={`${start + 1} to ${end} of ${rows.length}`}
+          onPrevious={start > 0 ? () => setStart(start - PAGE_SIZE) : undefined}
+          onNext={end < rows.length ? () => setStart(end) : undefined}
+        />
+      ) : (
+        <Group title="By person" />
+      )}
+      <People
+        rows={rows.slice(start, end)}
+        measures={measuresOf(leaveTypes)}
+        onOpen={({ memberId }) => navigation.navigate('Person', { memberId })}
+      />
+      <Group note="Export CSV has these rows. Payroll CSV lists every entry with its week’s status." />
+    </Stack>
+  );
+}
