@@ -86,7 +86,7 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 1000,
-      rolldownOptions: { moduleTypes },
+      rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },
     },
   };
 });

@@ -1,17 +1,18 @@
 import { hasRole, ROLES } from '@awaybook/rules/roles';
 import { useNavigationState } from '@react-navigation/native';
-import { lazy, Suspense, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import { CrashGuard } from '../components/shell/CrashGuard';
 import { DeadEnd } from '../components/shell/DeadEnd';
-import { Spinner } from '../components/ui/Spinner';
 import { useMe } from '../hooks/useMe';
+import { lazyScreen } from './lazyScreen';
 import { routeNamed, ROUTES } from './routes';
 
 // A browser's trail of screens grows all day, so only the last few keep their state.
 const SCREENS_KEPT = 4;
 
-export const SCREENS = Object.fromEntries(ROUTES.map(({ name, load }) => [name, lazy(load)]));
+export const SCREENS = Object.fromEntries(
+  ROUTES.map(({ name, screen, load }) => [name, screen ?? lazyScreen(load)]),
+);
 
 /** How many screens cover this one. A form only lies over it. */
 function depthOf(route, { type, routes, index }) {
@@ -43,19 +44,9 @@ export function ScreenFrame({ route, navigation, children }) {
 
   return (
     <CrashGuard onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
-      <Suspense
-        fallback={
-          <View style={styles.loading}>
-            <Spinner />
-          </View>
-        }
-      >
-        {children}
-      </Suspense>
+      {children}
     </CrashGuard>
   );
 }
 
 export const inScreenFrame = props => <ScreenFrame {...props} />;
-
-const styles = StyleSheet.create({ loading: { flex: 1, justifyContent: 'center' } });

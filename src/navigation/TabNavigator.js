@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWaitingCounts } from '../components/shell/useWaitingCounts';
+import { useBadgeCounts } from '../components/shell/useBadgeCounts';
 import { Icon } from '../components/ui/Icon';
 import { useLayout } from '../hooks/useLayout';
 import { makeStyles } from '../theme/makeStyles';
@@ -30,7 +30,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  const waiting = useWaitingCounts();
+  const waiting = useBadgeCounts();
   const counts = { ...waiting, More: waiting.Approvals };
 
   return (

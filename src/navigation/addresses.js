@@ -17,7 +17,7 @@ export const addressOf = state => getPathFromState(state, ADDRESSES);
 
 const stateOf = routes => ({ routes, index: routes.length - 1 });
 
-function screenAt(address) {
+export function screenAt(address) {
   try {
     return findFocusedRoute(getStateFromPath(address, ADDRESSES));
   } catch {

@@ -23,7 +23,7 @@ export const readOrRecall = config => async (dispatch, getState) => {
   }
 
   const data = { ...result.data, seenChange };
-  if (accountId === selectAccountId(getState())) {
+  if (accountId && accountId === selectAccountId(getState())) {
     // A full disk must not get in the way of an answer that has arrived.
     shelf.put({ id, data, savedAt: Date.now() }).catch(() => {});
   }

@@ -1,10 +1,11 @@
 import { api } from './api';
+import { postTo } from './postTo';
 
 export const sessionApi = api.injectEndpoints({
   endpoints: build => ({
     getMe: build.query({ query: () => '/me', providesTags: ['me'] }),
-    signUp: build.mutation({ query: data => ({ url: '/auth/sign-up', method: 'POST', data }) }),
-    signIn: build.mutation({ query: data => ({ url: '/auth/sign-in', method: 'POST', data }) }),
+    signUp: build.mutation({ query: postTo('/auth/sign-up') }),
+    signIn: build.mutation({ query: postTo('/auth/sign-in') }),
   }),
 });
 

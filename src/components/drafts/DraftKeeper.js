@@ -1,9 +1,9 @@
-import { useFormikContext } from 'formik';
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
+import { FormContext } from '../form/FormContext';
 
 /** Inside a form, keeps its values as a draft from the first change on. */
 export function DraftKeeper({ draft }) {
-  const { values, dirty } = useFormikContext();
+  const { values, dirty } = useContext(FormContext);
   const changed = useRef(false);
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { SideLink } from './SideLink';
-import { useWaitingCounts } from './useWaitingCounts';
+import { useBadgeCounts } from './useBadgeCounts';
 import { Wordmark } from './Wordmark';
 
 const EVERYDAY = { title: '', places: TABS.filter(tab => tab.name !== 'More') };
@@ -25,7 +25,7 @@ function currentDestination({ routes }) {
 export function SideNavigation({ state }) {
   const styles = useStyles();
   const me = useMe();
-  const counts = useWaitingCounts();
+  const counts = useBadgeCounts();
   const [signOut] = useSignOut();
   const current = currentDestination(state);
 

@@ -1,24 +1,18 @@
 import { formatDate } from '@awaybook/rules/format';
+import { formatBreak, formatTimes, LOCATION_NAMES } from '@awaybook/rules/hours/words';
 import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
 import { Text } from '../ui/Text';
 
-function timesOf({ start, end, endsNextDay }) {
-  if (!end) return `From ${start}`;
-  return `${start} – ${end}${endsNextDay ? ' next day' : ''}`;
-}
-
 function Details({ entry }) {
   const { today } = useMe();
   return (
     <>
-      <Text variant="heading">{timesOf(entry)}</Text>
+      <Text variant="heading">{formatTimes(entry)}</Text>
       <Text variant="small">{formatDate(entry.date, today)}</Text>
-      <Text variant="small">
-        {entry.breakMinutes ? `${entry.breakMinutes} min break` : 'No break'}
-      </Text>
-      <Text variant="small">{entry.location === 'home' ? 'At home' : 'At the office'}</Text>
+      <Text variant="small">{formatBreak(entry.breakMinutes)}</Text>
+      <Text variant="small">{LOCATION_NAMES[entry.location]}</Text>
       {entry.note ? <Text variant="small">“{entry.note}”</Text> : null}
     </>
   );

@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Group } from '../ui/Group';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { timesheetRoute } from '../weeks/timesheetRoute';
 import { EntryVersion } from './EntryVersion';
 
 const DISCARD_QUESTION = {
@@ -34,10 +35,7 @@ export function RefusedChange({ change }) {
 
   const own = memberId === member.id;
   const week = isoWeekOf(values.date);
-  const openWeek = () =>
-    own
-      ? navigation.navigate('Timesheet', { week })
-      : navigation.navigate('MemberTimesheet', { week, memberId });
+  const openWeek = () => navigation.navigate(...timesheetRoute(week, own ? null : memberId));
 
   return (
     <Group

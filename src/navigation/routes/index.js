@@ -9,7 +9,8 @@ import { shellRoutes } from './shell';
 
 /**
  * Every screen, as `{name, path, title, load, access?, form?}`. A `form` opens over the screen
- * beneath it. `access` is a key of STAGES_BY_ACCESS, and 'member' where it is left out.
+ * beneath it. `access` is a key of STAGES_BY_ACCESS, and 'member' where it is left out. Home, which
+ * nearly every visit needs, comes with the app as a `screen`.
  */
 export const ROUTES = [
   ...shellRoutes,

@@ -1,9 +1,11 @@
+import HomeScreen from '../../screens/employee/HomeScreen';
+
 export const shellRoutes = [
   {
     name: 'Home',
     path: '',
     title: 'Home',
-    load: () => import('../../screens/employee/HomeScreen'),
+    screen: HomeScreen,
   },
   {
     name: 'More',

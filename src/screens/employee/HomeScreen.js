@@ -1,7 +1,16 @@
 import { formatAs } from '@awaybook/rules/format';
+import { BalanceList } from '../../components/balances/BalanceList';
+import { AwayToday } from '../../components/home/AwayToday';
+import { ExpiryWarnings } from '../../components/home/ExpiryWarnings';
+import { OpenSickness } from '../../components/home/OpenSickness';
 import { QuickActions } from '../../components/home/QuickActions';
+import { WaitingRequests } from '../../components/home/WaitingRequests';
+import { WeekSummary } from '../../components/home/WeekSummary';
+import { InboxButton } from '../../components/inbox/InboxButton';
 import { AttentionCallout } from '../../components/sync/AttentionCallout';
+import { Columns } from '../../components/ui/Columns';
 import { Page } from '../../components/ui/Page';
+import { Stack } from '../../components/ui/Stack';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useReadEverythingAgain } from '../../hooks/useReadEverythingAgain';
@@ -20,11 +29,23 @@ export default function HomeScreen() {
     <Page
       title={`${greetingAt(new Date().getHours())}, ${firstName}`}
       subtitle={formatAs(today, 'EEEE d MMMM')}
-      actions={wide && <QuickActions />}
+      actions={wide ? <QuickActions /> : <InboxButton />}
       onRefresh={useReadEverythingAgain()}
     >
       {!wide && <QuickActions />}
       <AttentionCallout />
+      <ExpiryWarnings />
+      <Columns weights={[3, 2]}>
+        <Stack gap="xl">
+          <OpenSickness />
+          <WeekSummary />
+          <WaitingRequests />
+        </Stack>
+        <Stack gap="xl">
+          <BalanceList />
+          <AwayToday />
+        </Stack>
+      </Columns>
     </Page>
   );
 }

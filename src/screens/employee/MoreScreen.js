@@ -1,6 +1,6 @@
 import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { useSignOut } from '../../components/session/useSignOut';
-import { useWaitingCounts } from '../../components/shell/useWaitingCounts';
+import { useBadgeCounts } from '../../components/shell/useBadgeCounts';
 import { Avatar } from '../../components/ui/Avatar';
 import { CountBadge } from '../../components/ui/CountBadge';
 import { Group } from '../../components/ui/Group';
@@ -11,7 +11,7 @@ import { sectionsFor } from '../../navigation/destinations';
 
 export default function MoreScreen({ navigation }) {
   const me = useMe();
-  const counts = useWaitingCounts();
+  const counts = useBadgeCounts();
   const [signOut] = useSignOut();
 
   return (

@@ -1,5 +1,5 @@
 import { api, readEverythingAgain } from '../../services/api';
-import { selectOffline } from '../connection';
+import { selectOffline, woke } from '../connection';
 import { selectAccountId, selectMemberId, selectToken } from '../session/slice';
 import { backOff } from './waiting';
 
@@ -31,7 +31,9 @@ function listenOnce({ dispatch, getState, extra, signal }, onOpen) {
 
 /** Keeps a socket open on which the server names the kinds of record to read again. */
 export const stayLive = {
-  predicate: (_action, state, before) => selectListener(state) !== selectListener(before),
+  // A socket can die unnoticed while a device sleeps, so waking replaces it.
+  predicate: (action, state, before) =>
+    woke.match(action) || selectListener(state) !== selectListener(before),
   async effect(_action, listener) {
     listener.cancelActiveListeners();
     if (!selectListener(listener.getState())) return;

@@ -5,15 +5,21 @@ import { connectionFound, connectionLost, selectOffline, woke } from '../connect
 import { backOff } from './waiting';
 
 const PROBE_TIMEOUT_MS = 5000;
+const STEADY_AFTER_MS = 10_000;
 
+/** Asks until the server answers. A connection that is lost again at once keeps its back-off. */
 export const lookForServer = {
   actionCreator: connectionLost,
   async effect(_action, listener) {
-    listener.cancelActiveListeners();
-    for (let failures = 0; selectOffline(listener.getState()); failures++) {
+    listener.unsubscribe();
+    const isOffline = () => selectOffline(listener.getState());
+    const dropsAgain = () => listener.condition(connectionLost.match, STEADY_AFTER_MS);
+
+    for (let failures = 0; isOffline() || (await dropsAgain()); failures++) {
       await backOff(listener, failures);
       await listener.dispatch(callServer({ url: '/health', timeout: PROBE_TIMEOUT_MS }));
     }
+    listener.subscribe();
   },
 };
 

@@ -1,7 +1,7 @@
 import { v4 as makeUuid } from 'uuid';
 import { editShelf } from '../device/shelves';
 import { selectMemberId } from '../session/slice';
-import { baseVersionOf, nextChangeId } from './changes';
+import { nextChangeId } from './changes';
 import { sendWaiting } from './send';
 import { changeQueued, selectChanges, selectRefusedChanges, selectUnsentCount } from './slice';
 
@@ -20,9 +20,7 @@ const valuesOf = ({ date, start, end, breakMinutes, location, note, endsNextDay 
 const basisOf = entry => ({
   entryId: entry.id,
   memberId: entry.memberId,
-  version: entry.version,
-  after: entry.changeId,
-  original: entry.unsent ? undefined : entry,
+  ...(entry.unsent ? { after: entry.changeId } : { base: entry }),
 });
 
 const enqueue = fields => async (dispatch, getState) => {
@@ -65,19 +63,11 @@ export const sendEntriesNow = () => async (dispatch, getState) => {
 
 export const discardChange = change => editShelf('changes', shelf => shelf.remove([change.id]));
 
-function basisForRetry(change, changes) {
-  const { conflict, current } = change.refusal;
-  if (!conflict) return { version: baseVersionOf(change, changes), original: current };
+/** Queues a refused change again, on top of the server's version. */
+export const applyAgain = change => async dispatch => {
+  const { memberId, deletes, values, refusal } = change;
   // The server never brings a deleted entry back, so the person's version becomes a new one.
-  return current ? { version: current.version, original: current } : { entryId: makeUuid() };
-}
-
-/** Queues a refused change again, as it was or with new `values`, on top of the server's version. */
-export const applyAgain =
-  (change, values = change.values) =>
-  async (dispatch, getState) => {
-    const { entryId, memberId, deletes } = change;
-    const basis = basisForRetry(change, selectChanges(getState()));
-    await dispatch(enqueue({ entryId, memberId, deletes, values: valuesOf(values), ...basis }));
-    await dispatch(discardChange(change));
-  };
+  const entryId = refusal.conflict && !refusal.current ? makeUuid() : change.entryId;
+  await dispatch(enqueue({ entryId, memberId, deletes, values, base: refusal.current }));
+  await dispatch(discardChange(change));
+};

@@ -7,8 +7,8 @@
  * @property {string} memberId
  * @property {boolean} deletes
  * @property {object} values The entry's fields: as typed, or as they were when it was deleted.
- * @property {number} [version] The server's version of the entry when the person opened it.
- * @property {string} [after] The change, unsent at the time, on top of which this one was made.
+ * @property {object} [base] The server's entry that the person opened.
+ * @property {string} [after] Or else the change, unsent at the time, on top of which this one was made.
  * @property {'waiting' | 'sent' | 'refused' | 'superseded'} status
  * @property {?object} [saved] Once sent: the server's entry, or null after a deletion.
  * @property {{message: string, conflict: boolean, current: ?object}} [refusal]
@@ -26,11 +26,12 @@ export function nextChangeId(changes, now, unique) {
   return `${String(Math.max(now, latest + 1)).padStart(15, '0')}-${unique}`;
 }
 
-/** The version that a change builds on, which its forerunner may only just have been given. */
-export function baseVersionOf(change, changes) {
-  const forerunner = changes.find(other => other.id === change.after);
-  if (!forerunner) return change.version;
-  return forerunner.saved?.version ?? baseVersionOf(forerunner, changes);
+export const forerunnerOf = (change, changes) => changes.find(other => other.id === change.after);
+
+/** The server's entry that a change builds on, which its forerunner may only just have made. */
+export function baseOf(change, changes) {
+  const forerunner = forerunnerOf(change, changes);
+  return forerunner ? forerunner.saved ?? baseOf(forerunner, changes) : change.base;
 }
 
 /** The settled changes that nothing unsettled depends on. */
@@ -40,11 +41,10 @@ export function finishedWith(changes) {
   return changes.filter(change => !openEntryIds.has(change.entryId));
 }
 
-const unsentEntry = ({ id, entryId, memberId, version, values }) => ({
+const unsentEntry = ({ id, entryId, memberId, values }) => ({
   ...values,
   id: entryId,
   memberId,
-  version,
   changeId: id,
   unsent: true,
 });

@@ -2,7 +2,7 @@ import { api } from '../../services/api';
 import { callServer } from '../../services/callServer';
 import { editShelf, readShelf } from '../device/shelves';
 import { selectAccountId } from '../session/slice';
-import { baseVersionOf, isWaiting } from './changes';
+import { baseOf, forerunnerOf, isWaiting } from './changes';
 import { selectChanges } from './slice';
 
 // Any other failure says nothing against the entry itself, so it is tried again.
@@ -15,24 +15,30 @@ function requestFor({ entryId, memberId, deletes, values }, version) {
     : { url, method: 'PUT', data: { ...values, memberId, version } };
 }
 
+/** The server never confirmed the entry, but may hold a version that another device has edited. */
+function deletionOfUnconfirmed(change, changes) {
+  const refusal = forerunnerOf(change, changes)?.refusal;
+  return refusal?.current ? { status: 'refused', refusal } : { status: 'superseded' };
+}
+
+function refusalOf(change, error, changes) {
+  const conflict = error.status === 409;
+  const current = conflict ? error.current : baseOf(change, changes);
+  // Where the person has changed the entry again since, only their latest version matters.
+  const status = changes.some(other => other.after === change.id) ? 'superseded' : 'refused';
+  return { status, refusal: { message: error.message, conflict, current } };
+}
+
 /** Sends one change. Resolves with what became of it, or with null if it has to wait. */
 const deliver = change => async (dispatch, getState) => {
-  const version = baseVersionOf(change, selectChanges(getState()));
-  // With no version, the server never accepted the entry that is being deleted.
-  if (change.deletes && !version) return { status: 'superseded' };
+  const changes = () => selectChanges(getState());
+  const version = baseOf(change, changes())?.version;
+  if (change.deletes && !version) return deletionOfUnconfirmed(change, changes());
 
   const { data, error } = await dispatch(callServer(requestFor(change, version)));
   if (change.deletes && (!error || error.status === 404)) return { status: 'sent', saved: null };
   if (data?.id === change.entryId) return { status: 'sent', saved: data };
-  if (!REFUSALS.includes(error?.status)) return null;
-
-  // The person has edited it again since, and only their latest version matters.
-  if (selectChanges(getState()).some(other => other.after === change.id)) {
-    return { status: 'superseded' };
-  }
-  const conflict = error.status === 409;
-  const current = conflict ? error.current : change.original;
-  return { status: 'refused', refusal: { message: error.message, conflict, current } };
+  return REFUSALS.includes(error?.status) ? refusalOf(change, error, changes()) : null;
 };
 
 /**

@@ -72,8 +72,9 @@ export const signOut = () => async (dispatch, getState) => {
 };
 
 /** Clears the device of an account that has been deleted. */
-export const forgetAccount = () => async dispatch => {
-  const shelves = ['drafts', 'changes'].map(name => dispatch(shelfOf(name)));
-  await dispatch(leaveDevice());
-  await Promise.all(shelves.map(shelf => shelf.clear()));
-};
+export const forgetAccount =
+  accountId =>
+  async (dispatch, _getState, { device }) => {
+    await dispatch(leaveDevice());
+    await Promise.all(['drafts', 'changes'].map(name => device.shelf(accountId, name).clear()));
+  };
