@@ -1,12 +1,7 @@
-import Svg, { Path, Rect } from 'react-native-svg';
-import mark from '../../assets/mark.json';
+import { Image } from 'react-native';
+import mark from '../../assets/mark.png';
 
-/** A bookmark that keeps your place: its cut-outs are a sun over a peak, and make it an A. */
+// A picture, so that react-native-svg stays out of the web app's first load.
 export function Mark({ size = 32 }) {
-  return (
-    <Svg width={size} height={size} viewBox={`0 0 ${mark.size} ${mark.size}`} aria-hidden>
-      <Rect width={mark.size} height={mark.size} rx={mark.cornerRadius} fill={mark.ground} />
-      <Path d={mark.glyph} fill={mark.ink} />
-    </Svg>
-  );
+  return <Image source={mark} aria-hidden style={{ width: size, height: size }} />;
 }

@@ -1,6 +1,6 @@
-// Redraws every icon of the web and phone apps from src/assets/mark.json.
-// Usage: node dev/drawIcons.mjs "$(command -v chromium)"
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+// Draws Awaybook's mark into every icon of the web and phone apps.
+// Usage: node dev/drawIcons.js "$(command -v chromium)"
+import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { chromium } from '@playwright/test';
 
@@ -8,7 +8,15 @@ const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Awaybook/Images.xcassets';
 const ANDROID_PIXELS = { mdpi: 48, hdpi: 72, xhdpi: 96, xxhdpi: 144, xxxhdpi: 192 };
 
-const mark = JSON.parse(await readFile('src/assets/mark.json', 'utf8'));
+// A bookmark that keeps your place: its cut-outs are a sun over a peak, and make it an A.
+const mark = {
+  size: 64,
+  cornerRadius: 15,
+  ground: '#4F46E5',
+  ink: '#FFFFFF',
+  glyph:
+    'M24 13h16a6 6 0 0 1 6 6v30.2c0 1.8 -2.2 2.7 -3.5 1.4L32 39.5 21.5 50.6c-1.3 1.3 -3.5 0.4 -3.5 -1.4V19a6 6 0 0 1 6 -6zM32 21a5.5 5.5 0 1 0 0 11 5.5 5.5 0 0 0 0 -11z',
+};
 
 const svg = ground =>
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${mark.size} ${mark.size}">` +
@@ -33,6 +41,7 @@ const adaptiveForeground = `<vector xmlns:android="http://schemas.android.com/ap
 `;
 
 const pictures = [
+  ['src/assets/mark.png', rounded, 192],
   ['web/public/icon-192.png', rounded, 192],
   ['web/public/icon-512.png', rounded, 512],
   ['web/public/icon-maskable-512.png', square, 512],
