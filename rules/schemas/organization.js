@@ -1,15 +1,34 @@
 import * as z from 'zod/mini';
 import { distinct } from '../lists.js';
-import { amount, name, wholeNumber } from './fields.js';
+import { amount, date, name, wholeNumber } from './fields.js';
+import { PICK_DAYS } from './workPatterns.js';
 
-const PICK_DAYS = 'Pick at least one working day.';
-
-export const organizationSchema = z.object({
+const identity = {
   name: name('Enter the organization’s name.'),
   timeZone: name('Choose a time zone.'),
-  workDays: z.array(wholeNumber(1, 7), PICK_DAYS).check(
-    z.minLength(1, PICK_DAYS),
-    z.overwrite(days => distinct(days).sort()),
-  ),
-  dailyHours: z._default(amount(0.5, 24), 8),
+};
+
+const workDays = z.array(wholeNumber(1, 7), PICK_DAYS).check(
+  z.minLength(1, PICK_DAYS),
+  z.overwrite(days => distinct(days).sort()),
+);
+
+const dailyHours = amount(0.5, 24);
+
+export const organizationSchema = z.object({
+  ...identity,
+  workDays,
+  dailyHours: z._default(dailyHours, 8),
 });
+
+/** `from` is the first day of a new work week. */
+export const organizationChangesSchema = z.partial(
+  z.object({
+    ...identity,
+    workDays,
+    dailyHours,
+    from: date('Pick the first day of this work week.'),
+    leaveYearStartMonth: wholeNumber(1, 12, 'Choose a month.'),
+    timeBankFrom: z.nullable(date()),
+  }),
+);

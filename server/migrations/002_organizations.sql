@@ -7,6 +7,7 @@ create table organizations (
   leave_year_start_month smallint not null default 1 check (leave_year_start_month between 1 and 12),
   time_bank_from date,
   default_calendar_id uuid not null,
+  setup_dismissed boolean not null default false,
   created_at timestamptz not null
 );
 
@@ -23,6 +24,11 @@ create table holiday_calendars (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null references organizations on delete cascade,
   name text not null,
+  -- Where its suggestions last came from.
+  country text,
+  region text,
+  -- Home does not remind the admins that this year is empty.
+  quiet_year smallint,
   unique (org_id, id)
 );
 create unique index holiday_calendars_name on holiday_calendars (org_id, lower(name));
@@ -52,12 +58,22 @@ create table teams (
 create unique index teams_name on teams (org_id, lower(name));
 create index on teams (lead_id);
 
+-- Lets "jose" find José without the unaccent extension, which not every host offers.
+create function plain_text(text) returns text language sql immutable parallel safe as $$
+  select lower(translate($1,
+    'àáâãäåāăąçćčďđèéêëēėęěğìíîïīıłľñńňòóôõöøőřśşšșţťțùúûüūůűýÿźżž'
+    'ÀÁÂÃÄÅĀĂĄÇĆČĎĐÈÉÊËĒĖĘĚĞÌÍÎÏĪİŁĽÑŃŇÒÓÔÕÖØŐŘŚŞŠȘŢŤȚÙÚÛÜŪŮŰÝŸŹŻŽ',
+    'aaaaaaaaacccddeeeeeeeegiiiiiillnnnooooooorsssstttuuuuuuuyyzzz'
+    'aaaaaaaaacccddeeeeeeeegiiiiiillnnnooooooorsssstttuuuuuuuyyzzz'))
+$$;
+
 create table members (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null references organizations on delete cascade,
   -- An account has one membership; joining another organization unlinks one that has ended.
   user_id uuid unique references users on delete set null,
   name text not null,
+  plain_name text not null generated always as (plain_text(name)) stored,
   email text check (email = lower(email)),
   role text not null default 'employee' check (role in ('employee', 'approver', 'admin')),
   approver_id uuid,
@@ -65,6 +81,8 @@ create table members (
   start_date date,
   end_date date check (end_date >= start_date),
   added_on date not null,
+  -- When an account was last linked. It stays if that account is deleted.
+  joined_on date,
   deactivated_on date,
   active boolean not null generated always as (deactivated_on is null) stored,
   unique (org_id, id),

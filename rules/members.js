@@ -1,0 +1,48 @@
+import {
+  cannotApprove,
+  hasLeft,
+  leavesBeforeStart,
+  ownApprover,
+  signInAddress,
+} from './errors/members.js';
+import { hasRole, isCurrent } from './roles.js';
+
+export const NEW_MEMBER = Object.freeze({
+  userId: null,
+  email: null,
+  role: 'employee',
+  approverId: null,
+  teamId: null,
+  startDate: null,
+  endDate: null,
+  active: true,
+});
+
+const given = changes =>
+  Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined));
+
+/** The member as an admin's changes leave them, or a refusal. */
+export function reviseMember(before, changes, today) {
+  // A leaving date that has passed would go on locking out someone who is back.
+  const returns = changes.active && before.endDate && before.endDate < today;
+  const after = { ...before, ...(returns && { endDate: null }), ...given(changes) };
+
+  if (before.userId && after.email !== before.email) throw signInAddress(before.name);
+  if (after.approverId === after.id) throw ownApprover();
+  if (after.startDate && after.endDate && after.endDate < after.startDate) {
+    throw leavesBeforeStart(changes.endDate ? 'endDate' : 'startDate');
+  }
+  return after;
+}
+
+/** The last day of work that a change has just set or brought forward, if it has. */
+export function newLastDay(before, after, today) {
+  if (before.active && !after.active && isCurrent({ ...after, active: true }, today)) return today;
+  return after.endDate !== before.endDate ? after.endDate : null;
+}
+
+/** Refuses, at `field`, someone who cannot be named as an approver or a team's lead. */
+export function assertCanApprove(member, today, field) {
+  if (!isCurrent(member, today)) throw hasLeft(member.name, field);
+  if (!hasRole(member, 'approver')) throw cannotApprove(member.name, field);
+}

@@ -1,0 +1,27 @@
+import * as z from 'zod/mini';
+import { ROLES } from '../roles.js';
+import { date, email, id, name, oneOf, wholeNumber, yesOrNo } from './fields.js';
+
+export const memberSchema = z.object({
+  name: name('Enter their name.'),
+  email: z.nullish(email()),
+  role: z.optional(oneOf(ROLES)),
+  approverId: z.nullish(id()),
+  teamId: z.nullish(id()),
+  holidayCalendarId: z.nullish(id()),
+  startDate: z.nullish(date()),
+  endDate: z.nullish(date()),
+  active: z.optional(yesOrNo()),
+});
+
+export const memberChangesSchema = z.partial(memberSchema);
+
+export const leavingSchema = z.object({ endDate: date('Pick their last day.') });
+
+export const teamSchema = z.object({
+  name: name('Enter the team’s name.'),
+  leadId: z.nullish(id()),
+  minPresent: z.nullish(wholeNumber(0, 10000)),
+});
+
+export const teamChangesSchema = z.partial(teamSchema);
