@@ -1,1 +1,51 @@
-export const peopleRoutes = [];
+export const peopleRoutes = [
+  {
+    name: 'Start',
+    path: 'start',
+    title: 'Your organization',
+    access: 'newcomer',
+    load: () => import('../../screens/auth/StartScreen'),
+  },
+  {
+    name: 'Join',
+    path: 'join',
+    title: 'Join an organization',
+    access: 'signedIn',
+    load: () => import('../../screens/auth/JoinScreen'),
+  },
+  {
+    name: 'Settings',
+    path: 'settings',
+    title: 'Settings',
+    access: 'admin',
+    load: () => import('../../screens/admin/SettingsScreen'),
+  },
+  {
+    name: 'Members',
+    path: 'settings/members',
+    title: 'Members',
+    access: 'admin',
+    load: () => import('../../screens/admin/MembersScreen'),
+  },
+  {
+    name: 'Teams',
+    path: 'settings/teams',
+    title: 'Teams',
+    access: 'admin',
+    load: () => import('../../screens/admin/TeamsScreen'),
+  },
+  {
+    name: 'Holidays',
+    path: 'settings/holidays',
+    title: 'Holidays',
+    access: 'admin',
+    load: () => import('../../screens/admin/HolidaysScreen'),
+  },
+  {
+    name: 'Organization',
+    path: 'settings/organization',
+    title: 'Organization',
+    access: 'admin',
+    load: () => import('../../screens/admin/OrganizationScreen'),
+  },
+];

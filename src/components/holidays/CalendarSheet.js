@@ -1,0 +1,61 @@
+import { calendarSchema } from '@awaybook/rules/schemas/holidays';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import {
+  useDeleteHolidayCalendarMutation,
+  useSaveHolidayCalendarMutation,
+} from '../../services/holidays.service';
+import { FormSheet } from '../form/FormSheet';
+import { TextField } from '../form/TextField';
+import { useForm } from '../form/useForm';
+import { Button } from '../ui/Button';
+
+const NEW_HINT = 'For people in another country or region. Choose it in each person’s details.';
+
+/** Renames a holiday calendar, or with none adds one. */
+export function CalendarSheet({ calendar, onSaved, onClose }) {
+  const { id, name = '', inUse } = calendar ?? {};
+  const confirm = useConfirm();
+  const [save] = useSaveHolidayCalendarMutation();
+  const [sendDelete] = useDeleteHolidayCalendarMutation();
+  const form = useForm({
+    schema: calendarSchema,
+    initialValues: { name },
+    onSubmit: fields =>
+      save({ id, ...fields })
+        .unwrap()
+        .then(onSaved),
+  });
+  const [remove, removing] = useAction(() => sendDelete({ id }).unwrap().then(onClose), {
+    done: 'Calendar deleted',
+  });
+  const question = {
+    title: `Delete ${name}?`,
+    message: 'Its holidays are deleted with it.',
+    confirmLabel: 'Delete calendar',
+    danger: true,
+  };
+
+  return (
+    <FormSheet
+      title={id ? 'Edit calendar' : 'New holiday calendar'}
+      size="small"
+      form={form}
+      submitLabel="Save"
+      footer={
+        id &&
+        !inUse && (
+          <Button
+            variant="danger"
+            title="Delete"
+            busy={removing}
+            onPress={async () => (await confirm(question)) && remove()}
+          />
+        )
+      }
+      onClose={onClose}
+    >
+      <TextField name="name" label="Name" hint={id ? undefined : NEW_HINT} />
+    </FormSheet>
+  );
+}

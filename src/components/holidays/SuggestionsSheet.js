@@ -1,0 +1,105 @@
+import { formatCount } from '@awaybook/rules/format';
+import { holidayBatchSchema } from '@awaybook/rules/schemas/holidays';
+import { itemsOf } from '../../services/api';
+import {
+  useAddHolidaysMutation,
+  useGetHolidayCountriesQuery,
+  useGetHolidaysInfiniteQuery,
+  useGetHolidaySuggestionsQuery,
+} from '../../services/holidays.service';
+import { useState } from 'react';
+import { Field } from '../form/Field';
+import { FormSheet } from '../form/FormSheet';
+import { useForm } from '../form/useForm';
+import { useCheckedChange } from '../organization/useCheckedChange';
+import { Columns } from '../ui/Columns';
+import { QueryState } from '../ui/QueryState';
+import { Select } from '../ui/Select';
+import { SuggestionList } from './SuggestionList';
+
+const toOption = ({ code, name }) => ({ value: code, label: name });
+
+function PlaceFields({ countries, place: { country, region }, onChange }) {
+  const regions = countries.find(({ code }) => code === country)?.regions ?? [];
+  return (
+    <Columns gap="lg">
+      <Field label="Country">
+        <Select
+          label="Country"
+          options={countries.map(toOption)}
+          value={country}
+          onChange={code => onChange({ country: code, region: null })}
+        />
+      </Field>
+      {regions.length > 0 && (
+        <Field label="Region">
+          <Select
+            label="Region"
+            options={[{ value: null, label: 'The whole country' }, ...regions.map(toOption)]}
+            value={region}
+            onChange={code => onChange({ country, region: code })}
+          />
+        </Field>
+      )}
+    </Columns>
+  );
+}
+
+/** Opens on the calendar's last country, or else on the one that the time zone suggests. */
+export function SuggestionsSheet({ calendar, year, onClose }) {
+  const [{ country, region, ticks }, setChoice] = useState({
+    country: calendar.country,
+    region: calendar.region,
+    ticks: {},
+  });
+  const countries = useGetHolidayCountriesQuery();
+  const place = { country: country ?? countries.data?.likely, region };
+  const suggestions = useGetHolidaySuggestionsQuery({ ...place, year }, { skip: !place.country });
+  const present = itemsOf(
+    useGetHolidaysInfiniteQuery({ calendarId: calendar.id, year }).currentData,
+  );
+
+  const days = (suggestions.currentData?.items ?? []).map(day => ({
+    ...day,
+    added: present.some(holiday => holiday.date === day.date),
+    ticked: ticks[day.date] ?? day.selected,
+  }));
+  const holidays = days.filter(day => day.ticked && !day.added);
+  const counted = formatCount(holidays.length, 'holiday');
+
+  const [send] = useAddHolidaysMutation();
+  const add = useCheckedChange(send);
+  const form = useForm({
+    schema: holidayBatchSchema,
+    initialValues: { calendarId: calendar.id },
+    toInput: values => ({ ...values, ...place, holidays }),
+    onSubmit: async batch => (await add(batch, { done: `${counted} added` })) && onClose(),
+  });
+  const tick = (date, ticked) => setChoice({ ...place, ticks: { ...ticks, [date]: ticked } });
+
+  return (
+    <FormSheet
+      title={`Public holidays in ${year}`}
+      subtitle={!calendar.isDefault && calendar.name}
+      form={form}
+      submitLabel={holidays.length > 0 ? `Add ${counted}` : 'Add holidays'}
+      submitDisabled={holidays.length === 0}
+      onClose={onClose}
+    >
+      <QueryState query={countries}>
+        {({ items }) => (
+          <PlaceFields
+            countries={items}
+            place={place}
+            onChange={other => setChoice({ ...other, ticks: {} })}
+          />
+        )}
+      </QueryState>
+      {place.country && (
+        <QueryState query={suggestions}>
+          {() => <SuggestionList days={days} onTick={tick} />}
+        </QueryState>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,5 @@
+import { formatDate } from '@awaybook/rules/format';
+
+/** "Fri 24 Dec" or "Fri 24 Dec, afternoon". The year stands above each list. */
+export const holidayWhen = ({ date, part }) =>
+  formatDate(date, date) + (part === 'full' ? '' : `, ${part}`);

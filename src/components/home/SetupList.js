@@ -1,0 +1,77 @@
+import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
+import { useNavigation } from '@react-navigation/native';
+import { useAction } from '../../hooks/useAction';
+import { useMe } from '../../hooks/useMe';
+import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
+import { useDismissSetupMutation, useGetSetupQuery } from '../../services/organization.service';
+import { HolidayReminder } from '../holidays/HolidayReminder';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+
+const stepsFor = leaveTypeId => [
+  {
+    key: 'allowance',
+    icon: 'sun',
+    title: 'Set the yearly allowance',
+    subtitle: 'How many days of leave people get',
+    to: ['LeaveTypes', { edit: leaveTypeId }],
+  },
+  {
+    key: 'holidays',
+    icon: 'flag',
+    title: 'Add public holidays',
+    subtitle: 'So that they cost no leave',
+    to: ['Holidays', { add: 'public' }],
+  },
+  {
+    key: 'members',
+    icon: 'user-plus',
+    title: 'Invite your people',
+    subtitle: 'Or add them without a login',
+    to: ['Members'],
+  },
+  {
+    key: 'timeBank',
+    icon: 'trending-up',
+    title: 'Start the time bank',
+    subtitle: 'Optional: extra hours become time off',
+    to: ['Organization', { edit: 'timeBank' }],
+  },
+];
+
+/** An admin's first steps until they are done or hidden, and holiday calendars that run out. */
+export function SetupList() {
+  const navigation = useNavigation();
+  const { isAdmin } = useMe();
+  const setup = useGetSetupQuery(undefined, { skip: !isAdmin }).currentData;
+  const leaveTypes = useGetLeaveTypesQuery(undefined, { skip: !setup || setup.done.allowance }).data
+    ?.items;
+  const [sendDismiss] = useDismissSetupMutation();
+  const [dismiss] = useAction(() => sendDismiss().unwrap(), {
+    done: 'Hidden. It is all under Settings.',
+  });
+  if (!setup) return null;
+
+  const steps = setup.dismissed
+    ? []
+    : stepsFor(leaveTypes?.find(hasAllowance)?.id).filter(({ key }) => !setup.done[key]);
+  const calendars = steps.some(({ key }) => key === 'holidays') ? [] : setup.calendarsToFill;
+  return (
+    <>
+      {steps.length > 0 && (
+        <Group title="Finish setting up" action={{ label: 'Hide this list', onPress: dismiss }}>
+          {steps.map(({ key, to, ...row }) => (
+            <Row key={key} {...row} onPress={() => navigation.navigate(...to)} />
+          ))}
+        </Group>
+      )}
+      {calendars.length > 0 && (
+        <Group title="Holidays">
+          {calendars.map(calendar => (
+            <HolidayReminder key={calendar.id} calendar={calendar} />
+          ))}
+        </Group>
+      )}
+    </>
+  );
+}

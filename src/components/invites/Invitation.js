@@ -1,0 +1,76 @@
+import { formatInviteCode, invitationText } from '@awaybook/rules/invites';
+import { ROLE_NAMES } from '@awaybook/rules/roles';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useMe } from '../../hooks/useMe';
+import { useResendInviteMutation, useRevokeInviteMutation } from '../../services/invites.service';
+import { CodeText } from '../security/CodeText';
+import { CopyButton } from '../security/CopyButton';
+import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
+import { Facts } from '../ui/Facts';
+import { Group } from '../ui/Group';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { InviteStatus } from './InviteStatus';
+
+const REVOKE_QUESTION = {
+  title: 'Revoke this invitation?',
+  message: 'Its link and code stop working. You can invite them again later.',
+  confirmLabel: 'Revoke invitation',
+  danger: true,
+};
+
+export function Invitation({ invite, onRevoked }) {
+  const { member, organization } = useMe();
+  const confirm = useConfirm();
+  const [sendAgain] = useResendInviteMutation();
+  const [sendRevoke] = useRevokeInviteMutation();
+  const [resend, resending] = useAction(() => sendAgain(invite).unwrap(), {
+    done: 'Sent again, with a new code',
+  });
+  const [revoke, revoking] = useAction(() => sendRevoke(invite).unwrap().then(onRevoked), {
+    done: 'Invitation revoked',
+  });
+  const text = invitationText(invite, {
+    senderName: member.name,
+    organizationName: organization.name,
+  });
+
+  return (
+    <>
+      <Text tone="soft">
+        {invite.expired
+          ? 'This invitation was not used in time. Send it again to give them a new code.'
+          : 'It has been sent by e-mail. You can also copy it into a message of your own. It works once, and only for this address.'}
+      </Text>
+      <Group>
+        <Facts
+          items={[
+            { label: 'E-mail', value: invite.email },
+            { label: 'Role', value: ROLE_NAMES[invite.role] },
+            !invite.expired && {
+              label: 'Code',
+              value: <CodeText>{formatInviteCode(invite.code)}</CodeText>,
+            },
+            { label: 'Status', value: <InviteStatus invite={invite} /> },
+          ]}
+        />
+      </Group>
+      <Stack gap="md">
+        {!invite.expired && (
+          <CopyButton title="Copy invitation" text={text} done="Invitation copied" />
+        )}
+        <Columns always>
+          <Button variant="secondary" title="Send again" busy={resending} onPress={resend} />
+          <Button
+            variant="danger"
+            title="Revoke"
+            busy={revoking}
+            onPress={async () => (await confirm(REVOKE_QUESTION)) && revoke()}
+          />
+        </Columns>
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { itemsOf } from '../../services/api';
+import { useGetInvitesInfiniteQuery } from '../../services/invites.service';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryState } from '../ui/QueryState';
+import { Sheet } from '../ui/Sheet';
+import { Invitation } from './Invitation';
+
+/** The invitation that is open for an address. */
+export function InvitationSheet({ email, onClose }) {
+  const query = useGetInvitesInfiniteQuery({ email });
+  const [invite] = itemsOf(query.currentData);
+  return (
+    <Sheet
+      title="Invitation"
+      subtitle={invite?.name}
+      footer={<Button title="Done" onPress={onClose} />}
+      onClose={onClose}
+    >
+      <QueryState query={query}>
+        {() =>
+          invite ? (
+            <Invitation invite={invite} onRevoked={onClose} />
+          ) : (
+            <EmptyState
+              icon="check"
+              title="No longer open"
+              message="This invitation has been accepted or revoked."
+            />
+          )
+        }
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { ROLE_NAMES } from '@awaybook/rules/roles';
+import { useNavigation } from '@react-navigation/native';
+import { useLayout } from '../../hooks/useLayout';
+import { itemsOf } from '../../services/api';
+import { useGetMembersInfiniteQuery } from '../../services/members.service';
+import { Avatar } from '../ui/Avatar';
+import { EmptyState } from '../ui/EmptyState';
+import { PagedList } from '../ui/PagedList';
+import { QueryState } from '../ui/QueryState';
+import { Row } from '../ui/Row';
+import { Scroller } from '../ui/Scroller';
+import { Stack } from '../ui/Stack';
+import { MemberStatus } from './MemberStatus';
+import { MemberTable } from './MemberTable';
+import { ShowMore } from './ShowMore';
+
+const NOBODY_FOUND = {
+  icon: 'search',
+  title: 'Nobody found',
+  message: 'Try fewer letters, or another team.',
+};
+
+const NOBODY_LEFT = {
+  icon: 'users',
+  title: 'Nobody has left',
+  message: 'People who leave or are deactivated are kept here, with their records.',
+};
+
+/** The members that pass a filter: a table on a desktop, a list on a phone. */
+export function MemberList({ filter }) {
+  const navigation = useNavigation();
+  const { wide } = useLayout();
+  const query = useGetMembersInfiniteQuery(filter);
+  const open = member => navigation.navigate('Person', { memberId: member.id });
+
+  const renderRow = member => (
+    <Row
+      left={<Avatar name={member.name} />}
+      title={member.name}
+      subtitle={[ROLE_NAMES[member.role], member.team].filter(Boolean).join(' · ')}
+      onPress={() => open(member)}
+    >
+      <MemberStatus unusualOnly member={member} />
+    </Row>
+  );
+
+  function renderMembers(data) {
+    const members = itemsOf(data);
+    if (members.length === 0) {
+      return <EmptyState {...(filter.search || filter.teamId ? NOBODY_FOUND : NOBODY_LEFT)} />;
+    }
+    return wide ? (
+      <Scroller>
+        <Stack gap="sm">
+          <MemberTable members={members} onOpen={open} />
+          <ShowMore query={query} />
+        </Stack>
+      </Scroller>
+    ) : (
+      <PagedList
+        label="Members"
+        items={members}
+        renderItem={renderRow}
+        hasMore={query.hasNextPage}
+        loadingMore={query.isFetchingNextPage}
+        onMore={query.fetchNextPage}
+        onRefresh={query.refetch}
+      />
+    );
+  }
+
+  return (
+    <QueryState keepPrevious query={query}>
+      {renderMembers}
+    </QueryState>
+  );
+}

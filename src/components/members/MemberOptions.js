@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useDebounced } from '../../hooks/useDebounced';
+import { itemsOf } from '../../services/api';
+import { useGetMembersInfiniteQuery } from '../../services/members.service';
+import { OptionSheet } from '../ui/OptionSheet';
+import { QueryState } from '../ui/QueryState';
+import { Sheet } from '../ui/Sheet';
+
+// More than the sheet shows, so that it knows when to say that a search finds the rest.
+const FETCHED = 70;
+
+/** A sheet of current members, searched on the server. `role` is the least that they must have. */
+export function MemberOptions({ role, scope, excludeIds = [], noneLabel, ...sheet }) {
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim()) || undefined;
+  const members = useGetMembersInfiniteQuery({
+    status: 'current',
+    role,
+    scope,
+    search,
+    limit: FETCHED,
+  });
+
+  if (members.error && !members.data) {
+    return (
+      <Sheet size="small" title={sheet.title} onClose={sheet.onClose}>
+        <QueryState query={members} />
+      </Sheet>
+    );
+  }
+
+  const nobody = noneLabel && members.data && !search ? [{ value: null, label: noneLabel }] : [];
+  const people = itemsOf(members.data)
+    .filter(member => !excludeIds.includes(member.id))
+    .map(({ id, name, team }) => ({ value: id, label: name, note: team }));
+  return (
+    <OptionSheet
+      {...sheet}
+      options={[...nobody, ...people]}
+      onSearch={setTyped}
+      loading={members.isFetching}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useGetHolidayCalendarsQuery } from '../../services/holidays.service';
+import { useGetTeamsQuery } from '../../services/teams.service';
+import { DateField } from '../form/DateField';
+import { SelectField } from '../form/SelectField';
+import { MemberField } from './MemberField';
+
+const toOption = ({ id, name }) => ({ value: id, label: name });
+
+export const PLACEMENT_FIELDS = ['teamId', 'approverId', 'holidayCalendarId', 'startDate'];
+
+/** Where a member belongs. Teams and calendars are asked about only where there is a choice. */
+export function PlacementFields({ memberId, teamId }) {
+  const teams = useGetTeamsQuery().data?.items ?? [];
+  const calendars = useGetHolidayCalendarsQuery().data?.items ?? [];
+  const team = teams.find(({ id }) => id === teamId);
+  const hasLead = team?.leadApproves && team.leadId !== memberId;
+  return (
+    <>
+      {teams.length > 0 && (
+        <SelectField
+          name="teamId"
+          label="Team"
+          options={[{ value: null, label: 'No team' }, ...teams.map(toOption)]}
+        />
+      )}
+      <MemberField
+        name="approverId"
+        label="Approver"
+        role="approver"
+        excludeIds={[memberId]}
+        noneLabel={hasLead ? `The team’s lead (${team.leadName})` : 'The admins'}
+      />
+      {calendars.length > 1 && (
+        <SelectField
+          name="holidayCalendarId"
+          label="Holidays"
+          options={calendars.map(toOption)}
+          hint={memberId && 'A move to another calendar applies from today.'}
+        />
+      )}
+      <DateField
+        clearable
+        name="startDate"
+        label="Start date"
+        placeholder="Not set"
+        hint="Someone who starts during a leave year gets a share of its allowance."
+      />
+    </>
+  );
+}

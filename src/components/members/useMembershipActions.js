@@ -1,0 +1,51 @@
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useRemoveMemberMutation, useSaveMemberMutation } from '../../services/members.service';
+import { useCheckedChange } from '../organization/useCheckedChange';
+import { showToast } from '../ui/toast';
+
+/** Ending and resuming a membership. Each asks first. */
+export function useMembershipActions({ id, name }) {
+  const confirm = useConfirm();
+  const goBack = useGoBack();
+  const [sendChange] = useSaveMemberMutation();
+  const [sendRemoval] = useRemoveMemberMutation();
+  const change = useCheckedChange(sendChange);
+
+  const [deactivate] = useAction(() => {
+    const question = {
+      title: `Deactivate ${name}?`,
+      message:
+        'Their access ends at once and later leave is cancelled. Their records stay, and you can reactivate them.',
+      confirmLabel: 'Deactivate',
+      danger: true,
+    };
+    return change({ id, active: false }, { question, done: `${name} deactivated` });
+  });
+
+  const [reactivate] = useAction(() => {
+    const question = {
+      title: `Reactivate ${name}?`,
+      message:
+        'They get their access and their full allowance back. Leave that was cancelled stays cancelled.',
+      confirmLabel: 'Reactivate',
+    };
+    return change({ id, active: true }, { question, done: `${name} reactivated` });
+  });
+
+  const [remove] = useAction(async () => {
+    const agreed = await confirm({
+      title: `Remove ${name}?`,
+      message: 'This is for someone who was added by mistake. It cannot be undone.',
+      confirmLabel: 'Remove',
+      danger: true,
+    });
+    if (!agreed) return;
+    await sendRemoval({ id }).unwrap();
+    showToast(`${name} removed`);
+    goBack();
+  });
+
+  return { deactivate, reactivate, remove };
+}

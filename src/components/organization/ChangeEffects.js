@@ -1,0 +1,46 @@
+import { formatCount, formatDays, formatNumber, formatRange } from '@awaybook/rules/format';
+import { useMe } from '../../hooks/useMe';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+
+const MOST_LISTED = 30;
+
+function Requests({ title, requests, figureOf }) {
+  const { today } = useMe();
+  if (requests.length === 0) return null;
+  const unlisted = requests.length - MOST_LISTED;
+  return (
+    <Group
+      title={`${formatCount(requests.length, 'request')} ${title}`}
+      note={unlisted > 0 && `And ${unlisted} more.`}
+    >
+      {requests.slice(0, MOST_LISTED).map(request => (
+        <Row
+          key={request.id}
+          title={request.memberName}
+          subtitle={formatRange(request.startDate, request.endDate, today)}
+          value={figureOf(request)}
+        />
+      ))}
+    </Group>
+  );
+}
+
+/** The requests that a change would cancel or recount. */
+export function ChangeEffects({ cancelled, recounted }) {
+  return (
+    <Stack>
+      <Requests
+        title="will be cancelled"
+        requests={cancelled}
+        figureOf={({ days }) => formatDays(days)}
+      />
+      <Requests
+        title="will be recounted"
+        requests={recounted}
+        figureOf={({ daysBefore, days }) => `${formatNumber(daysBefore)} → ${formatDays(days)}`}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,75 @@
+import { addDays, periodOn } from '@awaybook/rules/dates';
+import { formatDate, formatRange } from '@awaybook/rules/format';
+import { describePattern } from '@awaybook/rules/workPatterns';
+import { useMe } from '../../hooks/useMe';
+import { makeStyles } from '../../theme/makeStyles';
+import { Group } from '../ui/Group';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { WeekStrip } from './WeekStrip';
+
+function describeSpan(periods, index, today) {
+  const { from } = periods[index];
+  if (index === periods.length - 1) return `From ${formatDate(from, today)}`;
+  const to = addDays(periods[index + 1].from, -1);
+  return index === 0 ? `Until ${formatDate(to, today)}` : formatRange(from, to, today);
+}
+
+/** What to ask before the change on a date is taken back. */
+export const takeBackQuestion = (from, today) => ({
+  title: `Take back the change of ${formatDate(from, today)}?`,
+  message: 'The days and hours from before it run on instead.',
+  confirmLabel: 'Take it back',
+  danger: true,
+});
+
+/**
+ * The days worked now and, once they have changed, each period: [{ from, days, name? }]. The first
+ * has held from the beginning.
+ */
+export function PatternTimeline({ periods, onTakeBack, ...group }) {
+  const styles = useStyles();
+  const { today } = useMe();
+  const current = periodOn(periods.slice(1), today) ?? periods[0];
+  return (
+    <Group {...group}>
+      <Stack gap="md" style={styles.now}>
+        <Stack gap={2}>
+          <Text variant="strong">{describePattern(current.days)}</Text>
+          {current.name ? <Text variant="small">{current.name}</Text> : null}
+        </Stack>
+        <WeekStrip days={current.days} />
+      </Stack>
+      {periods.length > 1 &&
+        periods.map((period, index) => (
+          <Row
+            key={period.from ?? 'first'}
+            title={describeSpan(periods, index, today)}
+            subtitle={period.name ?? describePattern(period.days)}
+            right={
+              period === current && (
+                <Stack>
+                  <Tag label="Now" tone="accent" />
+                </Stack>
+              )
+            }
+            actions={
+              index > 0 &&
+              onTakeBack && (
+                <IconButton
+                  icon="trash-2"
+                  label={`Take back the change of ${formatDate(period.from, today)}`}
+                  onPress={() => onTakeBack(period.from)}
+                />
+              )
+            }
+          />
+        ))}
+    </Group>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ now: { padding: space.lg } }));

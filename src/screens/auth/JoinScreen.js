@@ -1,0 +1,48 @@
+import { AuthPage } from '../../components/auth/AuthPage';
+import { AcceptInvitation } from '../../components/invites/AcceptInvitation';
+import { JoinForm } from '../../components/invites/JoinForm';
+import { SignedInAs } from '../../components/invites/SignedInAs';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { QueryState } from '../../components/ui/QueryState';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useMe } from '../../hooks/useMe';
+import { usePreviewInviteQuery } from '../../services/invites.service';
+
+export default function JoinScreen({ route }) {
+  const { code, email } = route.params ?? {};
+  const { organization } = useMe();
+  const goBack = useGoBack();
+  const preview = usePreviewInviteQuery({ code }, { skip: !code });
+  const invite = preview.currentData;
+  const refusal = preview.error?.status === 422 && preview.error.message;
+
+  return (
+    <AuthPage
+      title={invite ? `Welcome to ${invite.organizationName}` : 'Join an organization'}
+      intro={
+        invite &&
+        `You have been invited as an ${invite.role}. Join to log your hours, ask for leave and see who is away.`
+      }
+      footer={<SignedInAs />}
+    >
+      {refusal && (
+        <Callout tone="warning" title="This link no longer works">
+          {refusal}
+        </Callout>
+      )}
+      {!code || refusal ? (
+        <JoinForm />
+      ) : (
+        <QueryState query={preview}>
+          {({ organizationName }) => (
+            <AcceptInvitation code={code} email={email} organizationName={organizationName} />
+          )}
+        </QueryState>
+      )}
+      {organization && (
+        <Button variant="secondary" title={`Stay in ${organization.name}`} onPress={goBack} />
+      )}
+    </AuthPage>
+  );
+}
