@@ -12,18 +12,18 @@ export const waitingItems = ctx => sql`
   ${routing(ctx)},
   waiting as not materialized (
     select case r.status when 'pending' then 'leave' else 'cancellation' end as kind,
-      r.id, r.member_id, r.waiting_since as since,
+      r.id, r.member_id, r.waiting_since::timestamptz(3) as since,
       r.leave_type_id in (select id from leave_types where org_id = ${ctx.org.id} and private)
         as confidential
     from requests r
     where r.org_id = ${ctx.org.id} and r.status in ('pending', 'cancel_requested')
     union all
     select 'giveBack', r.id, r.member_id,
-      greatest(r.give_back_due_on::timestamp at time zone 'UTC', r.created_at), true
+      greatest(r.give_back_due_on::timestamp at time zone 'UTC', r.created_at)::timestamptz(3), true
     from requests r
     where r.org_id = ${ctx.org.id} and r.give_back_due_on <= ${ctx.today}
     union all
-    select 'week', w.id, w.member_id, w.waiting_since, false
+    select 'week', w.id, w.member_id, w.waiting_since::timestamptz(3), false
     from weeks w
     where w.org_id = ${ctx.org.id} and w.status = 'submitted'
   )`;

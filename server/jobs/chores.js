@@ -5,8 +5,17 @@ import { sql } from '../db/sql.js';
 import { sweepInvites } from '../invites/sweep.js';
 import { sweepNotices } from '../notices/inbox.js';
 import { sendReminders } from '../notices/reminders.js';
+import { settleUnreviewedRequests } from '../requests/unreviewed.js';
+import { retargetUnderOpenSickness } from '../weeks/retarget.js';
+import { settleUnreviewedWeeks } from '../weeks/unreviewed.js';
 
-const ORGANIZATION_CHORES = [sweepInvites, sendReminders];
+const ORGANIZATION_CHORES = [
+  sweepInvites,
+  settleUnreviewedRequests,
+  settleUnreviewedWeeks,
+  retargetUnderOpenSickness,
+  sendReminders,
+];
 
 /** The hourly work. An organization's chores get the context of an action with no caller. */
 export async function doChores(services) {

@@ -19,3 +19,8 @@ create table reminders (
   sent_for date not null,
   primary key (member_id, kind)
 );
+
+-- Serves the list of everyone's past decisions.
+create index history_decisions on history (org_id, id)
+  where action in ('approved', 'rejected', 'reopened', 'cancelled', 'cancellationRejected',
+    'gaveBack', 'keptAsLeave');

@@ -65,6 +65,7 @@ export async function listMyTeam(ctx, query) {
     name: person.name,
     teamId: person.teamId,
     team: person.team,
+    unsubmitted: person.unsubmitted,
     today: presenceOn(today, person, types),
     thisWeek: presentWeek(today, person.thisWeek),
     lastWeek: presentWeek(lastMonday(today), person.lastWeek),

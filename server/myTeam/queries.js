@@ -1,6 +1,7 @@
 import { mondayOf } from '@awaybook/rules/dates';
 import { currentMember, managedMemberIds } from '../access/routing.js';
 import { sql, when } from '../db/sql.js';
+import { nameHas } from '../members/queries.js';
 import { lastMonday, unsubmittedLastWeek } from './unsubmitted.js';
 
 /** The condition that member `m` is one of the caller's people today. */
@@ -9,9 +10,10 @@ const isOneOfMine = (ctx, { teamId }) => sql`
   ${when(ctx.member.role !== 'admin', sql`and m.id in ${managedMemberIds(ctx)}`)}
   ${when(teamId, sql`and m.team_id = ${teamId}`)}`;
 
-const latestLocationOn = date => sql`(
-  select location from entries where member_id = m.id and date = ${date}
-  order by start_time desc limit 1)`;
+const loggedSoFar = ({ today }) => sql`
+  (select location from entries where member_id = m.id and date = ${today}
+    order by start_time desc limit 1) as logged_at,
+  ${unsubmittedLastWeek(today)} is not null as unsubmitted`;
 
 const weekFrom = monday => sql`(
   select json_build_object('id', w.id, 'status', w.status, 'minutes', (
@@ -23,14 +25,14 @@ const weekFrom = monday => sql`(
 export const peopleOnPage = (ctx, { teamId, search, show, among, cursor, limit }) =>
   ctx.db.all(sql`
     select m.*, (select name from teams where id = m.team_id) as team,
-      ${latestLocationOn(ctx.today)} as logged_at,
+      ${loggedSoFar(ctx)},
       ${weekFrom(mondayOf(ctx.today))} as this_week,
       ${weekFrom(lastMonday(ctx.today))} as last_week
     from (
       select m.id, m.name, lower(m.name) as sort_name, m.team_id from members m
       where ${isOneOfMine(ctx, { teamId })}
         ${when(among, sql`and m.id = any(${among})`)}
-        ${when(search, sql`and strpos(lower(m.name), lower(${search})) > 0`)}
+        ${when(search, search && sql`and ${nameHas(search)}`)}
         ${when(show === 'unsubmitted', sql`and exists ${unsubmittedLastWeek(ctx.today)}`)}
         ${when(cursor, sql`and (lower(m.name), m.id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
       order by lower(m.name), m.id limit ${limit + 1}
@@ -40,6 +42,4 @@ export const peopleOnPage = (ctx, { teamId, search, show, among, cursor, limit }
 /** All of the caller's people, with just what it takes to count them. */
 export const peopleToCount = (ctx, { teamId }) =>
   ctx.db.all(sql`
-    select m.id, ${latestLocationOn(ctx.today)} as logged_at,
-      exists ${unsubmittedLastWeek(ctx.today)} as unsubmitted
-    from members m where ${isOneOfMine(ctx, { teamId })}`);
+    select m.id, ${loggedSoFar(ctx)} from members m where ${isOneOfMine(ctx, { teamId })}`);

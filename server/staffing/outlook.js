@@ -5,7 +5,7 @@ import { outlookOf } from '@awaybook/rules/staffing/outlook';
 import { loadSchedules } from '../schedules/schedules.js';
 import { teamsAround } from './queries.js';
 
-const ALL_CLEAR = { overlaps: [], shortDates: [], tightDates: [] };
+export const ALL_CLEAR = { overlaps: [], shortDates: [], tightDates: [] };
 
 const needsCounting = team => team.minPresent || team.colleagues.length > 0;
 

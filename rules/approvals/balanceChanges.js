@@ -1,0 +1,67 @@
+// What approving a waiting item does to its owner's balances, found by working them out both ways.
+import { balancesOver } from '../balances/balance.js';
+import { usesTimeBank } from '../balances/leaveTypes.js';
+import { leaveYearOf } from '../balances/leaveYears.js';
+import { firstBankMonday, timeBankOf } from '../balances/timeBank.js';
+import { lastDateOf } from '../coverage.js';
+
+function changeOfBank(ledgers) {
+  const [before, remaining] = ledgers.map(ledger => timeBankOf(ledger).remaining);
+  return { name: 'Time bank', unit: 'hours', year: null, before, remaining };
+}
+
+function changesOfType(ledgers, type, years) {
+  if (usesTimeBank(type)) return [{ leaveTypeId: type.id, ...changeOfBank(ledgers) }];
+  const [before, after] = ledgers.map(ledger =>
+    balancesOver(ledger, type, Math.min(...years), Math.max(...years)),
+  );
+  return after.map(({ leaveTypeId, unit, year, remaining }, index) => ({
+    leaveTypeId,
+    name: type.name,
+    unit,
+    year,
+    before: before[index].remaining,
+    remaining,
+  }));
+}
+
+/** The member's records before the item and once it is approved. */
+function recordsAround(records, kind, request) {
+  const others = records.filter(({ id }) => id !== request.id);
+  if (kind === 'cancellation') return [records, others];
+  if (kind === 'leave') {
+    const kept = others.filter(({ id }) => id !== request.replacesId);
+    return [others, [...kept, { ...request, status: 'approved' }]];
+  }
+  const earlier = records.find(({ id }) => id === request.id)?.givenBack ?? [];
+  return [
+    records,
+    [...others, { ...request, givenBack: [...earlier, ...request.giveBack.halves] }],
+  ];
+}
+
+/**
+ * For an item of kind leave, cancellation or giveBack, a line for each balance and leave year that
+ * it bears on: [{ leaveTypeId, name, unit, year, before, remaining }].
+ */
+export function changesByRequest(ledger, kind, request) {
+  const { records, today, startMonth } = ledger;
+  const ledgers = recordsAround(records, kind, request).map(each => ({ ...ledger, records: each }));
+  const years = [request, ...records.filter(({ id }) => id === request.replacesId)]
+    .flatMap(record => [record.startDate, lastDateOf(record, today)])
+    .map(date => leaveYearOf(date, startMonth));
+
+  // Sickness moves the balance of whichever leave it falls on.
+  const isOwn = id => id === request.leaveTypeId;
+  return ledger.types
+    .filter(type => type.deductsBalance && (isOwn(type.id) || request.kind === 'sick'))
+    .flatMap(type => changesOfType(ledgers, type, years))
+    .filter(line => isOwn(line.leaveTypeId) || line.before !== line.remaining);
+}
+
+/** The same for a week: the time bank's line, where the bank counts that week. */
+export function changesByWeek(ledger, { monday, workedMinutes, targetMinutes }) {
+  if (!ledger?.timeBankFrom || monday < firstBankMonday(ledger.timeBankFrom)) return [];
+  const weeks = [...ledger.weeks, { monday, workedMinutes, targetMinutes, status: 'approved' }];
+  return [{ leaveTypeId: null, ...changeOfBank([ledger, { ...ledger, weeks }]) }];
+}

@@ -1,0 +1,70 @@
+import { changesByRequest, changesByWeek } from '@awaybook/rules/approvals/balanceChanges';
+import { unsubmittedWeeksOf } from '@awaybook/rules/balances/timeBank';
+import { distinct, indexById } from '@awaybook/rules/lists';
+import { loadLedgers } from '../balances/ledgers.js';
+import { sql } from '../db/sql.js';
+import { loadRequests } from '../requests/present.js';
+import { ALL_CLEAR, teamOutlook } from '../staffing/outlook.js';
+import { presentWeeks } from '../weeks/present.js';
+import { WEEK_COLUMNS } from '../weeks/queries.js';
+
+const isWeek = item => item.kind === 'week';
+const isPending = request => request.status === 'pending';
+const asksForLieu = request => isPending(request) && request.source === 'timeBank';
+const idsOf = items => items.map(item => item.id);
+const ownersOf = items => distinct(items.map(item => item.memberId));
+
+async function loadWeeks(ctx, items) {
+  if (items.length === 0) return [];
+  const masked = idsOf(items.filter(item => !item.manages));
+  const rows = await ctx.db.all(sql`
+    select ${WEEK_COLUMNS}, w.id = any(${masked}) as masked
+    from weeks w where w.id = any(${idsOf(items)})`);
+  return presentWeeks(ctx, rows);
+}
+
+const STILL_WAITS = {
+  leave: isPending,
+  cancellation: request => request.status === 'cancel_requested',
+  giveBack: request => request.giveBack !== null,
+  week: week => week.status === 'submitted',
+};
+
+const withBalances = balances => ({ balance: balances[0] ?? null, balances });
+
+/**
+ * Rows of the queue, each with its `request` or `week`, what approving it does to the `balances`,
+ * and how the team stands, in a fixed number of queries. One decided since it was listed is dropped.
+ */
+export async function presentItems(ctx, items) {
+  const requests = await loadRequests(ctx, idsOf(items.filter(item => !isWeek(item))));
+  const pending = requests.filter(isPending);
+  const onBalance = [
+    ...requests.filter(request => request.deductsBalance || request.kind === 'sick'),
+    ...(ctx.org.timeBankFrom ? items.filter(isWeek) : []),
+  ];
+  const [weeks, ledgers, outlooks] = await Promise.all([
+    loadWeeks(ctx, items.filter(isWeek)),
+    loadLedgers(ctx, ownersOf(onBalance), { eachWeekFor: ownersOf(requests.filter(asksForLieu)) }),
+    teamOutlook(ctx, pending),
+  ]);
+  const subjects = indexById([...requests, ...weeks]);
+
+  function detailsOf({ kind, memberId }, subject) {
+    const ledger = ledgers.get(memberId);
+    if (kind === 'week') {
+      const { isoWeek } = subject;
+      return { isoWeek, week: subject, ...withBalances(changesByWeek(ledger, subject)) };
+    }
+    return {
+      request: subject,
+      ...withBalances(ledger ? changesByRequest(ledger, kind, subject) : []),
+      ...outlooks[pending.indexOf(subject)],
+      unsubmittedWeeks: ledger && asksForLieu(subject) ? unsubmittedWeeksOf(ledger) : [],
+    };
+  }
+
+  return items
+    .filter(({ kind, id }) => subjects.has(id) && STILL_WAITS[kind](subjects.get(id)))
+    .map(item => ({ ...item, ...ALL_CLEAR, ...detailsOf(item, subjects.get(item.id)) }));
+}
