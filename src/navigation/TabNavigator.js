@@ -69,6 +69,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   label: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '600' },
   badge: {
+    end: -8,
+    fontFamily: 'System',
     fontSize: 11,
     fontWeight: '600',
     color: colors.onAccent,

@@ -45,9 +45,10 @@ export function stateAt(address, stage) {
 
   if (stage === 'signedOut') {
     const next = addressOf(stateOf(trailTo(screen, 'member')));
-    // Whoever follows an invitation is most likely new.
-    const name = screen.name === 'Join' ? 'SignUp' : 'SignIn';
-    return stateOf([{ name, params: next === '/' ? undefined : { next } }]);
+    // Whoever follows an invitation is most likely new, and must use the address that it names.
+    const { email } = screen.params ?? {};
+    if (screen.name === 'Join') return stateOf([{ name: 'SignUp', params: { next, email } }]);
+    return stateOf([{ name: 'SignIn', params: next === '/' ? undefined : { next } }]);
   }
 
   const next = screen.params?.next;

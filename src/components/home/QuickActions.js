@@ -1,45 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
-import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const ACTIONS = [
-  { screen: 'LogHours', title: 'Log hours', icon: 'clock', variant: 'primary' },
-  { screen: 'RequestLeave', title: 'Request leave', icon: 'sun', variant: 'secondary' },
-  { screen: 'ReportSick', title: 'Report sick', icon: 'thermometer', variant: 'secondary' },
+  {
+    screen: 'LogHours',
+    title: 'Log hours',
+    hint: 'Add a day or a shift',
+    icon: 'clock',
+    main: true,
+  },
+  { screen: 'RequestLeave', title: 'Request leave', hint: 'Or a day at home', icon: 'sun' },
+  { screen: 'ReportSick', title: 'Report sick', hint: 'No approval needed', icon: 'thermometer' },
 ];
 
-function Tile({ title, icon, variant, onPress }) {
+function Tile({ screen, title, hint, icon, main }) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { colors } = useTheme();
-  const main = variant === 'primary';
+  const { wide } = useLayout();
+  const onTile = main && styles.onMain;
+
   return (
     <Touchable
-      onPress={onPress}
-      style={[styles.tile, main && styles.main]}
+      label={title}
+      onPress={() => navigation.navigate(screen)}
+      style={[styles.tile, wide && styles.wideTile, main && styles.main]}
       activeStyle={main ? styles.mainActive : styles.active}
     >
       <Icon name={icon} size={22} color={main ? colors.onAccent : colors.accent} />
-      <Text variant="label" align="center" style={main ? styles.mainTitle : styles.title}>
-        {title}
-      </Text>
+      {wide ? (
+        <View style={styles.words}>
+          <Text variant="heading" style={onTile}>
+            {title}
+          </Text>
+          <Text variant="small" style={onTile}>
+            {hint}
+          </Text>
+        </View>
+      ) : (
+        <Text variant="label" align="center" style={[styles.title, onTile]}>
+          {title}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
-/** The three things that people come for: tiles for the thumb, buttons on a desktop. */
+/** The three things that people come for. */
 export function QuickActions() {
-  const navigation = useNavigation();
-  const Action = useLayout().wide ? Button : Tile;
   return (
-    <Stack row gap="sm" align="stretch">
-      {ACTIONS.map(({ screen, ...action }) => (
-        <Action key={screen} {...action} onPress={() => navigation.navigate(screen)} />
+    <Stack row gap={useLayout().wide ? 'lg' : 'sm'} align="stretch">
+      {ACTIONS.map(action => (
+        <Tile key={action.screen} {...action} />
       ))}
     </Stack>
   );
@@ -50,17 +69,18 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     flex: 1,
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: 2,
-    paddingTop: space.lg,
-    paddingBottom: space.md,
+    paddingHorizontal: 6,
+    paddingVertical: 14,
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexDirection: 'row', gap: 14, paddingHorizontal: space.lg, paddingVertical: 18 },
   active: { backgroundColor: colors.accentSoft },
+  words: { flex: 1 },
   title: { color: colors.ink },
   main: { borderColor: colors.accent, backgroundColor: colors.accent },
   mainActive: { backgroundColor: colors.accentStrong },
-  mainTitle: { color: colors.onAccent },
+  onMain: { color: colors.onAccent },
 }));

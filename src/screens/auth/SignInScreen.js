@@ -22,7 +22,7 @@ export default function SignInScreen({ navigation, route }) {
 
   const form = useForm({
     schema: signInSchema,
-    initialValues: { email: '', password: '' },
+    initialValues: { email: route.params?.email ?? '', password: '' },
     async onSubmit(credentials) {
       const { token, secondFactorRequired, challenge } = await checkPassword(credentials).unwrap();
       if (!secondFactorRequired) return dispatch(signIn(token));

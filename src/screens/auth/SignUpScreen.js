@@ -13,7 +13,7 @@ import { useSignUpMutation } from '../../services/session.service';
 import { signIn } from '../../store/session/actions';
 
 const INTRO = 'Then set up your organization, or join your team’s.';
-const INTRO_WHEN_INVITED = 'To join your team, use the address that your invite was sent to.';
+const INTRO_WHEN_INVITED = 'To join your team, use the address that your invitation was sent to.';
 
 export default function SignUpScreen({ route }) {
   const dispatch = useDispatch();
@@ -21,7 +21,7 @@ export default function SignUpScreen({ route }) {
 
   const form = useForm({
     schema: signUpSchema,
-    initialValues: { name: '', email: '', password: '' },
+    initialValues: { name: '', email: route.params?.email ?? '', password: '' },
     async onSubmit(account) {
       const answer = await createAccount(account).unwrap();
       await dispatch(signIn(answer?.token));

@@ -4,6 +4,7 @@ import { AwayToday } from '../../components/home/AwayToday';
 import { ExpiryWarnings } from '../../components/home/ExpiryWarnings';
 import { OpenSickness } from '../../components/home/OpenSickness';
 import { QuickActions } from '../../components/home/QuickActions';
+import { SetupList } from '../../components/home/SetupList';
 import { WaitingRequests } from '../../components/home/WaitingRequests';
 import { WeekSummary } from '../../components/home/WeekSummary';
 import { InboxButton } from '../../components/inbox/InboxButton';
@@ -15,6 +16,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useReadEverythingAgain } from '../../hooks/useReadEverythingAgain';
 
+const ROOMY_WIDTH = 1100;
+
 function greetingAt(hour) {
   if (hour < 12) return 'Good morning';
   return hour < 18 ? 'Good afternoon' : 'Good evening';
@@ -22,27 +25,28 @@ function greetingAt(hour) {
 
 export default function HomeScreen() {
   const { member, today } = useMe();
-  const { wide } = useLayout();
+  const { wide, width } = useLayout();
   const [firstName] = member.name.split(' ');
 
   return (
     <Page
       title={`${greetingAt(new Date().getHours())}, ${firstName}`}
       subtitle={formatAs(today, 'EEEE d MMMM')}
-      actions={wide ? <QuickActions /> : <InboxButton />}
+      actions={!wide && <InboxButton />}
       onRefresh={useReadEverythingAgain()}
     >
-      {!wide && <QuickActions />}
+      <QuickActions />
       <AttentionCallout />
-      <ExpiryWarnings />
-      <Columns weights={[3, 2]}>
+      <Columns gap={wide ? 'lg' : 'xl'} weights={width >= ROOMY_WIDTH ? [3, 2] : [1, 1]}>
         <Stack gap="xl">
           <OpenSickness />
+          <SetupList />
           <WeekSummary />
           <WaitingRequests />
         </Stack>
         <Stack gap="xl">
           <BalanceList />
+          <ExpiryWarnings />
           <AwayToday />
         </Stack>
       </Columns>
