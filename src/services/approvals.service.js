@@ -1,16 +1,31 @@
 import { api, pagedQuery } from './api';
+import { postTo } from './postTo';
+
+// An item shows its owner's balance and who else is out, which change without it.
+const SHOWN_IN_QUEUE = ['approvals', 'balances', 'teams'];
 
 export const {
   useGetApprovalsInfiniteQuery,
   useGetWaitingCountQuery,
   useGetPastDecisionsInfiniteQuery,
+  useApproveSeveralMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    getApprovals: build.infiniteQuery({ ...pagedQuery('/approvals'), providesTags: ['approvals'] }),
-    getWaitingCount: build.query({ query: () => '/approvals/count', providesTags: ['approvals'] }),
+    getApprovals: build.infiniteQuery({
+      ...pagedQuery('/approvals'),
+      providesTags: SHOWN_IN_QUEUE,
+    }),
+    getWaitingCount: build.query({
+      query: params => ({ url: '/approvals/count', params }),
+      providesTags: ['approvals'],
+    }),
     getPastDecisions: build.infiniteQuery({
       ...pagedQuery('/approvals/decided'),
       providesTags: ['approvals'],
+    }),
+    approveSeveral: build.mutation({
+      query: postTo('/approvals/approve'),
+      invalidatesTags: ['approvals', 'requests', 'weeks', 'balances', 'calendar', 'reports'],
     }),
   }),
 });

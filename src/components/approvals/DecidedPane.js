@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useGetPastDecisionsInfiniteQuery } from '../../services/approvals.service';
+import { pagingOf } from '../../services/pagingOf';
+import { lookOfAction } from '../history/historyActions';
+import { EmptyState } from '../ui/EmptyState';
+import { ListDetail } from '../ui/ListDetail';
+import { PagedList } from '../ui/PagedList';
+import { QueryState } from '../ui/QueryState';
+import { Status } from '../ui/Status';
+import { Decision } from './Decision';
+import { ItemRow } from './ItemRow';
+
+export function DecidedPane({ filters, noMatch }) {
+  const query = useGetPastDecisionsInfiniteQuery(filters);
+  const paging = pagingOf(query);
+  const [chosenId, setChosenId] = useState(null);
+  const chosen = paging.items.find(({ decisionId }) => decisionId === chosenId);
+
+  function renderRow(decision) {
+    const { label, tone } = lookOfAction(decision.action);
+    return (
+      <ItemRow
+        item={decision}
+        selected={decision === chosen}
+        onPress={() => setChosenId(decision.decisionId)}
+      >
+        <Status tone={tone} label={filters.scope ? `${label} by ${decision.actorName}` : label} />
+      </ItemRow>
+    );
+  }
+
+  const empty = noMatch || (
+    <EmptyState
+      icon="archive"
+      title="No decisions yet"
+      message="What you approve or reject is kept here."
+    />
+  );
+
+  return (
+    <QueryState query={query}>
+      {() =>
+        paging.items.length === 0 ? (
+          empty
+        ) : (
+          <ListDetail
+            list={
+              <PagedList
+                {...paging}
+                label="Decided"
+                keyOf={decision => decision.decisionId}
+                renderItem={renderRow}
+              />
+            }
+            detail={chosen && <Decision decision={chosen} />}
+            detailTitle={chosen?.memberName}
+            onCloseDetail={() => setChosenId(null)}
+          />
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMe } from '../../hooks/useMe';
+import { Dot } from '../ui/Dot';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { whatOf, whenOf } from './itemWords';
+
+/** Heads an item's details with what it is, and ends them with the ways on from it. */
+export function ItemFrame({ item, link, children }) {
+  const navigation = useNavigation();
+  const { today } = useMe();
+  const { memberId, memberName, team, request } = item;
+  return (
+    <>
+      <Stack gap="xs">
+        <Stack row gap="sm">
+          {request && <Dot color={request.color} />}
+          <Text variant="strong" tone="soft">
+            {whatOf(item)}
+          </Text>
+        </Stack>
+        <Text variant="title">{whenOf(item, today)}</Text>
+      </Stack>
+      {children}
+      {item.manages && (
+        <Group>
+          {link}
+          <Row
+            icon="user"
+            title={`More about ${memberName}`}
+            subtitle={team}
+            onPress={() => navigation.navigate('Person', { memberId })}
+          />
+        </Group>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useMe } from '../../hooks/useMe';
+import { Avatar } from '../ui/Avatar';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Tag } from '../ui/Tag';
+import { notesOf, warningsOf, whatOf, whenOf } from './itemWords';
+
+/** Whose item it is, what and when. */
+export function ItemRow({ item, ...props }) {
+  const { today } = useMe();
+  return (
+    <Row
+      left={<Avatar name={item.memberName} />}
+      title={item.memberName}
+      subtitle={`${whatOf(item)}\n${whenOf(item, today)}`}
+      {...props}
+    />
+  );
+}
+
+export function WaitingRow({ item, ...props }) {
+  const tags = [
+    ...warningsOf(item).map(label => ({ label, tone: 'warning', icon: 'alert-triangle' })),
+    ...notesOf(item).map(label => ({ label })),
+  ];
+  return (
+    <ItemRow item={item} {...props}>
+      {tags.length > 0 && (
+        <Stack row wrap gap="xs">
+          {tags.map(tag => (
+            <Tag key={tag.label} {...tag} />
+          ))}
+        </Stack>
+      )}
+    </ItemRow>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatCount, formatDays, formatWeek } from '@awaybook/rules/format';
+import { describeDates } from '@awaybook/rules/requests/wording';
+import { useMe } from '../../hooks/useMe';
+import { useGetRequestQuery } from '../../services/requests.service';
+import { HistoryList } from '../history/HistoryList';
+import { TeamOutlook } from '../staffing/TeamOutlook';
+import { Callout } from '../ui/Callout';
+import { Group } from '../ui/Group';
+import { Text } from '../ui/Text';
+import { BalanceChanges } from './BalanceChanges';
+
+/** What each answer would do, where that does not go without saying. */
+function explain({ kind, request: { replaces } }, today) {
+  if (kind === 'cancellation') return 'Approve to cancel these days. Reject, and they stand.';
+  if (kind === 'giveBack') {
+    return 'Days that you give back count as sickness in place of leave. Otherwise they stay leave.';
+  }
+  if (!replaces) return null;
+  const old = `${describeDates(replaces, today)} (${formatDays(replaces.days)})`;
+  return `This would replace ${old}. Reject, and those dates stand.`;
+}
+
+export function RequestReview({ item }) {
+  const { today } = useMe();
+  const { currentData: inFull } = useGetRequestQuery(item.id);
+  const { kind, request, unsubmittedWeeks } = item;
+  const explanation = explain(item, today);
+  const reason = kind === 'cancellation' ? request.cancelReason : request.reason;
+
+  return (
+    <>
+      {explanation && <Callout tone="neutral">{explanation}</Callout>}
+      {reason ? (
+        <Group title="Reason" padded>
+          <Text>{reason}</Text>
+        </Group>
+      ) : null}
+      <BalanceChanges balances={item.balances} />
+      {unsubmittedWeeks.length > 0 && (
+        <Callout
+          tone="warning"
+          title={`${formatCount(unsubmittedWeeks.length, 'week')} not submitted`}
+        >
+          The time bank does not count{' '}
+          {unsubmittedWeeks.map(week => formatWeek(week, today)).join(', ')}.
+        </Callout>
+      )}
+      {kind === 'leave' && <TeamOutlook outlook={item} sayWhenClear />}
+      <HistoryList history={inFull?.history} />
+    </>
+  );
+}

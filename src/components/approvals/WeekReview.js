@@ -1,0 +1,17 @@
+import { useGetWeekQuery } from '../../services/weeks.service';
+import { HistoryList } from '../history/HistoryList';
+import { WeekDays } from '../weeks/WeekDays';
+import { WeekFigures } from '../weeks/WeekFigures';
+import { BalanceChanges } from './BalanceChanges';
+
+export function WeekReview({ item: { week, isoWeek, memberId, balances } }) {
+  const { currentData: inFull } = useGetWeekQuery({ isoWeek, memberId });
+  return (
+    <>
+      <WeekFigures week={week} withBank={false} />
+      <WeekDays week={week} />
+      <BalanceChanges balances={balances} />
+      <HistoryList history={inFull?.history} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatRange } from '@awaybook/rules/format';
+import { groupBy } from '@awaybook/rules/lists';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useMe } from '../../hooks/useMe';
+import { useOffline } from '../../hooks/useOffline';
+import { useRemoveDeputyMutation } from '../../services/deputies.service';
+import { Avatar } from '../ui/Avatar';
+import { Group } from '../ui/Group';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { Status } from '../ui/Status';
+
+const TITLES = { mine: 'Your deputies', me: 'You stand in for', others: 'Other deputies' };
+
+function partIn({ memberId, deputyId }, member) {
+  if (memberId === member.id) return 'mine';
+  return deputyId === member.id ? 'me' : 'others';
+}
+
+function RemoveButton({ cover, dates }) {
+  const confirm = useConfirm();
+  const offline = useOffline();
+  const [removeDeputy] = useRemoveDeputyMutation();
+  const [remove] = useAction(() => removeDeputy(cover.id).unwrap(), { done: 'Deputy removed' });
+  const question = {
+    title: 'Remove this deputy?',
+    message: `${cover.deputyName} will no longer stand in on ${dates}.`,
+    confirmLabel: 'Remove',
+    danger: true,
+  };
+  return (
+    <IconButton
+      icon="trash-2"
+      label={`Remove ${cover.deputyName} as deputy, ${dates}`}
+      disabled={offline}
+      onPress={async () => (await confirm(question)) && remove()}
+    />
+  );
+}
+
+function DeputyRow({ cover, part }) {
+  const { isAdmin, today } = useMe();
+  const name = part === 'me' ? cover.memberName : cover.deputyName;
+  const dates = formatRange(cover.startDate, cover.endDate, today);
+  return (
+    <Row
+      left={<Avatar name={name} />}
+      title={part === 'others' ? `${name} for ${cover.memberName}` : name}
+      subtitle={dates}
+      actions={(isAdmin || part === 'mine') && <RemoveButton cover={cover} dates={dates} />}
+    >
+      {cover.startDate <= today && <Status label="Standing in now" tone="success" />}
+    </Row>
+  );
+}
+
+export function DeputyList({ deputies }) {
+  const { member } = useMe();
+  const byPart = groupBy(deputies, cover => partIn(cover, member));
+  return Object.keys(TITLES)
+    .filter(part => byPart.has(part))
+    .map(part => (
+      <Group key={part} title={TITLES[part]}>
+        {byPart.get(part).map(cover => (
+          <DeputyRow key={cover.id} cover={cover} part={part} />
+        ))}
+      </Group>
+    ));
+}

@@ -1,0 +1,60 @@
+import { formatHours } from '@awaybook/rules/format';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Stack } from '../ui/Stack';
+import { Table } from '../ui/Table';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { WeekStatus } from '../weeks/WeekStatus';
+import { Presence } from './Presence';
+
+const hoursOf = ({ hours }) => (hours === null ? '–' : formatHours(hours));
+
+const renderName = ({ name }) => (
+  <Stack row gap="md">
+    <Avatar name={name} size={32} />
+    <Text variant="strong" lines={2} style={styles.name}>
+      {name}
+    </Text>
+  </Stack>
+);
+
+function renderStanding({ lastWeek: { status }, unsubmitted }) {
+  if (status !== 'draft') return <WeekStatus status={status} />;
+  if (unsubmitted) return <Tag tone="warning" icon="clock" label="Not submitted" />;
+  return <Text variant="small">No entries</Text>;
+}
+
+const COLUMNS = [
+  { key: 'name', title: 'Name', flex: 3, render: renderName },
+  { key: 'team', title: 'Team', flex: 1.5 },
+  { key: 'today', title: 'Today', flex: 3, render: ({ today }) => <Presence presence={today} /> },
+  { key: 'thisWeek', title: 'This week', width: 90, render: ({ thisWeek }) => hoursOf(thisWeek) },
+  { key: 'lastWeek', title: 'Last week', width: 90, render: ({ lastWeek }) => hoursOf(lastWeek) },
+  { key: 'standing', title: 'Last week’s status', width: 150, render: renderStanding },
+];
+
+/** My people, on a desktop. */
+export function TeamTable({ items, hasMore, loadingMore, onMore, empty }) {
+  const navigation = useNavigation();
+  if (items.length === 0) return empty;
+  const hasTeams = items.some(person => person.team);
+  return (
+    <>
+      <Table
+        label="People"
+        columns={COLUMNS.filter(({ key }) => key !== 'team' || hasTeams)}
+        rows={items}
+        minWidth={760}
+        onRowPress={({ id }) => navigation.navigate('Person', { memberId: id })}
+      />
+      {hasMore && (
+        <Button variant="secondary" title="Show more people" busy={loadingMore} onPress={onMore} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -1,0 +1,71 @@
+import { ROLE_NAMES } from '@awaybook/rules/roles';
+import { MemberBalances } from '../../components/balances/MemberBalances';
+import { QuickActions } from '../../components/home/QuickActions';
+import { MemberDetails } from '../../components/members/MemberDetails';
+import { MemberRequests } from '../../components/requests/MemberRequests';
+import { Columns } from '../../components/ui/Columns';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Page } from '../../components/ui/Page';
+import { QueryState } from '../../components/ui/QueryState';
+import { Stack } from '../../components/ui/Stack';
+import { MemberWeeks } from '../../components/weeks/MemberWeeks';
+import { WorkPatternSection } from '../../components/workPatterns/WorkPatternSection';
+import { useLayout } from '../../hooks/useLayout';
+import { useMe } from '../../hooks/useMe';
+import { useReadEverythingAgain } from '../../hooks/useReadEverythingAgain';
+import { useGetMemberQuery } from '../../services/members.service';
+
+// A colleague is sent only who the person is.
+const isShownInFull = person => 'login' in person;
+
+function Records({ memberId }) {
+  return (
+    <Columns weights={[3, 2]}>
+      <Stack gap="xl">
+        <MemberBalances memberId={memberId} />
+        <MemberRequests memberId={memberId} />
+        <MemberWeeks memberId={memberId} />
+      </Stack>
+      <Stack gap="xl">
+        <MemberDetails memberId={memberId} />
+        <WorkPatternSection memberId={memberId} />
+      </Stack>
+    </Columns>
+  );
+}
+
+export default function PersonScreen({ route }) {
+  const { memberId } = route.params;
+  const { wide } = useLayout();
+  const { member } = useMe();
+  const query = useGetMemberQuery(memberId);
+  const person = query.currentData;
+  const actions = person?.current && isShownInFull(person) && person.id !== member.id && (
+    <QuickActions memberId={memberId} />
+  );
+
+  return (
+    <Page
+      title={person?.name ?? 'Person'}
+      subtitle={person && [ROLE_NAMES[person.role], person.team].filter(Boolean).join(' · ')}
+      back
+      actions={wide && actions}
+      onRefresh={useReadEverythingAgain()}
+    >
+      {!wide && actions}
+      <QueryState query={query}>
+        {() =>
+          isShownInFull(person) ? (
+            <Records memberId={memberId} />
+          ) : (
+            <EmptyState
+              icon="lock"
+              title="These records are private"
+              message="Only this person, their approver and the admins can see them."
+            />
+          )
+        }
+      </QueryState>
+    </Page>
+  );
+}
