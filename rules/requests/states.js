@@ -45,8 +45,7 @@ export function actionsOn(request, { mayAct, mayDecide }) {
   const { status, kind } = request;
   const isSick = kind === 'sick';
   const offered = {
-    decide: mayDecide && isWaiting(request),
-    giveBack: mayDecide && request.giveBack,
+    review: mayDecide && (isWaiting(request) || request.giveBack),
     recover: mayAct && isSick && isApproved(request),
     extend: mayAct && isOpenSickness(request),
     changeDates: mayAct && !isSick && status === 'approved' && !request.replacedBy,

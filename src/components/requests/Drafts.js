@@ -1,0 +1,51 @@
+import { describeDates } from '@awaybook/rules/requests/wording';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+import { useMe } from '../../hooks/useMe';
+import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
+import { discardDraft, keepDraft } from '../../store/drafts';
+import { Group } from '../ui/Group';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { showToast } from '../ui/toast';
+import { KindBadge } from './KindBadge';
+import { useOtherName } from './useOtherName';
+
+function DraftRow({ draft }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { today } = useMe();
+  const { values } = draft;
+  const name = useOtherName(values.memberId);
+  const type = useGetLeaveTypesQuery().data?.items.find(({ id }) => id === values.leaveTypeId);
+  const title = values.startDate ? describeDates(values, today) : 'No dates yet';
+  const screen = type?.kind === 'sick' ? 'ReportSick' : 'RequestLeave';
+
+  function discard() {
+    dispatch(discardDraft(draft.id));
+    showToast('Draft deleted', {
+      action: { label: 'Undo', onPress: () => dispatch(keepDraft(draft)) },
+    });
+  }
+
+  return (
+    <Row
+      left={<KindBadge kind="draft" />}
+      title={title}
+      subtitle={[type?.name, name && `for ${name}`, 'Not sent'].filter(Boolean).join(' · ')}
+      chevron={false}
+      onPress={() => navigation.navigate(screen, { draftId: draft.id })}
+      actions={<IconButton icon="trash-2" label={`Delete draft: ${title}`} onPress={discard} />}
+    />
+  );
+}
+
+export function Drafts({ drafts }) {
+  return (
+    <Group title="Drafts">
+      {drafts.map(draft => (
+        <DraftRow key={draft.id} draft={draft} />
+      ))}
+    </Group>
+  );
+}

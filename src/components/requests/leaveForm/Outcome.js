@@ -1,0 +1,40 @@
+import { shortageWarning } from '@awaybook/rules/staffing/wording';
+import { useLayout } from '../../../hooks/useLayout';
+import { useMe } from '../../../hooks/useMe';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { namesOf } from '../namesOf';
+
+const AT_ONCE = {
+  noApproval: 'This needs no approval, so it is booked at once.',
+  noReviewer: 'There is no other approver, so it is booked at once.',
+  onBehalf: 'It is approved at once, under your name.',
+};
+
+/** What to do next or, once there are dates, what sending the form will do. */
+export function Outcome({ preview }) {
+  const { today } = useMe();
+  const { wide } = useLayout();
+  const align = wide ? 'left' : 'center';
+  if (!preview) {
+    return (
+      <Text variant="small" align={align}>
+        Pick the first day, then the last.
+      </Text>
+    );
+  }
+  // On a phone the full warning may be out of view when the button is pressed.
+  const shortage = !wide && shortageWarning(preview.outlook, today);
+  return (
+    <Stack gap={2}>
+      {shortage ? (
+        <Text variant="label" tone="warning" align={align}>
+          {shortage.title}. You can still send this.
+        </Text>
+      ) : null}
+      <Text variant="small" align={align}>
+        {AT_ONCE[preview.skipsReview] ?? `Goes to ${namesOf(preview.reviewers)} for approval.`}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,104 @@
+import { formatDays } from '@awaybook/rules/format';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useLayout } from '../../hooks/useLayout';
+import { useMe } from '../../hooks/useMe';
+import { DraftKeeper } from '../drafts/DraftKeeper';
+import { CheckboxField } from '../form/CheckboxField';
+import { DateField } from '../form/DateField';
+import { TextField } from '../form/TextField';
+import { FormNote } from '../requests/FormNote';
+import { TypeField } from '../requests/TypeField';
+import { useRequestForm } from '../requests/useRequestForm';
+import { Callout } from '../ui/Callout';
+import { FormPage } from '../ui/FormPage';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { showToast } from '../ui/toast';
+import { NO_END_HINT, NO_END_LABEL } from './noEnd';
+
+const isOver = ({ expectedEndDate }, today) => Boolean(expectedEndDate) && expectedEndDate < today;
+
+function hintForLastDay(values, today) {
+  if (!values.expectedEndDate) return NO_END_HINT;
+  return isOver(values, today)
+    ? 'That day has passed, so the report is saved as recovered.'
+    : 'A guess is fine. It can be moved later.';
+}
+
+function outcomeFor({ alone, needsReviewer }, forName) {
+  if (alone) return 'It is saved at once.';
+  const told = forName ?? (needsReviewer && 'Your approver');
+  return `No approval is needed. ${told ? `${told} is told. ` : ''}Colleagues see only “Absent”.`;
+}
+
+export function SickForm({ draft, defaults, types }) {
+  const me = useMe();
+  const { wide } = useLayout();
+  const goBack = useGoBack();
+  const { form, page, preview, obstacle, forName } = useRequestForm({
+    draft,
+    defaults,
+    toInput: values => ({
+      ...values,
+      endDate: isOver(values, me.today) ? values.expectedEndDate : null,
+    }),
+    onSent(request) {
+      showToast(
+        request.memberId === me.member.id && !request.endDate
+          ? 'Reported. Get well soon'
+          : 'Sickness recorded',
+      );
+      goBack();
+    },
+  });
+  const { values } = form;
+  const title = forName ? 'Record sickness' : 'Report sick';
+
+  return (
+    <FormPage
+      {...page}
+      title={title}
+      submitLabel={title}
+      footer={
+        <FormNote obstacle={obstacle}>
+          <Text variant="small" align={wide ? 'left' : 'center'}>
+            {outcomeFor(me, forName)}
+          </Text>
+        </FormNote>
+      }
+    >
+      <DraftKeeper draft={draft} />
+      {types.length > 1 && <TypeField types={types} memberId={values.memberId} />}
+      <Stack gap={0}>
+        <DateField name="startDate" label="First sick day" />
+        <CheckboxField name="startHalf" label="From midday" />
+      </Stack>
+      <Stack gap={0}>
+        <DateField
+          clearable
+          name="expectedEndDate"
+          label="Expected last day"
+          placeholder={NO_END_LABEL}
+          hint={hintForLastDay(values, me.today)}
+          min={values.startDate}
+        />
+        {Boolean(values.expectedEndDate) && <CheckboxField name="endHalf" label="Until midday" />}
+      </Stack>
+      {preview?.daysOnLeave > 0 && (
+        <Callout
+          icon="rotate-ccw"
+          title={`This falls on ${formatDays(preview.daysOnLeave)} of leave`}
+        >
+          {forName || me.needsReviewer
+            ? 'The approver is asked to give that time back. Until then it counts as leave.'
+            : 'That time is given back and counts as sickness.'}
+        </Callout>
+      )}
+      <TextField
+        name="reason"
+        label="Note (optional)"
+        hint={!me.alone && 'The approver and the admins can read it. Colleagues cannot.'}
+      />
+    </FormPage>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatDate } from '@awaybook/rules/format';
+import { describeDates } from '@awaybook/rules/requests/wording';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useMe } from '../../hooks/useMe';
+import { useOffline } from '../../hooks/useOffline';
+import { makeStyles } from '../../theme/makeStyles';
+import { KindBadge } from '../requests/KindBadge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { RecoverySheet } from './RecoverySheet';
+import { StillSickSheet } from './StillSickSheet';
+
+const CHOICES = [
+  { title: 'Still sick', Sheet: StillSickSheet },
+  { title: 'Mark recovered', Sheet: RecoverySheet },
+];
+
+function wordsFor(request, today) {
+  const { expectedEndDate } = request;
+  if (expectedEndDate && expectedEndDate < today) {
+    return {
+      title: 'Are you better?',
+      subtitle: `Your sick report ran until ${formatDate(expectedEndDate, today)}.`,
+    };
+  }
+  return { title: 'You are reported sick', subtitle: describeDates(request, today) };
+}
+
+/** One's own open sickness, with the two ways on from it. */
+export function SicknessCard({ request }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const { today } = useMe();
+  const [opened, setOpened] = useState(null);
+  return (
+    <Card>
+      <Row
+        {...wordsFor(request, today)}
+        left={<KindBadge kind="sick" color={request.color} />}
+        onPress={() => navigation.navigate('Request', { id: request.id })}
+      />
+      <Stack row wrap gap="sm" style={styles.choices}>
+        {CHOICES.map(choice => (
+          <Button
+            key={choice.title}
+            variant="secondary"
+            title={choice.title}
+            disabled={offline}
+            onPress={() => setOpened(choice)}
+            style={styles.choice}
+          />
+        ))}
+      </Stack>
+      {opened && <opened.Sheet request={request} onClose={() => setOpened(null)} />}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  choices: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  choice: { flexGrow: 1 },
+}));

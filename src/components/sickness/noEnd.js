@@ -1,0 +1,3 @@
+export const NO_END_LABEL = 'Not known yet';
+
+export const NO_END_HINT = 'Each day counts as sick until you choose Mark recovered.';
