@@ -31,14 +31,16 @@ function roundedUpShare(days, { count, of }, step) {
   return (steps * step) / 100;
 }
 
+/** A full year's days: the member's own figure where they have one, else the type's. */
+export function fullAllowanceOf(allowances, type, year) {
+  const ofType = allowances.filter(row => row.leaveTypeId === type.id);
+  const own = inForce(ofType, year)?.days ?? null;
+  return { fullDays: own ?? policyFor(type, year).yearlyAllowanceDays, personal: own !== null };
+}
+
 /** { days, fullDays, personal, share, from }: `days` is `fullDays` after pro-rata. */
 export function grantFor({ member, allowances }, type, year, range) {
-  const own = inForce(
-    allowances.filter(row => row.leaveTypeId === type.id),
-    year,
-  );
-  const personal = typeof own?.days === 'number';
-  const fullDays = personal ? own.days : policyFor(type, year).yearlyAllowanceDays;
+  const { fullDays, personal } = fullAllowanceOf(allowances, type, year);
   const share = shareOf(range, member);
   const days = share
     ? Math.min(fullDays, roundedUpShare(fullDays, share, ROUNDING_STEPS[share.unit]))

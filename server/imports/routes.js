@@ -1,1 +1,21 @@
-export const routes = [];
+import { LIMITS } from '@awaybook/rules/limits';
+import { importQuery } from '@awaybook/rules/schemas/imports';
+import { route } from '../http/route.js';
+import { importMembers, importTemplate } from './actions.js';
+
+export const routes = [
+  route('POST /members/import', {
+    summary: 'Add and update members from a CSV or .xlsx file, all or nothing',
+    caller: 'admin',
+    exclusive: true,
+    uploadBytes: LIMITS.importBytes,
+    query: importQuery,
+    dryRun: true,
+    handle: (ctx, { body, query, dryRun }) => importMembers(ctx, body, { ...query, dryRun }),
+  }),
+  route('GET /members/import/template', {
+    summary: 'A CSV file with the headings that the import reads',
+    caller: 'admin',
+    handle: importTemplate,
+  }),
+];

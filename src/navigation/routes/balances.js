@@ -18,4 +18,11 @@ export const balancesRoutes = [
     access: 'admin',
     load: () => import('../../screens/admin/LeaveTypesScreen'),
   },
+  {
+    name: 'ImportMembers',
+    path: 'settings/import',
+    title: 'Import a spreadsheet',
+    access: 'admin',
+    load: () => import('../../screens/admin/ImportMembersScreen'),
+  },
 ];

@@ -1,0 +1,99 @@
+// The columns about balances: an allowance, and what is left of it today.
+import { toHundredths } from '@awaybook/rules/amounts';
+import { fullAllowanceOf } from '@awaybook/rules/balances/allowance';
+import { balanceOf } from '@awaybook/rules/balances/balance';
+import { usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
+import { policyFor } from '@awaybook/rules/balances/policies';
+import { timeBankOf } from '@awaybook/rules/balances/timeBank';
+import { formatAmount } from '@awaybook/rules/format';
+import { groupBy } from '@awaybook/rules/lists';
+import { loadLedgers } from '../balances/ledgers.js';
+import { saveAdjustments, saveAllowances } from '../balances/store.js';
+import { chosenLeaveYear } from '../balances/years.js';
+import { announceToEveryone } from '../live/announce.js';
+import { allowancesOf, openingsOf } from './queries.js';
+
+/** A figure equal to the type's makes no personal allowance, so that a later rise reaches everyone. */
+function allowanceChanges({ after, values }, fields, own, year) {
+  return fields
+    .filter(({ key, type }) => values[key] !== fullAllowanceOf(own, type, year).fullDays)
+    .map(({ key, type }) => ({
+      memberId: after.id,
+      leaveTypeId: type.id,
+      year,
+      days: values[key] === policyFor(type, year).yearlyAllowanceDays ? null : values[key],
+    }));
+}
+
+/** Gives each person the `allowances` to save, and the `openings` still to be made: [{ type, left }]. */
+export async function planBalances(ctx, people, fields) {
+  const year = chosenLeaveYear(ctx);
+  const memberIds = people.flatMap(({ before }) => before?.id ?? []);
+  const [allowances, openings] = await Promise.all([
+    allowancesOf(ctx, memberIds),
+    openingsOf(ctx, memberIds),
+  ]);
+
+  for (const person of people) {
+    const { after, values, notes } = person;
+    const given = what =>
+      fields.filter(({ key, sets }) => sets === what && values[key] !== undefined);
+    const isOpened = ({ type }) => openings.get(after.id)?.some(row => row.leaveTypeId === type.id);
+    person.allowances = allowanceChanges(
+      person,
+      given('allowance'),
+      allowances.get(after.id) ?? [],
+      year,
+    );
+    person.openings = given('opening')
+      .filter(field => !isOpened(field))
+      .map(({ key, type }) => ({ type, left: values[key] }));
+    for (const { label } of given('opening').filter(isOpened)) {
+      notes.push(`“${label}” was imported before, and is not applied again.`);
+    }
+  }
+}
+
+function openingAdjustment(ledger, { type, left }, year) {
+  const { remaining, unit } = usesTimeBank(type)
+    ? timeBankOf(ledger)
+    : balanceOf(ledger, type, year);
+  return {
+    memberId: ledger.member.id,
+    leaveTypeId: type.id,
+    date: ledger.today,
+    amount: toHundredths(left - remaining),
+    reason: `Opening balance from a spreadsheet: ${formatAmount(left, unit)} left`,
+    opening: true,
+  };
+}
+
+// New members have no records. Years of them for thousands of others would not fit in memory.
+const LEDGERS_AT_ONCE = 500;
+
+function inBatches(people) {
+  let count = 0;
+  return groupBy(people, ({ before }) =>
+    before ? Math.floor(count++ / LEDGERS_AT_ONCE) : 'new',
+  ).values();
+}
+
+/** Comes after the members are saved, since an opening depends on start date and allowance. */
+export async function saveBalances(ctx, people) {
+  const year = chosenLeaveYear(ctx);
+  await saveAllowances(
+    ctx,
+    people.flatMap(person => person.allowances),
+  );
+  for (const batch of inBatches(people.filter(person => person.openings.length > 0))) {
+    const ledgers = await loadLedgers(
+      ctx,
+      batch.map(({ after }) => after.id),
+    );
+    const adjustments = batch.flatMap(({ after, openings }) =>
+      openings.map(opening => openingAdjustment(ledgers.get(after.id), opening, year)),
+    );
+    await saveAdjustments(ctx, adjustments);
+  }
+  await announceToEveryone(ctx, ['balances', 'leaveTypes']);
+}

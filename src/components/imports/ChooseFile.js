@@ -1,0 +1,55 @@
+import { useAction } from '../../hooks/useAction';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useGetImportTemplateMutation } from '../../services/imports.service';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
+import { EmptyState } from '../ui/EmptyState';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+
+const COLUMNS = [
+  ['Name', 'The only one that is needed. First name and Last name work too.'],
+  ['E-mail', 'A member with the same address is updated, never added twice.'],
+  ['Team', 'Or Department. New teams are created.'],
+  ['Role', 'Employee, Approver or Admin.'],
+  ['Approver', 'Or Manager: a name or an e-mail address.'],
+  ['Start date', 'Someone who joined this year gets their share of the allowance.'],
+  ['Annual leave', 'Days in a full year. Any leave type with an allowance can have a column.'],
+  ['Annual leave left', 'Days left today, when moving in during the year. Applied only once.'],
+];
+
+export function ChooseFile({ onChoose, busy }) {
+  const { saveFile } = usePlatform();
+  const [getTemplate] = useGetImportTemplateMutation();
+  const [download, downloading] = useAction(async () => {
+    const text = await getTemplate().unwrap();
+    await saveFile({ name: 'awaybook-members.csv', mimeType: 'text/csv', text });
+  });
+
+  return (
+    <Columns>
+      <Card>
+        <EmptyState
+          icon="upload"
+          title="Bring the list that you already have"
+          message="An Excel (.xlsx) or CSV file with a row for each person. You see how it was read before anything is saved, and nobody is invited yet."
+        >
+          <Button title="Choose a file" busy={busy} onPress={onChoose} />
+          <Button
+            variant="quiet"
+            icon="download"
+            title="Download a template"
+            busy={downloading}
+            onPress={download}
+          />
+        </EmptyState>
+      </Card>
+      <Group note="Columns can be in any order. Others are ignored, and an empty cell changes nothing.">
+        {COLUMNS.map(([title, subtitle]) => (
+          <Row key={title} title={title} subtitle={subtitle} />
+        ))}
+      </Group>
+    </Columns>
+  );
+}

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { Group } from '../ui/Group';
+import { Stack } from '../ui/Stack';
+import { Stepper } from '../ui/Stepper';
+
+/** Shows a long list that is already at hand a page at a time. */
+export function InPages({ title, items, size, children }) {
+  const [wanted, setFrom] = useState(0);
+  const from = wanted < items.length ? wanted : 0;
+  const to = Math.min(from + size, items.length);
+  return (
+    <Stack gap="sm">
+      {items.length > size ? (
+        <Stepper
+          title={title}
+          caption={`${from + 1} – ${to} of ${items.length}`}
+          unit={title.toLowerCase()}
+          onPrevious={from > 0 ? () => setFrom(from - size) : undefined}
+          onNext={to < items.length ? () => setFrom(to) : undefined}
+        />
+      ) : (
+        <Group title={title} />
+      )}
+      {children(items.slice(from, to))}
+    </Stack>
+  );
+}

@@ -1,0 +1,28 @@
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { InPages } from './InPages';
+
+export function ProblemList({ rows, columns }) {
+  function describe({ field, message }) {
+    const column = field && columns.find(each => each.field === field);
+    return column?.heading ? `${column.heading}: ${message}` : message;
+  }
+  return (
+    <InPages title="Problems" items={rows} size={5}>
+      {page => (
+        <Group>
+          {page.map(({ row, name, problems }) => (
+            <Row key={row} title={name ? `Row ${row}, ${name}` : `Row ${row}`}>
+              {problems.map(describe).map(text => (
+                <Text key={text} variant="small" tone="danger">
+                  {text}
+                </Text>
+              ))}
+            </Row>
+          ))}
+        </Group>
+      )}
+    </InPages>
+  );
+}
