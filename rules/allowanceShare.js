@@ -19,7 +19,7 @@ function shareOfFullTime(schedule, { from, to }) {
   return sumOf(counted, shareOn) / counted.length;
 }
 
-// The small allowance for error keeps a share that comes out exactly from being rounded up.
+// The millionth keeps a share that comes out exactly from being rounded up.
 const upToHalfDay = days => Math.ceil(days * 2 - 1e-6) / 2 + 0;
 
 function matchYear(ledger, scheduleBefore, type, year) {
@@ -27,14 +27,13 @@ function matchYear(ledger, scheduleBefore, type, year) {
   const { fullDays: daysBefore, personal } = grantFor(ledger, type, year, range);
   const usual = policyFor(type, year).yearlyAllowanceDays;
   const shareBefore = shareOfFullTime(scheduleBefore, range);
+  const share = shareOfFullTime(ledger.schedule, range);
+  if (share === shareBefore) return { year, daysBefore, days: daysBefore };
+
   // An allowance of their own that is no share of the usual one, for long service say, is scaled.
   const isSpecial = personal && daysBefore !== upToHalfDay(usual * shareBefore);
   const fullTime = isSpecial ? daysBefore / shareBefore : usual;
-  return {
-    year,
-    daysBefore,
-    days: upToHalfDay(fullTime * shareOfFullTime(ledger.schedule, range)),
-  };
+  return { year, daysBefore, days: upToHalfDay(fullTime * share) };
 }
 
 /** Each allowance runs on from its year, so a year that is like the one before is left out. */

@@ -1,4 +1,4 @@
-import { itemsOf } from '../../services/api';
+import { pagingOf } from '../../services/pagingOf';
 import { Avatar } from '../ui/Avatar';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
@@ -32,12 +32,8 @@ export function InviteList({ query, onOpen }) {
       {data => (
         <PagedList
           label="Invitations"
-          items={itemsOf(data)}
+          {...pagingOf(query)}
           renderItem={renderRow}
-          hasMore={query.hasNextPage}
-          loadingMore={query.isFetchingNextPage}
-          onMore={query.fetchNextPage}
-          onRefresh={query.refetch}
           header={data.pages[0].uninvited > 0 && <InviteEveryone count={data.pages[0].uninvited} />}
           empty={
             <EmptyState

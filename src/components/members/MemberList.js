@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayout } from '../../hooks/useLayout';
 import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery } from '../../services/members.service';
+import { pagingOf } from '../../services/pagingOf';
 import { Avatar } from '../ui/Avatar';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
@@ -57,15 +58,7 @@ export function MemberList({ filter }) {
         </Stack>
       </Scroller>
     ) : (
-      <PagedList
-        label="Members"
-        items={members}
-        renderItem={renderRow}
-        hasMore={query.hasNextPage}
-        loadingMore={query.isFetchingNextPage}
-        onMore={query.fetchNextPage}
-        onRefresh={query.refetch}
-      />
+      <PagedList label="Members" {...pagingOf(query)} renderItem={renderRow} />
     );
   }
 
