@@ -30,5 +30,5 @@ export const resetLinkExpired = () =>
 export const lastAdminStays = () =>
   brokenRule(
     'last_admin',
-    'You are the only admin who can sign in. Make someone else an admin first.',
+    'Your organization would be left with no admin. Make someone else an admin first.',
   );

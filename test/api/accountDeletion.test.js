@@ -68,18 +68,14 @@ test('a sole member’s organization goes with their account', async () => {
   assert.equal(await exists(organization), false);
 });
 
-test('the last admin cannot go while others belong, and is warned of former members’ records', async () => {
+test('the last admin cannot go while the organization holds anyone else’s records', async () => {
   const { admin, join } = await createOrganization(server);
   const ben = await join('Ben Miller');
   assert.match((await admin.get('/account/deletion')).obstacle, /Make someone else an admin/);
   assertRefused(await deleteAccount(admin), 422, /Make someone else an admin/);
 
   await admin.patch(`/members/${ben.id}`, { active: false });
-  assert.deepEqual(await admin.get('/account/deletion'), {
-    obstacle: null,
-    deletesOrganization: true,
-    formerMembers: 1,
-  });
+  assertRefused(await deleteAccount(admin), 422, /Make someone else an admin/);
 });
 
 test('an admin who has left takes nothing with them', async () => {

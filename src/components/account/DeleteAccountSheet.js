@@ -1,4 +1,3 @@
-import { formatCount } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useMe } from '../../hooks/useMe';
@@ -29,15 +28,13 @@ function Obstacle({ message, onClose }) {
   );
 }
 
-function FateOfRecords({ organization, deletion: { deletesOrganization, formerMembers } }) {
-  if (!deletesOrganization) {
+function FateOfRecords({ organization, deleted }) {
+  if (!deleted) {
     return <Callout>{organization.name} keeps your name, e-mail address, hours and leave.</Callout>;
   }
-  const others =
-    formerMembers > 0 && `, with those of ${formatCount(formerMembers, 'former member')}`;
   return (
     <Callout tone="warning" title={`${organization.name} is deleted too`}>
-      Nobody else belongs to it, so all your hours and leave go{others}. Export what you need from
+      Nobody else belongs to it, so all your hours and leave go with it. Export what you need from
       Reports first.
     </Callout>
   );
@@ -64,7 +61,9 @@ export function DeleteAccountSheet({ deletion, onClose }) {
       onConfirm={deleteAndLeave}
       onClose={onClose}
     >
-      {organization && <FateOfRecords organization={organization} deletion={deletion} />}
+      {organization && (
+        <FateOfRecords organization={organization} deleted={deletion.deletesOrganization} />
+      )}
     </ConfirmPasswordSheet>
   );
 }

@@ -1,4 +1,6 @@
 import { confirmTwoFactorSchema } from '@awaybook/rules/schemas/twoFactor';
+import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useConfirmTwoFactorMutation } from '../../services/twoFactor.service';
 import { Form } from '../form/Form';
 import { FormError } from '../form/FormError';
@@ -11,6 +13,7 @@ import { Text } from '../ui/Text';
 import { SetupKey } from './SetupKey';
 
 export function AuthenticatorSetup({ setup, onConfirmed, onCancel }) {
+  const { wide } = useLayout();
   const [confirmTwoFactor] = useConfirmTwoFactorMutation();
   const form = useForm({
     schema: confirmTwoFactorSchema,
@@ -28,7 +31,7 @@ export function AuthenticatorSetup({ setup, onConfirmed, onCancel }) {
         <SetupKey setupKey={setup.setupKey} qrPayload={setup.qrPayload} />
       </Group>
       <Group padded title="2. Enter the code that the app shows">
-        <Form form={form}>
+        <Form form={form} style={wide && styles.short}>
           <TextField name="code" label="6-digit code" kind="code" inputMode="numeric" />
           <FormError />
           <SubmitButton title="Confirm" />
@@ -37,3 +40,5 @@ export function AuthenticatorSetup({ setup, onConfirmed, onCancel }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ short: { maxWidth: 280 } });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -10,6 +11,7 @@ import { CopyButton } from './CopyButton';
 
 export function BackupCodes({ codes, onDone }) {
   const styles = useStyles();
+  const { wide } = useLayout();
   return (
     <Page
       title="Backup codes"
@@ -29,7 +31,12 @@ export function BackupCodes({ codes, onDone }) {
             </View>
           ))}
         </View>
-        <CopyButton title="Copy all" text={codes.join('\n')} done="Backup codes copied" />
+        <CopyButton
+          title="Copy all"
+          text={codes.join('\n')}
+          done="Backup codes copied"
+          style={wide && styles.copy}
+        />
       </Group>
     </Page>
   );
@@ -45,4 +52,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   // Two columns, or one where large text leaves no room.
   code: { flexGrow: 1, minWidth: '50%', alignItems: 'center', padding: 6 },
+  copy: { alignSelf: 'flex-start' },
 }));

@@ -32,6 +32,7 @@ export default function SecondFactorScreen({ navigation, route }) {
     toInput: ({ code }) => ({ challenge, code }),
     onSubmit: async input => dispatch(signIn((await sendCode(input).unwrap()).token)),
   });
+  const lockedFor = form.refusal?.retryAfter;
 
   if (!challenge || [form.refusal?.code, mail.error?.code].includes('challenge_expired')) {
     return (
@@ -48,11 +49,7 @@ export default function SecondFactorScreen({ navigation, route }) {
     >
       <Form form={form}>
         <TextField autoFocus name="code" label="Code" kind="code" />
-        {form.refusal?.retryAfter ? (
-          <LockCountdown seconds={form.refusal.retryAfter} />
-        ) : (
-          <FormError />
-        )}
+        {lockedFor ? <LockCountdown seconds={lockedFor} /> : <FormError />}
         <SubmitButton title="Sign in" />
         <Button
           variant="secondary"
@@ -61,12 +58,12 @@ export default function SecondFactorScreen({ navigation, route }) {
           busy={mail.isLoading}
           onPress={() => mailCode({ challenge })}
         />
-        {mail.data && (
+        {mail.data && !lockedFor && (
           <Callout tone="success">
             A code is on its way to {mail.data.email}. It works for {CHALLENGE_MINUTES} minutes.
           </Callout>
         )}
-        {mail.error && <Callout tone="danger">{mail.error.message}</Callout>}
+        {mail.error && !lockedFor && <Callout tone="danger">{mail.error.message}</Callout>}
       </Form>
       <Text variant="small" align="center">
         No way to get a code? Your admin can turn two-factor off for you.
