@@ -7,6 +7,7 @@ import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { useDeviceNow } from '../../hooks/useDeviceNow';
 import { deleteEntry, saveEntry } from '../../store/queue/actions';
+import { deviceNow } from '../../utils/deviceNow';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
@@ -26,12 +27,14 @@ export function ClockOut({ clock, known }) {
   const edit = end => navigation.navigate('LogHours', { id: clock.id, date: clock.date, end });
 
   const [clockOut] = useAction(async () => {
-    const values = stopClock(clock, now);
-    if (minutesOnClock(clock, now) === 0) {
+    // What is shown may lag behind, as just after the phone has woken.
+    const pressedAt = deviceNow();
+    const values = stopClock(clock, pressedAt);
+    if (minutesOnClock(clock, pressedAt) === 0) {
       await dispatch(deleteEntry(clock));
       showToast('That was under a minute, so nothing was logged', { tone: 'info' });
     } else if (refusalOfEntry(values, known)) {
-      edit(now.time);
+      edit(values.end);
     } else {
       await dispatch(saveEntry({ values, entry: clock }));
       showToast(`Clocked out after ${formatMinutes(measureEntry(values).minutes)}`, {

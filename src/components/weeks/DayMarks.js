@@ -6,33 +6,25 @@ import { useLineStyles } from './useLineStyles';
 
 const withPart = (name, part) => (part === 'full' ? name : `${name}, ${part}`);
 
-export const hasMarks = day => Boolean(day.holiday) || day.bookings.length > 0;
+export const marksOf = ({ holiday, bookings }) => [
+  ...(holiday ? [{ label: withPart(holiday.name, holiday.part) }] : []),
+  ...bookings.map(({ label, part, color, waiting }) => ({
+    label: withPart(label, part) + (waiting ? ' (waiting)' : ''),
+    color,
+  })),
+];
 
-function Mark({ sign, label }) {
-  return (
-    <Stack row gap="sm">
-      {sign}
-      <Text tone="soft" style={useLineStyles().shrinking}>
+export const hasMarks = day => marksOf(day).length > 0;
+
+/** The holiday, leave, sickness or home day that falls on a day. */
+export function DayMarks({ day }) {
+  const styles = useLineStyles();
+  return marksOf(day).map(({ label, color }) => (
+    <Stack key={label} row gap="sm">
+      {color ? <Dot color={color} /> : <Icon name="flag" size={14} />}
+      <Text tone="soft" style={styles.shrinking}>
         {label}
       </Text>
     </Stack>
-  );
-}
-
-/** The holiday, leave, sickness or home day that falls on a day. */
-export function DayMarks({ day: { holiday, bookings } }) {
-  return (
-    <>
-      {holiday ? (
-        <Mark sign={<Icon name="flag" size={14} />} label={withPart(holiday.name, holiday.part)} />
-      ) : null}
-      {bookings.map(({ label, part, color, waiting }) => (
-        <Mark
-          key={part}
-          sign={<Dot color={color} />}
-          label={withPart(label, part) + (waiting ? ' (waiting)' : '')}
-        />
-      ))}
-    </>
-  );
+  ));
 }

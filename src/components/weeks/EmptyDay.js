@@ -5,7 +5,7 @@ import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { DayHours } from './DayHours';
-import { DayMarks, hasMarks } from './DayMarks';
+import { DayMarks, hasMarks, marksOf } from './DayMarks';
 import { useLineStyles } from './useLineStyles';
 
 function Words({ day, invites }) {
@@ -35,9 +35,10 @@ export function EmptyDay({ day, onAdd }) {
     </>
   );
   if (!onAdd) return <View style={styles.line}>{content}</View>;
+  const markLabels = marksOf(day).map(mark => mark.label);
   return (
     <Touchable
-      label={`Add hours for ${formatAs(day.date, 'EEEE d MMMM')}`}
+      label={[`Add hours for ${formatAs(day.date, 'EEEE d MMMM')}`, ...markLabels].join('. ')}
       onPress={() => onAdd(day.date)}
       style={styles.line}
     >

@@ -36,7 +36,7 @@ export function EntryLine({ entry, targetMinutes, noteLines }) {
   const styles = useLineStyles();
   const tags = tagsOf(entry);
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, styles.fromTop]}>
       <View style={styles.words}>
         <Text variant="strong">{formatTimes(entry)}</Text>
         <Text variant="small">
@@ -53,7 +53,7 @@ export function EntryLine({ entry, targetMinutes, noteLines }) {
           </Text>
         ))}
         {tags.length > 0 && (
-          <Stack row wrap gap="xs">
+          <Stack row wrap gap="xs" style={styles.tags}>
             {tags.map(tag => (
               <Tag key={tag.label} {...tag} />
             ))}

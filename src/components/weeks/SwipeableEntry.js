@@ -1,6 +1,5 @@
 import { formatEntry, formatMinutes } from '@awaybook/rules/hours/words';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -27,14 +26,12 @@ function DeleteGround({ translation }) {
   const { colors } = useTheme();
   const fadingIn = useAnimatedStyle(() => ({ opacity: -translation.value / SWIPE_TO_DELETE }));
   return (
-    <View aria-hidden style={styles.ground}>
-      <Animated.View style={[styles.sign, fadingIn]}>
-        <Icon name="trash-2" color={colors.onAccent} />
-        <Text variant="label" style={{ color: colors.onAccent }}>
-          Delete
-        </Text>
-      </Animated.View>
-    </View>
+    <Animated.View aria-hidden style={[styles.ground, fadingIn]}>
+      <Icon name="trash-2" color={colors.onAccent} />
+      <Text variant="label" style={{ color: colors.onAccent }}>
+        Delete
+      </Text>
+    </Animated.View>
   );
 }
 
@@ -60,8 +57,9 @@ export function SwipeableEntry({ entry, targetMinutes, onOpen, onDelete }) {
       childrenContainerStyle={styles.surface}
     >
       <Pressable
-        role="button"
-        aria-label={spoken(entry)}
+        // This Pressable is a native button, which takes no aria- props.
+        accessibilityRole="button"
+        accessibilityLabel={spoken(entry)}
         accessibilityActions={onDelete && DELETE_ACTION}
         onAccessibilityAction={remove}
         onPress={() => onOpen(entry)}
@@ -86,9 +84,11 @@ const useStyles = makeStyles(({ colors, tones, space }) => ({
   pressed: { backgroundColor: colors.pressed },
   ground: {
     flex: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingRight: space.lg,
     backgroundColor: tones.danger.ink,
   },
-  sign: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.lg },
 }));

@@ -1,35 +1,40 @@
-import { formatAs } from '@awaybook/rules/format';
+import { toHours } from '@awaybook/rules/amounts';
+import { formatAs, formatNumber } from '@awaybook/rules/format';
 import { formatMinutes } from '@awaybook/rules/hours/words';
 import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
 import { Text } from '../ui/Text';
 
-const HEIGHT = 36;
-const LOWEST = 3;
+// From this window width on, Home's column has room for each day's hours.
+const ROOMY_FROM = 1200;
+const SMALL = { width: 12, height: 36, weekday: 'EEEEE' };
+const LARGE = { width: 36, height: 64, weekday: 'EEE', showsHours: true };
+const LOWEST_BAR = 3;
+
+const spoken = day => `${formatAs(day.date, 'EEEE')} ${formatMinutes(day.workedMinutes)}`;
 
 /** The week at a glance: each day's hours in front of its target. */
 export function WeekBars({ days }) {
   const styles = useStyles();
   const { today } = useMe();
+  const { width, height, weekday, showsHours } = useLayout().width >= ROOMY_FROM ? LARGE : SMALL;
   const most = Math.max(1, ...days.flatMap(day => [day.workedMinutes, day.targetMinutes]));
-  const heightOf = minutes => ({ height: Math.max(LOWEST, (minutes / most) * HEIGHT) });
-  const spoken = days.map(
-    day => `${formatAs(day.date, 'EEEE')} ${formatMinutes(day.workedMinutes)}`,
-  );
+  const heightOf = minutes => ({ height: Math.max(LOWEST_BAR, (minutes / most) * height) });
 
   return (
-    <View accessible role="img" aria-label={spoken.join(', ')} style={styles.week}>
+    <View accessible role="img" aria-label={days.map(spoken).join(', ')} style={styles.week}>
       {days.map(({ date, workedMinutes, targetMinutes }) => (
         <View key={date} style={styles.day}>
-          <View style={styles.plot}>
-            <View style={[styles.bar, heightOf(targetMinutes)]} />
-            {workedMinutes > 0 && (
-              <View style={[styles.bar, styles.worked, heightOf(workedMinutes)]} />
-            )}
+          {showsHours && workedMinutes > 0 && (
+            <Text variant="caption">{formatNumber(toHours(workedMinutes))}</Text>
+          )}
+          <View style={[styles.bar, { width }, heightOf(Math.max(workedMinutes, targetMinutes))]}>
+            {workedMinutes > 0 && <View style={[styles.worked, heightOf(workedMinutes)]} />}
           </View>
           <Text variant="caption" style={date === today && styles.today}>
-            {formatAs(date, 'EEEEE')}
+            {formatAs(date, weekday)}
           </Text>
         </View>
       ))}
@@ -38,14 +43,12 @@ export function WeekBars({ days }) {
 }
 
 const useStyles = makeStyles(({ colors, tones, space }) => ({
-  week: { flexDirection: 'row', gap: 6 },
+  week: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   day: { alignItems: 'center', gap: space.xs },
-  plot: { width: 12, height: HEIGHT },
   bar: {
-    position: 'absolute',
-    bottom: 0,
-    width: 12,
-    borderRadius: 3,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: 4,
     backgroundColor: colors.line,
   },
   worked: { backgroundColor: tones.accent.dot },

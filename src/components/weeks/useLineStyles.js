@@ -9,9 +9,11 @@ export const useLineStyles = makeStyles(({ space }) => ({
     gap: space.md,
     paddingLeft: space.md,
     paddingRight: space.lg,
-    paddingVertical: 9,
+    paddingVertical: 10,
     outlineOffset: -3,
   },
+  fromTop: { alignItems: 'flex-start' },
+  tags: { paddingVertical: 2 },
   words: { flex: 1, gap: 2 },
   shrinking: { flexShrink: 1 },
 }));

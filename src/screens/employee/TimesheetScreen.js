@@ -42,19 +42,24 @@ export default function TimesheetScreen({ navigation, route: { name, params = {}
   const logHours = () =>
     navigation.navigate('LogHours', { date: dateToLog(week, today), memberId });
 
+  const renderOverview = () => (
+    <>
+      <WeekFigures week={week} withBank={false} />
+      {isOpen && ready && !week.assumed && (
+        <FillWeek week={week} known={known} memberId={memberId} />
+      )}
+      <EntryDrafts memberId={memberId} />
+    </>
+  );
   const renderWeek = () => (
     <Columns weights={[5, 3]}>
       <Stack>
         <WeekStanding week={week} />
-        {!wide && <WeekFigures week={week} withBank={false} />}
+        {!wide && renderOverview()}
         {week.canEdit ? <EditableDays week={week} memberId={memberId} /> : <WeekDays week={week} />}
       </Stack>
       <Stack gap={20}>
-        {wide && <WeekFigures week={week} withBank={false} />}
-        {isOpen && ready && !week.assumed && (
-          <FillWeek week={week} known={known} memberId={memberId} />
-        )}
-        <EntryDrafts memberId={memberId} />
+        {wide && renderOverview()}
         <HoursExplained week={week} memberId={memberId} />
         <HistoryList history={week.history} />
       </Stack>
