@@ -31,22 +31,30 @@ function roundedUpShare(days, { count, of }, step) {
   return (steps * step) / 100;
 }
 
-/** A full year's days: the member's own figure where they have one, else the type's. */
+/**
+ * A full year's days: the member's own figure where they have one, else the type's. `planned` are
+ * their own figures for later years.
+ */
 export function fullAllowanceOf(allowances, type, year) {
   const ofType = allowances.filter(row => row.leaveTypeId === type.id);
   const own = inForce(ofType, year)?.days ?? null;
-  return { fullDays: own ?? policyFor(type, year).yearlyAllowanceDays, personal: own !== null };
+  return {
+    fullDays: own ?? policyFor(type, year).yearlyAllowanceDays,
+    personal: own !== null,
+    planned: ofType.filter(row => row.fromYear > year),
+  };
 }
 
-/** { days, fullDays, personal, share, from }: `days` is `fullDays` after pro-rata. */
+/** Adds { days, share, from } to that, where `days` is `fullDays` after pro-rata. */
 export function grantFor({ member, allowances }, type, year, range) {
-  const { fullDays, personal } = fullAllowanceOf(allowances, type, year);
+  const full = fullAllowanceOf(allowances, type, year);
+  const { fullDays } = full;
   const share = shareOf(range, member);
   const days = share
     ? Math.min(fullDays, roundedUpShare(fullDays, share, ROUNDING_STEPS[share.unit]))
     : fullDays;
   const from = share?.count ? later(range.from, member.startDate) : range.from;
-  return { days, fullDays, personal, share, from };
+  return { ...full, days, share, from };
 }
 
 /** Monthly accrual: [{ date, amount }], in equal parts that add up to the days exactly. */

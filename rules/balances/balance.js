@@ -17,11 +17,15 @@ import { leaveYearOf, leaveYearRange } from './leaveYears.js';
 import { policyFor } from './policies.js';
 import { addUp, adjustmentLine, bookingLine, totalOf } from './statement.js';
 
+/** Earlier years hold none of the leave that was taken in them, so what they leave is not real. */
+export const wasInAwaybook = ({ member, startMonth }, year) =>
+  year >= leaveYearOf(member.addedOn, startMonth);
+
 /** How many of a year's unused days may move on. It is that year's policy which decides. */
-function carryCapOf({ member, startMonth }, type, year) {
-  const wasInAwaybook = year >= leaveYearOf(member.addedOn, startMonth);
+function carryCapOf(ledger, type, year) {
+  const { member, startMonth } = ledger;
   const staysOn = !member.endDate || leaveYearOf(member.endDate, startMonth) > year;
-  return wasInAwaybook && staysOn ? policyFor(type, year).carryOverMaxDays : 0;
+  return wasInAwaybook(ledger, year) && staysOn ? policyFor(type, year).carryOverMaxDays : 0;
 }
 
 /** Carried days expire soonest, so whatever is booked or deducted by their date spends them first. */

@@ -1,4 +1,4 @@
-import { countedDays, isApproved, lastDateOf } from '../coverage.js';
+import { countedDays, isApproved, isLive, lastDateOf } from '../coverage.js';
 import { HALVES } from '../schedule.js';
 
 const touches = (record, { from, to }, today) =>
@@ -11,7 +11,7 @@ const touches = (record, { from, to }, today) =>
  */
 export function bookingsOf({ schedule, records, today }, types, range) {
   const isOwn = record => types.some(type => type.id === record.leaveTypeId);
-  const inRange = records.filter(record => touches(record, range, today));
+  const inRange = records.filter(record => isLive(record) && touches(record, range, today));
   const own = inRange.filter(isOwn);
   if (own.length === 0) return [];
 

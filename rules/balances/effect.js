@@ -39,24 +39,27 @@ function lastYearInUse({ records, adjustments, today, startMonth }, type) {
   return leaveYearOf(dates.reduce(later), startMonth);
 }
 
-function refusalInYear(type, before, after) {
+function refusalInYear(type, record, before, after) {
   const { today, startMonth } = before.ledger;
   if (overdraws(before.balance.atYearEnd, after.balance.atYearEnd)) {
     const yearName = leaveYearName(after.balance.year, startMonth);
-    return refusals.balanceTooLow(type, before.balance, after.balance, { yearName, today });
+    const holdsOldDates = Boolean(record.replacesId) && !isApproved(record);
+    const context = { yearName, today, holdsOldDates };
+    return refusals.balanceTooLow(type, before.balance, after.balance, context);
   }
   const shortfall = after.balance.releases && firstShortfall(type, before, after);
   return shortfall ? refusals.notBuiltUpYet(type, shortfall, today) : null;
 }
 
-function effectOnAllowance(ledgers, type, years) {
+function effectOnAllowance(ledgers, type, record, years) {
   const firstYear = years[0].year;
   const lastYear = Math.max(firstYear, lastYearInUse(ledgers[1], type));
   const [before, after] = ledgers.map(ledger =>
     balancesOver(ledger, type, firstYear, lastYear).map(balance => ({ ledger, balance })),
   );
   const firstRefusal = () =>
-    before.map((each, index) => refusalInYear(type, each, after[index])).find(Boolean) ?? null;
+    before.map((each, index) => refusalInYear(type, record, each, after[index])).find(Boolean) ??
+    null;
   return {
     years: years.map(({ year, days }) => ({
       year,
@@ -78,7 +81,7 @@ function effectByYear(ledger, type, record, years) {
   const ledgers = ledgersAround(ledger, record);
   return usesTimeBank(type)
     ? effectOnBank(ledgers, record, years)
-    : effectOnAllowance(ledgers, type, years);
+    : effectOnAllowance(ledgers, type, record, years);
 }
 
 function daysByYear(halves, { startDate }, startMonth) {

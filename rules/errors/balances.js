@@ -4,7 +4,7 @@ import { brokenRule } from './general.js';
 const overBalance = message => brokenRule('over_balance', message);
 
 /** `before` and `after` are the balances of the year that the request would overdraw. */
-export function balanceTooLow({ name }, before, after, { yearName, today }) {
+export function balanceTooLow({ name }, before, after, { yearName, today, holdsOldDates }) {
   const needed = after.used + after.pending - before.used - before.pending;
   if (after.carriedOver < before.carriedOver) {
     return overBalance(
@@ -19,7 +19,10 @@ export function balanceTooLow({ name }, before, after, { yearName, today }) {
         `must be taken by ${formatDate(after.useBy, today)}. Pick fewer or earlier days.`,
     );
   }
-  const advice = before.remaining > 0 ? 'Pick fewer days' : 'Ask an admin about the allowance';
+  const usualAdvice = before.remaining > 0 ? 'Pick fewer days' : 'Ask an admin about the allowance';
+  const advice = holdsOldDates
+    ? 'The old dates count until this is approved, so cancel them first'
+    : usualAdvice;
   return overBalance(`${needs} has ${formatDays(before.remaining)} left. ${advice}.`);
 }
 

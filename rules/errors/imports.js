@@ -53,6 +53,9 @@ export const extraCells = () =>
     'This row has more cells than there are headings. Check it for a stray comma, or add the missing heading.',
   );
 
+export const noNameColumn = () =>
+  brokenRule('no_name_column', 'No column is read as the name. Say which one holds it.');
+
 export const notADate = text =>
   brokenRule('invalid', `${quoted(text)} is not a date. Write it like 16 April 2024.`);
 

@@ -1,4 +1,4 @@
-import { balanceOf } from '@awaybook/rules/balances/balance';
+import { balanceOf, wasInAwaybook } from '@awaybook/rules/balances/balance';
 import { hasAllowance, isOfferedType } from '@awaybook/rules/balances/leaveTypes';
 import { leaveYearRange } from '@awaybook/rules/balances/leaveYears';
 import {
@@ -47,6 +47,7 @@ export async function showBalance(ctx, leaveTypeId, query) {
   return {
     ...headingOf(ctx, member, type),
     policy: policyFor(type, year),
+    beforeAwaybook: !wasInAwaybook(ledger, year),
     ...balanceOf(ledger, type, year),
   };
 }

@@ -1,5 +1,5 @@
 // Reads the rows under the headings as people: { row, values, problems, notes }.
-import { extraCells, nobodyListed } from '@awaybook/rules/errors/imports';
+import { extraCells, nobodyListed, noNameColumn } from '@awaybook/rules/errors/imports';
 import { Refusal } from '@awaybook/rules/errors/Refusal';
 import { isBlank, readAmount, readEmail, readName, readRole, readTeam } from './cells.js';
 import { dateColumn } from './dates.js';
@@ -19,6 +19,8 @@ export function attempt(person, field, step) {
     return undefined;
   }
 }
+
+const NAME_FIELDS = ['name', 'firstName', 'lastName'];
 
 /** Beside a column of first names, "Name" often holds only the surname. */
 function fullNameOf({ name = '', firstName = '', lastName = '' }) {
@@ -48,7 +50,10 @@ function readPerson({ row, cells }, columns, readers) {
 
   const used = columns.filter(({ field }) => field);
   const texts = Object.fromEntries(used.map(({ field, index }) => [field.key, cells[index]]));
-  person.values.name = attempt(person, 'name', () => readName(fullNameOf(texts)));
+  person.values.name = attempt(person, 'name', () => {
+    if (!NAME_FIELDS.some(key => key in texts)) throw noNameColumn();
+    return readName(fullNameOf(texts));
+  });
   for (const { field } of used) {
     const read = field.type ? readAmount : readers[field.key];
     const text = texts[field.key];

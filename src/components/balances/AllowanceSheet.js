@@ -1,6 +1,8 @@
+import { leaveYearName } from '@awaybook/rules/balances/leaveYears';
 import { policyFor } from '@awaybook/rules/balances/policies';
 import { formatDays } from '@awaybook/rules/format';
 import { allowanceSchema } from '@awaybook/rules/schemas/balances';
+import { useMe } from '../../hooks/useMe';
 import { useSetAllowanceMutation } from '../../services/balances.service';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { FormSheet } from '../form/FormSheet';
@@ -16,7 +18,15 @@ const CHOICES = [
   { value: false, label: 'Same as everyone' },
 ];
 
+function describeReach({ planned }, year, startMonth) {
+  const next = planned.find(({ fromYear }) => fromYear > year);
+  return next
+    ? `It runs until ${leaveYearName(next.fromYear, startMonth)}, which has its own figure.`
+    : 'It runs on into later years.';
+}
+
 export function AllowanceSheet({ member: { memberId, memberName }, balances, onClose }) {
+  const startMonth = useMe().organization.leaveYearStartMonth;
   const { data: types } = useGetLeaveTypesQuery();
   const [setAllowance] = useSetAllowanceMutation();
   const [{ leaveTypeId, year, basis, name }] = balances;
@@ -64,7 +74,15 @@ export function AllowanceSheet({ member: { memberId, memberName }, balances, onC
           hint="For a full year. Someone who joins or leaves gets their share of it."
         />
       )}
-      <LeaveYearField name="year" also={[year]} hint="Earlier years stay as they are." />
+      <LeaveYearField
+        name="year"
+        also={[year]}
+        hint={describeReach(
+          chosenBalance(balances, values.leaveTypeId).basis,
+          values.year,
+          startMonth,
+        )}
+      />
     </FormSheet>
   );
 }

@@ -23,6 +23,7 @@ function termsOf(balance) {
 export function BalanceSum({ balance }) {
   const styles = useStyles();
   const { wide } = useLayout();
+  const terms = termsOf(balance);
   return (
     <Card padded>
       <Text variant="display" heading={2} tone={balance.remaining < 0 ? 'danger' : undefined}>
@@ -31,10 +32,17 @@ export function BalanceSum({ balance }) {
       </Text>
       {!isTimeBank(balance) && <BalanceBar balance={balance} />}
       <View style={[styles.terms, wide && styles.roomy]}>
-        {termsOf(balance).map(({ label, amount }, index) => {
-          const figure = `${index > 0 && amount > 0 ? '+' : ''}${formatNumber(amount)}`;
+        {terms.map(({ label, amount }, index) => {
+          const signed = amount > 0 && (index > 0 || isTimeBank(balance));
+          const figure = `${signed ? '+' : ''}${formatNumber(amount)}`;
           return (
-            <View key={label} accessible role="group" aria-label={`${label}: ${figure}`}>
+            <View
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}: ${figure}`}
+              style={!wide && styles.third}
+            >
               <Text variant="title">{figure}</Text>
               <Text variant="small">{label}</Text>
             </View>
@@ -46,6 +54,7 @@ export function BalanceSum({ balance }) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
+  third: { minWidth: '33%', paddingRight: space.sm },
   roomy: { columnGap: space.xxl },
 }));

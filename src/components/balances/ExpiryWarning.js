@@ -4,16 +4,10 @@ import { Callout } from '../ui/Callout';
 
 export function ExpiryWarning({ name, warning: { days, date, carried }, action }) {
   const { today } = useMe();
+  const title = `${formatDays(days)} to take by ${formatDate(date, today)}`;
   return (
-    <Callout
-      tone="warning"
-      icon="clock"
-      title={`${formatDays(days)} of ${name} to take by ${formatDate(date, today)}`}
-      action={action}
-    >
-      {carried
-        ? 'Days carried over from the year before expire after that.'
-        : 'Days that cannot be carried over expire after that.'}
+    <Callout tone="warning" icon="clock" title={title} action={action}>
+      {name} that {carried ? 'was' : 'cannot be'} carried over expires then.
     </Callout>
   );
 }

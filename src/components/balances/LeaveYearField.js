@@ -3,7 +3,7 @@ import { distinct } from '@awaybook/rules/lists';
 import { useMe } from '../../hooks/useMe';
 import { SelectField } from '../form/SelectField';
 
-const NOTES = { '-1': 'Last year', 0: 'This year', 1: 'Next year' };
+const NOTES = { '-1': 'Last year', 0: 'This year. Earlier years stay as they are', 1: 'Next year' };
 
 /** The leave year from which a change applies: one around now, or one of `also`. */
 export function LeaveYearField({ also = [], ...props }) {

@@ -41,7 +41,14 @@ export function YearNotes({ balance }) {
       {balance.releases?.length > 0 && (
         <Row icon="trending-up" title="Built up" subtitle={describeReleases(balance, today)} />
       )}
-      {balance.atYearEnd > 0 && (
+      {balance.beforeAwaybook && (
+        <Row
+          icon="archive"
+          title="Before Awaybook"
+          subtitle="Leave taken then may be missing here, so nothing carries over. An admin can add leftover days as an adjustment."
+        />
+      )}
+      {!balance.beforeAwaybook && balance.atYearEnd > 0 && (
         <Row
           icon="corner-down-right"
           title={`After ${formatDate(balance.to, today)}`}

@@ -53,7 +53,10 @@ export function RetireButtons({ type: { id, name, used }, onDone }) {
           />
         )}
       </Stack>
-      <Text variant="caption">An archived type takes no new requests. Its history stays.</Text>
+      <Text variant="caption">
+        {used && 'This type has been used, so it cannot be deleted or counted another way. '}An
+        archived type takes no new requests. Its history stays.
+      </Text>
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { hasAllowance, usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
-import { describeType, nthMonthName } from '@awaybook/rules/balances/wording';
+import { nthMonthName } from '@awaybook/rules/balances/wording';
 import { formatDays } from '@awaybook/rules/format';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -25,6 +25,16 @@ function carryOverOf(type, startMonth) {
   const deadline = months ? `, through ${nthMonthName(months, startMonth)}` : '';
   return `Up to ${formatDays(type.carryOverMaxDays)}${deadline}`;
 }
+
+const summaryOf = type =>
+  [
+    limitOf(type),
+    hasAllowance(type) && type.carryOverMaxDays > 0 && 'Carries over',
+    !type.requiresApproval && 'No approval',
+    type.private && 'Private',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 const nameOf = ({ name, color }) => (
   <Stack row gap="sm">
@@ -74,7 +84,7 @@ export function TypeList({ types, onOpen }) {
           key={type.id}
           left={<Dot color={type.color} />}
           title={type.name}
-          subtitle={describeType(type, startMonth)}
+          subtitle={summaryOf(type)}
           onPress={() => onOpen(type)}
         />
       ))}

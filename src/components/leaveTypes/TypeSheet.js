@@ -32,8 +32,6 @@ const COUNTINGS = [
 ];
 const BANK = { value: 'timeBank', label: 'Time bank' };
 
-const FIXED = 'Fixed, because this type has been used.';
-
 /** The type as it would be saved, with the later years that keep rules of their own. */
 function restate(type, changed, startMonth) {
   const { fromYear } = changed;
@@ -65,7 +63,6 @@ export function TypeSheet({ type, onClose }) {
   const { counting } = form.values;
   const changed = toType(form.values);
   const offersBank = organization.timeBankFrom || form.initialValues.counting === 'timeBank';
-  const fixed = { disabled: type.used, hint: type.used ? FIXED : undefined };
 
   return (
     <FormSheet
@@ -78,12 +75,13 @@ export function TypeSheet({ type, onClose }) {
         {restate(type, changed, startMonth)}
       </Callout>
       <TextField name="name" label="Name" />
-      <SegmentedField
-        name="counting"
-        label="Limit"
-        options={offersBank ? [...COUNTINGS, BANK] : COUNTINGS}
-        {...fixed}
-      />
+      {!type.used && (
+        <SegmentedField
+          name="counting"
+          label="Limit"
+          options={offersBank ? [...COUNTINGS, BANK] : COUNTINGS}
+        />
+      )}
       {counting === 'allowance' && <PolicyFields type={type} form={form} />}
       {changed.kind !== 'sick' && (
         <>
@@ -93,8 +91,8 @@ export function TypeSheet({ type, onClose }) {
       )}
       <FoldAway names={['color', 'kind']}>
         <ColorField name="color" label="Colour" />
-        {counting !== 'timeBank' && (
-          <SegmentedField name="kind" label="Counts as" options={KINDS} {...fixed} />
+        {!type.used && counting !== 'timeBank' && (
+          <SegmentedField name="kind" label="Counts as" options={KINDS} />
         )}
         {type.id && <RetireButtons type={type} onDone={onClose} />}
       </FoldAway>
