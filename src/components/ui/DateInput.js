@@ -1,9 +1,13 @@
 import { formatDate } from '@awaybook/rules/format';
 import { earlier, later } from '@awaybook/rules/dates';
 import { useState } from 'react';
+import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { usePlatform } from '../../platform/PlatformContext';
 import { PickerButton } from './PickerButton';
+
+// On the narrowest phones, two dates side by side need all the room.
+const ICON_FROM_WIDTH = 350;
 
 export function DateInput({
   label,
@@ -17,6 +21,7 @@ export function DateInput({
 }) {
   const { DatePicker } = usePlatform();
   const { today } = useMe();
+  const { width } = useLayout();
   const [open, setOpen] = useState(false);
 
   function pick(date) {
@@ -31,7 +36,7 @@ export function DateInput({
         label={label}
         text={value && formatDate(value, today)}
         placeholder={placeholder}
-        icon="calendar"
+        icon={width >= ICON_FROM_WIDTH && 'calendar'}
         aria-haspopup="dialog"
         onPress={() => setOpen(true)}
         onClear={clearable && (() => onChange(null))}

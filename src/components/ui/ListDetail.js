@@ -13,6 +13,7 @@ import { SheetHeader } from './SheetHeader';
 export function ListDetail({
   list,
   detail,
+  detailKey,
   detailTitle,
   detailFooter,
   onCloseDetail,
@@ -37,7 +38,9 @@ export function ListDetail({
       {wide && detail ? (
         <Card role="region" aria-label={detailTitle} style={styles.detail}>
           <SheetHeader title={detailTitle} onClose={onCloseDetail} />
-          <Scroller contentContainerStyle={styles.body}>{detail}</Scroller>
+          <Scroller key={detailKey} contentContainerStyle={styles.body}>
+            {detail}
+          </Scroller>
           {detailFooter ? <ButtonBar>{detailFooter}</ButtonBar> : null}
         </Card>
       ) : null}

@@ -31,7 +31,7 @@ export function PickerButton({
         <Text tone={text ? undefined : 'faint'} lines={2} style={styles.text}>
           {text || placeholder}
         </Text>
-        {!clearable && <Icon name={icon} tone="faint" />}
+        {!clearable && icon ? <Icon name={icon} tone="faint" /> : null}
       </Touchable>
       {clearable && <IconButton icon="x" size={18} label={`Clear ${label}`} onPress={onClear} />}
     </View>

@@ -1,23 +1,31 @@
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlatform } from '../../platform/PlatformContext';
 import { makeStyles } from '../../theme/makeStyles';
 
-const WIDTHS = { small: 420, medium: 540, large: 820 };
+// A dialog hangs from a fixed share of the window's height, so that nothing moves under the
+// pointer when its content grows.
+const DIALOGS = {
+  small: { width: 420, drop: 0.12 },
+  medium: { width: 540, drop: 0.06 },
+  large: { width: 820, drop: 0.04 },
+};
 
-/** An open panel over a dimmed screen: along the bottom of a phone, in the middle of a desktop. */
+/** An open panel over a dimmed screen: along the bottom of a phone, or a dialog on a desktop. */
 export function SheetFrame({ label, size = 'medium', tall, onClose, overlay, children }) {
   const styles = useStyles();
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   const { SheetModal } = usePlatform();
+  const { height } = useWindowDimensions();
+  const { width, drop } = DIALOGS[size];
   const shape = wide
-    ? [styles.dialog, { maxWidth: WIDTHS[size] }]
+    ? [styles.dialog, { maxWidth: width, marginTop: Math.round(height * drop) }]
     : [styles.sheet, { marginTop: insets.top + 24, paddingBottom: insets.bottom }];
   return (
     <SheetModal label={label} centred={wide} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.fromTop]}>
         <View
           tabIndex={-1}
           onAccessibilityEscape={onClose}
@@ -35,7 +43,7 @@ export function SheetFrame({ label, size = 'medium', tall, onClose, overlay, chi
 
 const useStyles = makeStyles(({ colors, radius, shadow }) => ({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center' },
+  fromTop: { justifyContent: 'flex-start' },
   outside: { position: 'absolute', inset: 0, cursor: 'auto' },
   panel: {
     zIndex: 1,
@@ -48,6 +56,6 @@ const useStyles = makeStyles(({ colors, radius, shadow }) => ({
     boxShadow: shadow.high,
   },
   sheet: { maxWidth: 640, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
-  dialog: { maxHeight: '92%', borderRadius: radius.xl },
+  dialog: { marginBottom: 24, borderRadius: radius.xl },
   tall: { height: 620 },
 }));
