@@ -44,7 +44,7 @@ export function ApprovalsToolbar({ view, filters, onChange }) {
       <Stack row wrap gap="sm">
         {isAdmin && <Select compact label="Whose" options={SCOPES} {...filter('scope')} />}
         <Select compact label="Kind" options={KINDS} {...filter('kind')} />
-        <TeamFilter {...filter('teamId')} />
+        {isAdmin && <TeamFilter {...filter('teamId')} />}
       </Stack>
     </Stack>
   );

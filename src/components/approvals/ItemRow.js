@@ -19,9 +19,10 @@ export function ItemRow({ item, ...props }) {
 }
 
 export function WaitingRow({ item, ...props }) {
+  const { today } = useMe();
   const tags = [
     ...warningsOf(item).map(label => ({ label, tone: 'warning', icon: 'alert-triangle' })),
-    ...notesOf(item).map(label => ({ label })),
+    ...notesOf(item, today).map(label => ({ label })),
   ];
   return (
     <ItemRow item={item} {...props}>

@@ -5,7 +5,6 @@ import { useGetRequestQuery } from '../../services/requests.service';
 import { HistoryList } from '../history/HistoryList';
 import { TeamOutlook } from '../staffing/TeamOutlook';
 import { Callout } from '../ui/Callout';
-import { Group } from '../ui/Group';
 import { Text } from '../ui/Text';
 import { BalanceChanges } from './BalanceChanges';
 
@@ -13,7 +12,7 @@ import { BalanceChanges } from './BalanceChanges';
 function explain({ kind, request: { replaces } }, today) {
   if (kind === 'cancellation') return 'Approve to cancel these days. Reject, and they stand.';
   if (kind === 'giveBack') {
-    return 'Days that you give back count as sickness in place of leave. Otherwise they stay leave.';
+    return 'Give the days back, and they count as sick days. Until then they count as leave.';
   }
   if (!replaces) return null;
   const old = `${describeDates(replaces, today)} (${formatDays(replaces.days)})`;
@@ -29,12 +28,8 @@ export function RequestReview({ item }) {
 
   return (
     <>
+      {reason ? <Text tone="soft">“{reason}”</Text> : null}
       {explanation && <Callout tone="neutral">{explanation}</Callout>}
-      {reason ? (
-        <Group title="Reason" padded>
-          <Text>{reason}</Text>
-        </Group>
-      ) : null}
       <BalanceChanges balances={item.balances} />
       {unsubmittedWeeks.length > 0 && (
         <Callout

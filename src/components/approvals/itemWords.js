@@ -1,7 +1,9 @@
 // How an item reads in a list, waiting or decided.
+import { countDates } from '@awaybook/rules/dates';
 import { formatCount, formatDays, formatHours, formatWeek } from '@awaybook/rules/format';
 import { distinct } from '@awaybook/rules/lists';
 import { describeDates, describeHalves } from '@awaybook/rules/requests/wording';
+import { deviceDate } from '../../utils/deviceDate';
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
@@ -37,11 +39,13 @@ export function warningsOf({ shortDates, tightDates, balances }) {
   ].filter(Boolean);
 }
 
-export function notesOf({ overlaps, week }) {
+export function notesOf({ overlaps, week, waitingSince }, today) {
+  const waited = countDates(deviceDate(new Date(waitingSince)), today) - 1;
   const out = distinct(overlaps.map(overlap => overlap.memberId)).length;
   return [
     out > 0 && `${formatCount(out, 'other')} out`,
     week?.overtimeHours > 0 && `${formatHours(week.overtimeHours)} overtime`,
+    waited >= 2 && `Waiting ${formatDays(waited)}`,
   ].filter(Boolean);
 }
 

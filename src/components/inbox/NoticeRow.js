@@ -39,7 +39,7 @@ export function NoticeRow({ notice, isNew }) {
       onPress={open}
     >
       {notice.detail ? (
-        <Text tone="soft" lines={3}>
+        <Text variant="small" lines={3}>
           {notice.detail}
         </Text>
       ) : null}

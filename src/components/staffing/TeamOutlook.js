@@ -47,8 +47,8 @@ export function TeamOutlook({ outlook, sayWhenClear }) {
         </Callout>
       )}
       {(shown.length > 0 || sayWhenClear) && (
-        <Group title="Who else is out">
-          {shown.length === 0 && <Row icon="users" title="Nobody else on these days" />}
+        <Group title="Who else is out on these days">
+          {shown.length === 0 && <Row icon="users" title="Nobody else" />}
           {shown.map((overlap, index) => (
             <OverlapRow key={index} overlap={overlap} />
           ))}

@@ -10,7 +10,6 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Stack } from '../../components/ui/Stack';
 import { MemberWeeks } from '../../components/weeks/MemberWeeks';
 import { WorkPatternSection } from '../../components/workPatterns/WorkPatternSection';
-import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useReadEverythingAgain } from '../../hooks/useReadEverythingAgain';
 import { useGetMemberQuery } from '../../services/members.service';
@@ -18,45 +17,42 @@ import { useGetMemberQuery } from '../../services/members.service';
 // A colleague is sent only who the person is.
 const isShownInFull = person => 'login' in person;
 
-function Records({ memberId }) {
+function Records({ person: { id: memberId, current } }) {
+  const { member } = useMe();
   return (
-    <Columns weights={[3, 2]}>
-      <Stack gap="xl">
-        <MemberBalances memberId={memberId} />
-        <MemberRequests memberId={memberId} />
-        <MemberWeeks memberId={memberId} />
-      </Stack>
-      <Stack gap="xl">
-        <MemberDetails memberId={memberId} />
-        <WorkPatternSection memberId={memberId} />
-      </Stack>
-    </Columns>
+    <>
+      {current && memberId !== member.id && <QuickActions memberId={memberId} />}
+      <Columns weights={[3, 2]}>
+        <Stack gap="xl">
+          <MemberBalances memberId={memberId} />
+          <MemberRequests memberId={memberId} />
+          <MemberWeeks memberId={memberId} />
+        </Stack>
+        <Stack gap="xl">
+          <MemberDetails memberId={memberId} />
+          <WorkPatternSection memberId={memberId} />
+        </Stack>
+      </Columns>
+    </>
   );
 }
 
 export default function PersonScreen({ route }) {
   const { memberId } = route.params;
-  const { wide } = useLayout();
-  const { member } = useMe();
   const query = useGetMemberQuery(memberId);
   const person = query.currentData;
-  const actions = person?.current && isShownInFull(person) && person.id !== member.id && (
-    <QuickActions memberId={memberId} />
-  );
 
   return (
     <Page
       title={person?.name ?? 'Person'}
       subtitle={person && [ROLE_NAMES[person.role], person.team].filter(Boolean).join(' · ')}
       back
-      actions={wide && actions}
       onRefresh={useReadEverythingAgain()}
     >
-      {!wide && actions}
       <QueryState query={query}>
         {() =>
           isShownInFull(person) ? (
-            <Records memberId={memberId} />
+            <Records person={person} />
           ) : (
             <EmptyState
               icon="lock"
