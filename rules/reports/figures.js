@@ -4,10 +4,10 @@ import { overtimeOf } from '../hours/overtime.js';
 import { HALVES, workWeekOn } from '../schedule.js';
 
 function workedDays(entries) {
-  const days = new Map();
+  const days = [];
+  let day;
   for (const { date, minutes, atHome } of entries) {
-    let day = days.get(date);
-    if (!day) days.set(date, (day = { date, minutes: 0, homeMinutes: 0 }));
+    if (date !== day?.date) days.push((day = { date, minutes: 0, homeMinutes: 0 }));
     day.minutes += minutes;
     if (atHome) day.homeMinutes += minutes;
   }
@@ -15,8 +15,8 @@ function workedDays(entries) {
 }
 
 /**
- * One person's days and minutes in a range. `entries` are their finished ones in it, as
- * [{ date, minutes, atHome, approved }], and `when` is { from, to, today }.
+ * One person's days and minutes in a range. `entries` are their finished ones in it, by date,
+ * as [{ date, minutes, atHome, approved }], and `when` is { from, to, today }.
  */
 export function countRange({ schedule, records, entries }, when) {
   const count = {
@@ -28,20 +28,22 @@ export function countRange({ schedule, records, entries }, when) {
     unapprovedMinutes: sumOf(entries, entry => (entry.approved ? 0 : entry.minutes)),
   };
 
-  const worked = workedDays(entries);
-  for (const { date, minutes, homeMinutes } of worked.values()) {
+  const booked = countedDays(schedule, records, when);
+  const bookedButWorked = new Set();
+  for (const { date, minutes, homeMinutes } of workedDays(entries)) {
+    if (booked.has(date)) bookedButWorked.add(date);
     count.minutes += minutes;
     count.overtimeMinutes += overtimeOf(minutes, workWeekOn(schedule, date).dailyMinutes);
     if (homeMinutes) count.homeDays += homeMinutes === minutes ? 1 : 0.5;
   }
 
-  for (const day of countedDays(schedule, records, when).values()) {
+  for (const day of booked.values()) {
     for (const half of HALVES) {
       const { kind, leaveTypeId: type } = day[half] ?? {};
       if (kind === 'leave') count.leaveDays[type] = (count.leaveDays[type] ?? 0) + 0.5;
       if (kind === 'sick') count.sickDays += 0.5;
       // Logged hours say where someone really worked; a booked home day counts only without any.
-      if (kind === 'wfh' && !worked.has(day.date)) count.homeDays += 0.5;
+      if (kind === 'wfh' && !bookedButWorked.has(day.date)) count.homeDays += 0.5;
     }
   }
   return count;

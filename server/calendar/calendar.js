@@ -18,9 +18,10 @@ export async function readCalendar(ctx, { from, to, teamId, leaveTypeId }) {
   assertNearToday(range, ctx.today);
   assertRange(range, { field: 'to', days: LIMITS.calendarDays });
 
-  const [members, types] = await Promise.all([
+  const [members, types, everyonesRecords] = await Promise.all([
     peopleOnCalendar(ctx, { ...range, teamId }),
     leaveTypesOf(ctx),
+    !teamId && loadRecords(ctx, range),
   ]);
   if (leaveTypeId) typeAmong(types, leaveTypeId);
   if (teamId && members.length === 0) await findTeam(ctx, teamId);
@@ -29,7 +30,7 @@ export async function readCalendar(ctx, { from, to, teamId, leaveTypeId }) {
   const memberIds = members.map(member => member.id);
   const [schedules, records] = await Promise.all([
     loadSchedules(ctx, { ...range, memberIds: [viewerId, ...memberIds] }),
-    loadRecords(ctx, { ...range, memberIds: teamId && memberIds }),
+    everyonesRecords || loadRecords(ctx, { ...range, memberIds }),
   ]);
   const people = members.map(({ id, name }) => ({
     id,

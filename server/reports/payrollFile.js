@@ -10,7 +10,7 @@ import { csvHeader, csvRows } from './csv.js';
 import { payrollEntries } from './queries.js';
 import { inBatches, peopleInScope } from './scope.js';
 
-const PERSON_DAYS_AT_ONCE = 2000;
+const PERSON_DAYS_AT_ONCE = 1000;
 
 // Hours are rounded line by line, so the exact minutes stand beside them to be added up.
 const COLUMNS = [

@@ -1,5 +1,5 @@
 import { eachDate, mondayOf } from '@awaybook/rules/dates';
-import { groupBy } from '@awaybook/rules/lists';
+import { groupBy, indexById } from '@awaybook/rules/lists';
 import { managedMemberIds } from '../access/routing.js';
 import { sql, when } from '../db/sql.js';
 
@@ -40,9 +40,14 @@ export function workReader({ db }, { from, to }) {
       from unnest(${memberIds}::uuid[]) as m (id), lateral (
         select to_json(array_agg(date - ${from}::date)) as days,
           to_json(array_agg(minutes)) as minutes, to_json(array_agg(location = 'home')) as at_home
-        from entries where member_id = m.id and date between ${from} and ${to} and minutes > 0
+        from (
+          select date, minutes, location from entries
+          where member_id = m.id and date between ${from} and ${to} and minutes > 0 order by date
+        ) as finished
       ) as worked`);
-    return new Map(rows.map(row => [row.id, unpack(row)]));
+    // Unpacked one member at a time, so that the entries are short-lived and cheap to collect.
+    const packed = indexById(rows);
+    return memberId => unpack(packed.get(memberId));
   };
 }
 

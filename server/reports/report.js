@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { isOfferedType } from '@awaybook/rules/balances/leaveTypes';
 import { countRange, figuresOf } from '@awaybook/rules/reports/figures';
 import { leaveTypesOf } from '../leaveTypes/queries.js';
@@ -6,29 +7,33 @@ import { loadSchedules } from '../schedules/schedules.js';
 import { workReader } from './queries.js';
 import { inBatches, peopleInScope } from './scope.js';
 
-const PERSON_DAYS_AT_ONCE = 40_000;
+const PERSON_DAYS_AT_ONCE = 20_000;
 
-async function countPeople(ctx, people, range) {
+function countPeople(ctx, people, range) {
   const readWork = workReader(ctx, range);
   const when = { ...range, today: ctx.today };
-  const counted = [];
-  for (const { batch, scope } of inBatches(people, range, PERSON_DAYS_AT_ONCE)) {
-    const [work, records, schedules] = await Promise.all([
+
+  async function countBatch({ batch, scope }) {
+    const [entriesOf, records, schedules] = await Promise.all([
       readWork(scope.memberIds),
       loadRecords(ctx, scope),
       loadSchedules(ctx, scope),
     ]);
-    for (const { employed, ...person } of batch) {
+    return batch.flatMap(({ employed, ...person }) => {
       const id = person.memberId;
       const count = countRange(
-        { schedule: schedules.get(id), records: records.get(id) ?? [], entries: work.get(id) },
+        { schedule: schedules.get(id), records: records.get(id) ?? [], entries: entriesOf(id) },
         when,
       );
       // Hours logged outside someone's employment dates still have to be paid.
-      if (employed || count.minutes > 0) counted.push({ person, count });
-    }
+      return employed || count.minutes > 0 ? [{ person, count }] : [];
+    });
   }
-  return counted;
+
+  // The database reads one batch while this process counts another.
+  return Readable.from(inBatches(people, range, PERSON_DAYS_AT_ONCE))
+    .flatMap(countBatch, { concurrency: 2 })
+    .toArray();
 }
 
 export async function buildReport(ctx, query) {

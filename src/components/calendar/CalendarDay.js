@@ -42,6 +42,7 @@ export function CalendarDay({
       label={label}
       aria-current={today ? 'date' : undefined}
       onPress={() => onPress(date)}
+      activeStyle={selected ? styles.selected : undefined}
       style={[
         styles.day,
         roomy && styles.roomy,
