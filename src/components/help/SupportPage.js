@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
+import { makeStyles } from '../../theme/makeStyles';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -11,6 +11,7 @@ function withEmail(url, email) {
 }
 
 export function SupportPage({ url, email }) {
+  const styles = useStyles();
   const { EmbeddedPage } = usePlatform();
   const [failed, setFailed] = useState(false);
   if (failed) {
@@ -30,4 +31,4 @@ export function SupportPage({ url, email }) {
   );
 }
 
-const styles = StyleSheet.create({ filling: { flex: 1 } });
+const useStyles = makeStyles(({ space }) => ({ filling: { flex: 1, marginBottom: space.lg } }));
