@@ -3,7 +3,7 @@ import { showToast } from '../src/components/ui/toast';
 
 /**
  * Installs the service worker that lets the app start offline. A new release is fetched in the
- * background and offered, never forced, since a reload would interrupt whatever is being typed.
+ * background and starts at the next page load, or sooner if the person accepts the offer.
  */
 export function followReleases() {
   const offerUpdate = () =>

@@ -8,11 +8,13 @@ export function useDraft(kind, draftId) {
   const store = useStore();
   return useMemo(() => {
     const id = draftId ?? makeUuid();
+    // The form still holds its values if the device can't store them.
+    const attempt = action => store.dispatch(action).catch(() => {});
     return {
       id,
       values: selectDrafts(store.getState()).find(draft => draft.id === id)?.values,
-      keep: values => store.dispatch(keepDraft({ id, kind, values })),
-      discard: () => store.dispatch(discardDraft(id)),
+      keep: values => attempt(keepDraft({ id, kind, values })),
+      discard: () => attempt(discardDraft(id)),
     };
   }, [store, kind, draftId]);
 }

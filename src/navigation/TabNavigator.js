@@ -16,9 +16,10 @@ const BAR_HEIGHT = 58;
 
 const noTabBar = () => null;
 
-function optionsFor({ label, icon }, count) {
+function optionsFor({ name, label, icon }, count) {
   return {
-    title: label,
+    title: routeNamed(name).title,
+    tabBarLabel: label,
     tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
     tabBarBadge: count > 99 ? '99+' : count || undefined,
     tabBarAccessibilityLabel: count ? `${label}, ${count} waiting` : label,
@@ -48,7 +49,7 @@ export function TabNavigator() {
         tabBarBadgeStyle: styles.badge,
       }}
     >
-      {TABS.filter(tab => routeNamed(tab.name)).map(tab => (
+      {TABS.map(tab => (
         <Tabs.Screen
           key={tab.name}
           name={tab.name}

@@ -5,6 +5,9 @@ import { selectAccountId } from '../store/session/slice';
 import { callServer } from './callServer';
 import { OFFLINE_ERROR } from './http';
 
+// On a connection that merely hangs, the last known answer serves better than a long wait.
+const PATIENCE_MS = 8000;
+
 /** Reads from the server and keeps the answer on the device, to give it again when offline. */
 export const readOrRecall = config => async (dispatch, getState) => {
   const accountId = selectAccountId(getState());
@@ -15,7 +18,7 @@ export const readOrRecall = config => async (dispatch, getState) => {
 
   const result = selectOffline(getState())
     ? { error: OFFLINE_ERROR }
-    : await dispatch(callServer(config));
+    : await dispatch(callServer({ timeout: PATIENCE_MS, ...config }));
 
   if (result.error) {
     const kept = result.error.offline && (await shelf.get(id).catch(() => null));

@@ -20,9 +20,7 @@ export const draftsSlice = createSlice({
 
 export const selectDrafts = draftsSlice.selectSlice;
 
-// A draft is a courtesy: the form still holds its values if the device can't store them.
-const editDrafts = edit => dispatch => dispatch(editShelf('drafts', edit)).catch(() => {});
+export const keepDraft = draft =>
+  editShelf('drafts', shelf => shelf.put({ ...draft, savedAt: Date.now() }));
 
-export const keepDraft = draft => editDrafts(shelf => shelf.put({ ...draft, savedAt: Date.now() }));
-
-export const discardDraft = id => editDrafts(shelf => shelf.remove([id]));
+export const discardDraft = id => editShelf('drafts', shelf => shelf.remove([id]));

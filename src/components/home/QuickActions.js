@@ -16,11 +16,25 @@ const ACTIONS = [
     icon: 'clock',
     main: true,
   },
-  { screen: 'RequestLeave', title: 'Request leave', hint: 'Or a day at home', icon: 'sun' },
-  { screen: 'ReportSick', title: 'Report sick', hint: 'No approval needed', icon: 'thermometer' },
+  {
+    screen: 'RequestLeave',
+    title: 'Request leave',
+    onBehalf: 'Record leave',
+    hint: 'Or a day at home',
+    icon: 'sun',
+  },
+  {
+    screen: 'ReportSick',
+    title: 'Report sick',
+    onBehalf: 'Record sickness',
+    hint: 'No approval needed',
+    icon: 'thermometer',
+  },
 ];
 
-function Tile({ screen, title, hint, icon, main }) {
+function Tile({ action, memberId }) {
+  const { screen, hint, icon, main } = action;
+  const title = (memberId && action.onBehalf) || action.title;
   const styles = useStyles();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -30,7 +44,7 @@ function Tile({ screen, title, hint, icon, main }) {
   return (
     <Touchable
       label={title}
-      onPress={() => navigation.navigate(screen)}
+      onPress={() => navigation.navigate(screen, memberId && { memberId })}
       style={[styles.tile, wide && styles.wideTile, main && styles.main]}
       activeStyle={main ? styles.mainActive : styles.active}
     >
@@ -53,12 +67,12 @@ function Tile({ screen, title, hint, icon, main }) {
   );
 }
 
-/** The three things that people come for. */
-export function QuickActions() {
+/** The three things that people come for. With `memberId`, done on that person's behalf. */
+export function QuickActions({ memberId }) {
   return (
     <Stack row gap={useLayout().wide ? 'lg' : 'sm'} align="stretch">
       {ACTIONS.map(action => (
-        <Tile key={action.screen} {...action} />
+        <Tile key={action.screen} action={action} memberId={memberId} />
       ))}
     </Stack>
   );

@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useOffline } from '../../hooks/useOffline';
+import { useOfflineSupplies } from '../sync/useOfflineSupplies';
 import { useRefusalToast } from '../sync/useRefusalToast';
 import { OfflineBanner } from './OfflineBanner';
 import { SideNavigation } from './SideNavigation';
@@ -12,6 +13,7 @@ export function AppFrame({ state, children }) {
   const { wide } = useLayout();
   const { member } = useMe();
   const offline = useOffline();
+  useOfflineSupplies();
   useRefusalToast();
 
   return (

@@ -1,15 +1,19 @@
-import { useGoBack } from '../../hooks/useGoBack';
+import { useNavigation } from '@react-navigation/native';
+import { useMe } from '../../hooks/useMe';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
 
 /** Stands in for a screen that this address can't lead to. */
 export function DeadEnd({ heading, ...explanation }) {
-  const goBack = useGoBack();
+  const navigation = useNavigation();
+  const wayOut = useMe().member
+    ? { label: 'Go to Home', onPress: () => navigation.popTo('Home') }
+    : { label: 'Go back', onPress: navigation.goBack };
   return (
     <Page title={heading} width="narrow">
       <Card>
-        <EmptyState {...explanation} action={{ label: 'Go back', onPress: goBack }} />
+        <EmptyState {...explanation} action={wayOut} />
       </Card>
     </Page>
   );

@@ -10,7 +10,7 @@ export function SideLink({ place: { name, label, icon }, current, count }) {
   const styles = useStyles();
   const tone = current ? 'accent' : 'soft';
   const link = useLinkProps({
-    href: `/${routeNamed(name)?.path}`,
+    href: `/${routeNamed(name).path}`,
     action: CommonActions.navigate(name),
   });
   return (

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
-import { applyAgain, discardChange } from '../../store/queue/actions';
+import { applyAgain, discardChange, turnIntoDraft } from '../../store/queue/actions';
 import { Button } from '../ui/Button';
 import { Group } from '../ui/Group';
 import { Stack } from '../ui/Stack';
@@ -33,24 +33,35 @@ export function RefusedChange({ change }) {
     if (await confirm(DISCARD_QUESTION)) await dispatch(discardChange(change));
   });
 
-  const own = memberId === member.id;
-  const week = isoWeekOf(values.date);
-  const openWeek = () => navigation.navigate(...timesheetRoute(week, own ? null : memberId));
+  const colleagueId = memberId === member.id ? undefined : memberId;
+  const openWeek = () =>
+    navigation.navigate(...timesheetRoute(isoWeekOf(values.date), colleagueId));
+  const [edit] = useAction(async () => {
+    const draftId = await dispatch(turnIntoDraft(change, { ...values, memberId: colleagueId }));
+    navigation.navigate('LogHours', { draftId, date: values.date, memberId: colleagueId });
+  });
 
   return (
     <Group
       padded
-      title={formatDate(values.date, today) + (own ? '' : ', for a colleague')}
+      title={formatDate(values.date, today) + (colleagueId ? ', for a colleague' : '')}
       action={{ label: 'Open the week', onPress: openWeek }}
     >
       <Text variant="strong">{refusal.message}</Text>
       <Stack row gap="sm" align="stretch">
         <EntryVersion mine label="Your version" entry={deletes ? null : values} instead="Deleted" />
-        <EntryVersion label="In the timesheet" entry={refusal.current} instead="Not there" />
+        <EntryVersion
+          label="In the timesheet"
+          entry={refusal.current}
+          instead={refusal.conflict ? 'Deleted' : 'Not added'}
+        />
       </Stack>
       <Stack row wrap gap="sm" justify="flex-end">
-        <Button title="Discard mine" variant="secondary" onPress={discard} />
-        <Button title="Apply again" busy={applying} onPress={apply} />
+        <Button small title="Discard" variant="quiet" onPress={discard} />
+        {!refusal.current && !deletes && (
+          <Button small title="Edit" variant="secondary" onPress={edit} />
+        )}
+        <Button small title="Apply again" busy={applying} onPress={apply} />
       </Stack>
     </Group>
   );

@@ -5,6 +5,7 @@ import { ExpiryWarnings } from '../../components/home/ExpiryWarnings';
 import { OpenSickness } from '../../components/home/OpenSickness';
 import { QuickActions } from '../../components/home/QuickActions';
 import { SetupList } from '../../components/home/SetupList';
+import { WaitingApprovals } from '../../components/home/WaitingApprovals';
 import { WaitingRequests } from '../../components/home/WaitingRequests';
 import { WeekSummary } from '../../components/home/WeekSummary';
 import { InboxButton } from '../../components/inbox/InboxButton';
@@ -40,6 +41,7 @@ export default function HomeScreen() {
       <Columns gap={wide ? 'lg' : 'xl'} weights={width >= ROOMY_WIDTH ? [3, 2] : [1, 1]}>
         <Stack gap="xl">
           <OpenSickness />
+          <WaitingApprovals />
           <SetupList />
           <WeekSummary />
           <WaitingRequests />

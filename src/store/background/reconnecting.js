@@ -4,7 +4,7 @@ import { callServer } from '../../services/callServer';
 import { connectionFound, connectionLost, selectOffline, woke } from '../connection';
 import { backOff } from './waiting';
 
-const PROBE_TIMEOUT_MS = 5000;
+const PROBE_TIMEOUT_MS = 10_000;
 const STEADY_AFTER_MS = 10_000;
 
 /** Asks until the server answers. A connection that is lost again at once keeps its back-off. */

@@ -1,5 +1,6 @@
 import { v4 as makeUuid } from 'uuid';
 import { editShelf } from '../device/shelves';
+import { keepDraft } from '../drafts';
 import { selectMemberId } from '../session/slice';
 import { nextChangeId } from './changes';
 import { sendWaiting } from './send';
@@ -70,4 +71,11 @@ export const applyAgain = change => async dispatch => {
   const entryId = refusal.conflict && !refusal.current ? makeUuid() : change.entryId;
   await dispatch(enqueue({ entryId, memberId, deletes, values, base: refusal.current }));
   await dispatch(discardChange(change));
+};
+
+/** Makes a refused new entry a draft of the form, to be corrected there. Resolves with its id. */
+export const turnIntoDraft = (change, values) => async dispatch => {
+  await dispatch(keepDraft({ id: change.entryId, kind: 'entry', values }));
+  await dispatch(discardChange(change));
+  return change.entryId;
 };

@@ -1,10 +1,10 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { apiClient } from '../../../dev/apiClient';
+import { apiClient } from '../../../dev/apiClient.js';
 
-/** The real server on a database of its own. It works with the helpers in test/support/people. */
-export async function startRealServer() {
-  const child = fork(require.resolve('./serverMain.js'));
+/** Runs `startTestServer(options)` as a process of its own. It works with test/support/people. */
+export async function startRealServer(options = {}) {
+  const child = fork('test/app/support/serverMain.js', [JSON.stringify(options)], { execArgv: [] });
   const exited = once(child, 'exit');
   const [url] = await Promise.race([once(child, 'message'), exited]);
   if (typeof url !== 'string') throw new Error('The server did not start.');
