@@ -16,6 +16,20 @@ export const memberSchema = z.object({
 
 export const memberChangesSchema = z.partial(memberSchema);
 
+const TICK_PEOPLE = 'Tick at least one person.';
+
+export const moveMembersSchema = z.extend(
+  z.pick(memberSchema, { teamId: true, holidayCalendarId: true }),
+  {
+    memberIds: z
+      .array(id(), TICK_PEOPLE)
+      .check(
+        z.minLength(1, TICK_PEOPLE),
+        z.maxLength(2000, 'Move at most 2,000 people at a time.'),
+      ),
+  },
+);
+
 export const leavingSchema = z.object({ endDate: date('Pick their last day.') });
 
 export const teamSchema = z.object({

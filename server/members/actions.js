@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hasRecords, lastAdmin } from '@awaybook/rules/errors/members';
+import { distinct } from '@awaybook/rules/lists';
 import { findMember } from '../access/standing.js';
 import { sql } from '../db/sql.js';
 import { dropInvitesTo } from '../invites/queries.js';
@@ -18,6 +19,9 @@ export async function changeMember(ctx, id, changes) {
   const effects = await saveMembers(ctx, { changed: [{ ...changes, id }] });
   return { ...(await presentMember(ctx, id)), ...effects };
 }
+
+export const moveMembers = (ctx, { memberIds, ...place }) =>
+  saveMembers(ctx, { changed: distinct(memberIds).map(id => ({ ...place, id })) });
 
 /** For someone added by mistake. Whoever has joined or has records is deactivated instead. */
 export async function removeMember(ctx, id) {

@@ -1,11 +1,15 @@
 import { LIMITS } from '@awaybook/rules/limits';
 import { ROLES } from '@awaybook/rules/roles';
 import { byId, id, oneOf, text } from '@awaybook/rules/schemas/fields';
-import { memberChangesSchema, memberSchema } from '@awaybook/rules/schemas/members';
+import {
+  memberChangesSchema,
+  memberSchema,
+  moveMembersSchema,
+} from '@awaybook/rules/schemas/members';
 import * as z from 'zod/mini';
 import { pageQuery } from '../db/paging.js';
 import { route } from '../http/route.js';
-import { addMember, changeMember, removeMember } from './actions.js';
+import { addMember, changeMember, moveMembers, removeMember } from './actions.js';
 import { listMembers, presentMember } from './queries.js';
 
 const listQuery = z.object({
@@ -37,6 +41,13 @@ export const routes = [
     body: memberSchema,
     status: 201,
     handle: (ctx, { body }) => addMember(ctx, body),
+  }),
+  route('POST /members/move', {
+    ...asAdmin,
+    summary: 'Move several members to a team or a holiday calendar, and list what is recounted',
+    body: moveMembersSchema,
+    dryRun: true,
+    handle: (ctx, { body }) => moveMembers(ctx, body),
   }),
   route('PATCH /members/:id', {
     ...asAdmin,

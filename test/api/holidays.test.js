@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertRefused, serverForThisFile } from '../support/api.js';
 import { createOrganization } from '../support/people.js';
@@ -51,6 +52,25 @@ test('a move to another calendar applies from today, and a new member’s from t
     holidayCalendarId: calendarId,
   });
   assert.equal((await admin.get('/weeks/2027-W01', { memberId })).targetHours, 32);
+});
+
+test('several people move to a calendar at once, or none does', async () => {
+  const { admin, ben, book } = await createBakery(server);
+  const { id: holidayCalendarId } = await admin.post('/holiday-calendars', { name: 'Spain' });
+  await admin.post('/holidays', {
+    calendarId: holidayCalendarId,
+    date: '2027-10-12',
+    name: 'National Day',
+  });
+  await book('2027-10-11', '2027-10-15');
+  const move = (...memberIds) => admin.try.post('/members/move', { memberIds, holidayCalendarId });
+
+  assertRefused(await move(ben.id, randomUUID()), 404);
+  assert.deepEqual(daysNow((await move(ben.id, admin.id, ben.id)).body), [4]);
+  assert.deepEqual(
+    (await admin.get('/members')).items.map(member => member.holidayCalendar),
+    ['Spain', 'Spain'],
+  );
 });
 
 test('a calendar can be deleted only while nobody has followed it', async () => {

@@ -1,16 +1,20 @@
 import { useState } from 'react';
+import { MoveMembersSheet } from '../members/MoveMembersSheet';
+import { Button } from '../ui/Button';
 import { Group } from '../ui/Group';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
 import { CalendarSheet } from './CalendarSheet';
 
 function describeUse({ isDefault, inUse }, isOnlyOne) {
-  if (isDefault) return isOnlyOne ? 'For everyone' : 'For all who have no other';
-  return inUse ? 'For those given it' : 'Nobody follows it yet';
+  if (isDefault) return isOnlyOne ? 'For everyone' : 'For everyone not added to another';
+  return inUse ? 'For the people added to it' : 'Nobody follows it yet';
 }
 
 export function CalendarList({ calendars, chosen, onChoose }) {
   const [sheet, setSheet] = useState(null);
+  const [moving, setMoving] = useState(false);
   const isOnlyOne = calendars.length === 1;
 
   function show(calendar) {
@@ -19,7 +23,7 @@ export function CalendarList({ calendars, chosen, onChoose }) {
   }
 
   return (
-    <>
+    <Stack gap="sm">
       <Group title="Calendars" action={{ label: 'New calendar', onPress: () => setSheet({}) }}>
         {calendars.map(calendar => (
           <Row
@@ -41,9 +45,25 @@ export function CalendarList({ calendars, chosen, onChoose }) {
           />
         ))}
       </Group>
+      {!isOnlyOne && (
+        <Button
+          variant="secondary"
+          icon="user-plus"
+          title={`Add people to ${chosen.name}`}
+          onPress={() => setMoving(true)}
+        />
+      )}
+      {moving && (
+        <MoveMembersSheet
+          field="holidayCalendarId"
+          to={chosen}
+          subtitle="They follow this calendar from today"
+          onClose={() => setMoving(false)}
+        />
+      )}
       {sheet && (
         <CalendarSheet calendar={sheet.calendar} onSaved={show} onClose={() => setSheet(null)} />
       )}
-    </>
+    </Stack>
   );
 }

@@ -10,7 +10,7 @@ import { TextField } from '../form/TextField';
 import { useForm } from '../form/useForm';
 import { Button } from '../ui/Button';
 
-const NEW_HINT = 'For people in another country or region. Choose it in each person’s details.';
+const NEW_HINT = 'For people in another country or region.';
 
 /** Renames a holiday calendar, or with none adds one. */
 export function CalendarSheet({ calendar, onSaved, onClose }) {

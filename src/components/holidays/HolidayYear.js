@@ -5,7 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { itemsOf } from '../../services/api';
 import { useGetHolidaysInfiniteQuery } from '../../services/holidays.service';
-import { ShowMore } from '../members/ShowMore';
+import { ShowMore } from '../ui/ShowMore';
 import { EmptyState } from '../ui/EmptyState';
 import { Group } from '../ui/Group';
 import { QueryState } from '../ui/QueryState';

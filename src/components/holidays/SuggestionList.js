@@ -24,7 +24,7 @@ export function SuggestionList({ days, onTick }) {
 
   return (
     <Stack gap="sm">
-      <Text variant="label">Tick the days that are free</Text>
+      <Text variant="label">Tick the days that people have off</Text>
       {boxesFor(days.filter(day => !day.observance))}
       {observances.length > 0 && (
         <FoldAway title="Other notable days">{boxesFor(observances)}</FoldAway>

@@ -24,7 +24,7 @@ export function InviteEveryone({ count }) {
         onPress: async () => (await confirm(question)) && inviteAll(),
       }}
     >
-      {formatCount(count, 'member has', 'members have')} an e-mail address but no way in yet.
+      {formatCount(count, 'member')} with an e-mail address cannot sign in yet.
     </Callout>
   );
 }

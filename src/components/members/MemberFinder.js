@@ -6,10 +6,9 @@ import { useGetTeamsQuery } from '../../services/teams.service';
 import { SearchField } from '../ui/SearchField';
 import { Select } from '../ui/Select';
 import { Stack } from '../ui/Stack';
-import { MemberList } from './MemberList';
 
-/** The current members, or those who have left, under a search box and a team filter. */
-export function MemberFinder({ status }) {
+/** A search box and a team filter. `children` is given their `{ search, teamId }`. */
+export function MemberFinder({ children }) {
   const [typed, setTyped] = useState('');
   const [teamId, setTeamId] = useState();
   const search = useDebounced(typed.trim()) || undefined;
@@ -23,7 +22,6 @@ export function MemberFinder({ status }) {
     <>
       <Stack row gap="sm">
         <SearchField
-          label="Search members"
           value={typed}
           maxLength={LIMITS.nameLength}
           onChange={setTyped}
@@ -41,9 +39,9 @@ export function MemberFinder({ status }) {
           </View>
         )}
       </Stack>
-      <MemberList filter={{ status, search, teamId }} />
+      {children({ search, teamId })}
     </>
   );
 }
 
-const styles = StyleSheet.create({ search: { flex: 1, maxWidth: 420 }, team: { maxWidth: '40%' } });
+const styles = StyleSheet.create({ search: { flex: 1, maxWidth: 420 }, team: { maxWidth: '45%' } });

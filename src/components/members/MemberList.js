@@ -13,7 +13,7 @@ import { Scroller } from '../ui/Scroller';
 import { Stack } from '../ui/Stack';
 import { MemberStatus } from './MemberStatus';
 import { MemberTable } from './MemberTable';
-import { ShowMore } from './ShowMore';
+import { ShowMore } from '../ui/ShowMore';
 
 const NOBODY_FOUND = {
   icon: 'search',

@@ -1,4 +1,5 @@
 import { formatCount, formatDays, formatNumber, formatRange } from '@awaybook/rules/format';
+import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { Group } from '../ui/Group';
 import { Row } from '../ui/Row';
@@ -30,7 +31,7 @@ function Requests({ title, requests, figureOf }) {
 /** The requests that a change would cancel or recount. */
 export function ChangeEffects({ cancelled, recounted }) {
   return (
-    <Stack>
+    <Stack style={styles.lists}>
       <Requests
         title="will be cancelled"
         requests={cancelled}
@@ -44,3 +45,5 @@ export function ChangeEffects({ cancelled, recounted }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ lists: { marginTop: 8 } });

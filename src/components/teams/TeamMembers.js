@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery, useSaveMemberMutation } from '../../services/members.service';
-import { MemberOptions } from '../members/MemberOptions';
-import { ShowMore } from '../members/ShowMore';
+import { MoveMembersSheet } from '../members/MoveMembersSheet';
+import { ShowMore } from '../ui/ShowMore';
 import { Avatar } from '../ui/Avatar';
 import { Group } from '../ui/Group';
 import { IconButton } from '../ui/IconButton';
@@ -16,17 +16,17 @@ export function TeamMembers({ team }) {
   const query = useGetMembersInfiniteQuery({ teamId: team.id, status: 'current' });
   const members = itemsOf(query.currentData);
   const [save] = useSaveMemberMutation();
-  const [move] = useAction((id, teamId) => save({ id, teamId }).unwrap(), {
-    done: member => `${member.name} is ${member.teamId ? 'now' : 'no longer'} in ${team.name}`,
+  const [takeOut] = useAction(id => save({ id, teamId: null }).unwrap(), {
+    done: ({ name }) => `${name} is no longer in ${team.name}`,
   });
 
   return (
     <QueryState query={query}>
       {() => (
         <>
-          <Group title="Members" action={{ label: 'Add someone', onPress: () => setAdding(true) }}>
+          <Group title="Members" action={{ label: 'Add people', onPress: () => setAdding(true) }}>
             {members.length === 0 && (
-              <Row icon="user-plus" title="Add the first member" onPress={() => setAdding(true)} />
+              <Row icon="user-plus" title="Add its first members" onPress={() => setAdding(true)} />
             )}
             {members.map(({ id, name, role }) => (
               <Row
@@ -38,7 +38,7 @@ export function TeamMembers({ team }) {
                   <IconButton
                     icon="x"
                     label={`Take ${name} out of the team`}
-                    onPress={() => move(id, null)}
+                    onPress={() => takeOut(id)}
                   />
                 }
               />
@@ -46,10 +46,10 @@ export function TeamMembers({ team }) {
           </Group>
           <ShowMore query={query} />
           {adding && (
-            <MemberOptions
-              title={`Add to ${team.name}`}
-              excludeIds={members.map(member => member.id)}
-              onChange={id => move(id, team.id)}
+            <MoveMembersSheet
+              field="teamId"
+              to={team}
+              subtitle="Each person is in one team"
               onClose={() => setAdding(false)}
             />
           )}

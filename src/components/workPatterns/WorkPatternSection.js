@@ -4,6 +4,7 @@ import { daysOfWorkWeek } from '@awaybook/rules/workPatterns';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
+import { useGetMemberQuery } from '../../services/members.service';
 import {
   useDeleteWorkPatternMutation,
   useGetWorkPatternsQuery,
@@ -16,6 +17,7 @@ import { WorkPatternSheet } from './WorkPatternSheet';
 
 function Patterns({ memberId, patterns }) {
   const { organization, today, isAdmin } = useMe();
+  const member = useGetMemberQuery(memberId).currentData;
   const [editing, setEditing] = useState(false);
   const [offers, setOffers] = useState([]);
   const [sendDelete] = useDeleteWorkPatternMutation();
@@ -47,11 +49,11 @@ function Patterns({ memberId, patterns }) {
         periods={[workWeekFrom(null), ...own]}
         onTakeBack={isAdmin && takeBack}
       />
-      {editing && (
+      {editing && member && (
         <WorkPatternSheet
-          memberId={memberId}
+          member={member}
           days={(periodOn(own, today) ?? workWeekFrom(null)).days}
-          mayReturn={patterns.length > 0}
+          isFirst={patterns.length === 0}
           onSaved={offerAllowances}
           onClose={() => setEditing(false)}
         />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { InvitationSheet } from '../../components/invites/InvitationSheet';
 import { InviteList } from '../../components/invites/InviteList';
 import { MemberFinder } from '../../components/members/MemberFinder';
+import { MemberList } from '../../components/members/MemberList';
 import { NewMemberSheet } from '../../components/members/NewMemberSheet';
 import { Button } from '../../components/ui/Button';
 import { Page } from '../../components/ui/Page';
@@ -51,7 +52,9 @@ export default function MembersScreen({ navigation, route }) {
       {shown === 'invitations' ? (
         <InviteList query={invites} onOpen={showInvitation} />
       ) : (
-        <MemberFinder key={shown} status={shown} />
+        <MemberFinder key={shown}>
+          {filter => <MemberList filter={{ ...filter, status: shown }} />}
+        </MemberFinder>
       )}
 
       {sheet === 'add' && <NewMemberSheet onAdded={confirmAdded} onClose={close} />}

@@ -11,11 +11,23 @@ import { usePreviewInviteQuery } from '../../services/invites.service';
 
 export default function JoinScreen({ route }) {
   const { code, email } = route.params ?? {};
-  const { organization } = useMe();
+  const { organization, alone } = useMe();
   const goBack = useGoBack();
   const preview = usePreviewInviteQuery({ code }, { skip: !code });
   const invite = preview.currentData;
   const refusal = preview.error?.status === 422 && preview.error.message;
+
+  // People come back to Awaybook through their invitation long after they have used it.
+  if (refusal && organization && !alone) {
+    return (
+      <AuthPage
+        title={`You are in ${organization.name}`}
+        intro="That invitation is no longer open, and you don’t need it to sign in."
+      >
+        <Button title="Go to Home" onPress={goBack} />
+      </AuthPage>
+    );
+  }
 
   return (
     <AuthPage

@@ -1,0 +1,49 @@
+import { distinct } from '@awaybook/rules/lists';
+import { itemsOf } from '../../services/api';
+import { useGetMembersInfiniteQuery } from '../../services/members.service';
+import { Checkbox } from '../ui/Checkbox';
+import { EmptyState } from '../ui/EmptyState';
+import { Hairline } from '../ui/Hairline';
+import { QueryState } from '../ui/QueryState';
+import { ShowMore } from '../ui/ShowMore';
+import { Stack } from '../ui/Stack';
+
+/** Ticks current members into `value`, a list of ids. Those who are `isSettled` stay ticked. */
+export function MemberChecklist({ filter, value, onChange, isSettled, noteOf }) {
+  const query = useGetMembersInfiniteQuery({ ...filter, status: 'current' });
+  const members = itemsOf(query.data);
+  const openIds = members.filter(member => !isSettled(member)).map(member => member.id);
+  const tick = ids => ticked =>
+    onChange(ticked ? distinct([...value, ...ids]) : value.filter(id => !ids.includes(id)));
+
+  return (
+    <QueryState keepPrevious query={query}>
+      {() => (
+        <Stack gap="xs">
+          {members.length === 0 && <EmptyState icon="search" title="Nobody found" />}
+          {openIds.length > 1 && (
+            <>
+              <Checkbox
+                label="Everyone listed"
+                checked={openIds.every(id => value.includes(id))}
+                onChange={tick(openIds)}
+              />
+              <Hairline />
+            </>
+          )}
+          {members.map(member => (
+            <Checkbox
+              key={member.id}
+              label={member.name}
+              note={noteOf(member)}
+              checked={isSettled(member) || value.includes(member.id)}
+              disabled={isSettled(member)}
+              onChange={tick([member.id])}
+            />
+          ))}
+          <ShowMore query={query} />
+        </Stack>
+      )}
+    </QueryState>
+  );
+}
