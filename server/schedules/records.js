@@ -4,8 +4,9 @@ import { sql, when } from '../db/sql.js';
 /**
  * The waiting and approved records (see rules/coverage.js) of the members named, or else of
  * everyone, by member id and in date order. They carry no reason, and members with none are absent.
+ * `where` is a further condition in SQL.
  */
-export async function loadRecords({ db, org }, { memberIds, from, to } = {}) {
+export async function loadRecords({ db, org }, { memberIds, from, to, where } = {}) {
   const records = await db.all(sql`
     select id, member_id, leave_type_id, kind, status, start_date, end_date, expected_end_date,
       start_half, end_half, replaces_id, nullif(given_back, '{}') as given_back
@@ -13,6 +14,7 @@ export async function loadRecords({ db, org }, { memberIds, from, to } = {}) {
     where ${memberIds ? sql`member_id = any(${memberIds})` : sql`org_id = ${org.id}`}
       and status in ('pending', 'approved', 'cancel_requested')
       ${when(from, sql`and reach >= ${from}`)} ${when(to, sql`and start_date <= ${to}`)}
+      ${when(where, sql`and (${where})`)}
     order by start_date, start_half`);
   return groupBy(records, record => record.memberId);
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '@awaybook/rules/lists';
 import { sql, when } from '../db/sql.js';
 
 const ALWAYS = '0000-01-01';
@@ -7,15 +8,17 @@ const ALWAYS = '0000-01-01';
  * `from` and `to` limit the holidays that are read.
  */
 export async function loadSchedules({ db, org }, { memberIds, from, to } = {}) {
-  const { members, workWeeks, holidays } = await db.one(sql`
+  const ids = memberIds
+    ? sql`${memberIds}::uuid[]`
+    : sql`array(select id from members where org_id = ${org.id})`;
+  const { members, patterns, moves, workWeeks, holidays } = await db.one(sql`
     select
-      (select json_agg(json_build_array(m.id, m.start_date, least(m.end_date, m.deactivated_on),
-          (select json_agg(json_build_object('from', from_date, 'days', days) order by from_date)
-            from work_patterns where member_id = m.id),
-          (select json_agg(json_build_array(from_date, calendar_id) order by from_date)
-            from calendar_moves where member_id = m.id)))
-        from members m
-        where ${memberIds ? sql`m.id = any(${memberIds})` : sql`m.org_id = ${org.id}`}) as members,
+      (select json_agg(json_build_array(id, start_date, least(end_date, deactivated_on)))
+        from members where id = any(${ids})) as members,
+      (select json_agg(json_build_array(member_id, from_date, days) order by from_date)
+        from work_patterns where member_id = any(${ids})) as patterns,
+      (select json_agg(json_build_array(member_id, from_date, calendar_id) order by from_date)
+        from calendar_moves where member_id = any(${ids})) as moves,
       (select json_agg(json_build_object(
           'from', from_date, 'workDays', work_days, 'dailyMinutes', daily_minutes) order by from_date)
         from work_weeks where org_id = ${org.id}) as work_weeks,
@@ -30,17 +33,21 @@ export async function loadSchedules({ db, org }, { memberIds, from, to } = {}) {
       new Map(days?.map(([date, name, part]) => [date, { name, part }])),
     ]),
   );
-  const toCalendar = ([since, id]) => ({ from: since, id, holidays: holidaysByCalendar.get(id) });
+  const toCalendar = ([, since, id]) => ({ from: since, id, holidays: holidaysByCalendar.get(id) });
+  const toPattern = ([, since, days]) => ({ from: since, days });
+  const byMember = rows => groupBy(rows ?? [], ([memberId]) => memberId);
+  const [patternsOf, movesOf] = [byMember(patterns), byMember(moves)];
+  const firstMove = [null, ALWAYS, org.defaultCalendarId];
 
   return new Map(
-    members?.map(([memberId, startDate, endDate, patterns, moves]) => [
+    members?.map(([memberId, startDate, endDate]) => [
       memberId,
       {
         startDate,
         endDate,
         workWeeks,
-        patterns: patterns ?? [],
-        calendars: [[ALWAYS, org.defaultCalendarId], ...(moves ?? [])].map(toCalendar),
+        patterns: patternsOf.get(memberId)?.map(toPattern) ?? [],
+        calendars: [firstMove, ...(movesOf.get(memberId) ?? [])].map(toCalendar),
       },
     ]),
   );
