@@ -4,6 +4,7 @@ import { useGetAwayTodayQuery } from '../../services/calendar.service';
 import { AbsenceRow } from '../calendar/AbsenceRow';
 import { keyOfItem } from '../calendar/calendarDays';
 import { Group } from '../ui/Group';
+import { IconDisc } from '../ui/IconDisc';
 import { QueryState } from '../ui/QueryState';
 import { Row } from '../ui/Row';
 
@@ -45,10 +46,14 @@ export function AwayToday() {
           <AbsenceRow key={keyOfItem(item)} item={item} />
         ))}
         {away.length > MOST_SHOWN && (
-          <Row icon="users" title={`${away.length - MOST_SHOWN} more`} onPress={openCalendar} />
+          <Row
+            left={<IconDisc icon="users" />}
+            title={`${away.length - MOST_SHOWN} more`}
+            onPress={openCalendar}
+          />
         )}
         {atHome.length > 0 && (
-          <Row icon="home" title="Working at home" subtitle={namesOf(atHome)} />
+          <Row left={<IconDisc icon="home" />} title="Working at home" subtitle={namesOf(atHome)} />
         )}
       </Group>
     );

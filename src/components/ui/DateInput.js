@@ -1,12 +1,12 @@
 import { formatDate } from '@awaybook/rules/format';
-import { earlier, later } from '@awaybook/rules/dates';
+import { earlier, later, yearOf } from '@awaybook/rules/dates';
 import { useState } from 'react';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { usePlatform } from '../../platform/PlatformContext';
 import { PickerButton } from './PickerButton';
 
-// On the narrowest phones, two dates side by side need all the room.
+// Dates often stand in pairs, so the icon gives way on the narrowest phones, and to a year.
 const ICON_FROM_WIDTH = 350;
 
 export function DateInput({
@@ -23,6 +23,7 @@ export function DateInput({
   const { today } = useMe();
   const { width } = useLayout();
   const [open, setOpen] = useState(false);
+  const showsYear = value && yearOf(value) !== yearOf(today);
 
   function pick(date) {
     setOpen(false);
@@ -36,7 +37,7 @@ export function DateInput({
         label={label}
         text={value && formatDate(value, today)}
         placeholder={placeholder}
-        icon={width >= ICON_FROM_WIDTH && 'calendar'}
+        icon={width >= ICON_FROM_WIDTH && !showsYear && 'calendar'}
         aria-haspopup="dialog"
         onPress={() => setOpen(true)}
         onClear={clearable && (() => onChange(null))}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 
 export function EmptyState({ icon = 'inbox', title, message, action, children }) {
@@ -9,7 +9,7 @@ export function EmptyState({ icon = 'inbox', title, message, action, children })
   return (
     <View style={styles.empty}>
       <View style={styles.disc}>
-        <Icon name={icon} size={22} />
+        <IconDisc icon={icon} size={48} />
       </View>
       <Text variant="heading" align="center">
         {title}
@@ -31,19 +31,14 @@ export function EmptyState({ icon = 'inbox', title, message, action, children })
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ space }) => ({
   empty: {
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.xxl,
     paddingHorizontal: space.lg,
   },
-  disc: {
-    padding: 13,
-    marginBottom: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.sunken,
-  },
+  disc: { marginBottom: space.sm },
   message: { maxWidth: 340 },
   next: { marginTop: space.md, gap: space.sm, maxWidth: '100%' },
 }));

@@ -43,7 +43,8 @@ const useStyles = makeStyles(({ dark, colors, space, radius, shadow }) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: TARGET,
+    // As tall as an input with its border.
+    minHeight: TARGET + 2,
     padding: 3,
     borderRadius: radius.md,
     outlineOffset: -2,
