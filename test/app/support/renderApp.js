@@ -18,6 +18,8 @@ export function renderApp(phone, { link = null } = {}) {
   const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window, screen: window });
   Linking.getInitialURL.mockResolvedValue(link);
+  // The app updates by itself as answers arrive, which no act() could enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return render(<App platform={{ DatePicker, TimePicker, SheetModal, ...phone }} />);
 }
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { apiClient } from '../../../dev/apiClient';
 import { changeEntry } from '../../support/hours';
 import { createOrganization } from '../../support/people';
 import { setPhoneClock } from '../support/clock';
+import { press, type } from '../support/onFakeApi';
 import { renderApp, reportConnected } from '../support/renderApp';
 import { realSocket, standInPhone } from '../support/standInPhone';
 import { delivered, lost } from './device';
@@ -16,8 +17,6 @@ beforeEach(async () => {
   setPhoneClock();
 });
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
-
 async function signInWithCookie({ email, password }) {
   const web = { 'x-client': 'web' };
   const { headers } = await apiClient(server.url, null, web).try.post('/auth/sign-in', {
@@ -30,10 +29,10 @@ async function signInWithCookie({ email, password }) {
 test('the phone, with a Bearer token, and a browser, with a cookie, share one record', async () => {
   const phone = standInPhone({ serverUrl: server.url, openSocket: realSocket });
   renderApp(phone, { link: 'awaybook://log-hours' });
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), ada.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), ada.password);
+  await type('E-mail', ada.email);
+  await type('Password', ada.password);
   await press('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('Note'), 'From the phone');
+  await type('Note', 'From the phone');
   await press('Save');
 
   const browser = await signInWithCookie(ada);
