@@ -21,11 +21,11 @@ export const noWorkingDays = () =>
 export function overlapsRecord({ record, date }, typeName, today) {
   const day = formatDate(date, today);
   const booked = record.status === 'pending' ? 'requested' : 'booked';
-  const fact =
+  const message =
     record.kind === 'sick'
-      ? `This overlaps sickness already reported for ${day}.`
-      : `This overlaps ${typeName} already ${booked} for ${day}.`;
-  return brokenRule('overlap', `${fact} Pick other dates.`);
+      ? `This overlaps sickness already reported for ${day}. Pick other dates, or change that report.`
+      : `This overlaps ${typeName} already ${booked} for ${day}. Pick other dates.`;
+  return new Refusal(422, 'overlap', message, { beside: { overlappedId: record.id } });
 }
 
 export const archivedType = type =>

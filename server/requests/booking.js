@@ -18,8 +18,12 @@ import { findRequest, insertRequest, lookUpRequest } from './queries.js';
 import { cancelReplaced } from './steps.js';
 
 async function assess(ctx, member, input) {
+  // The record that new dates replace may lie anywhere, so then the ledger is read whole.
+  const around = input.replacesId
+    ? undefined
+    : { from: input.startDate, to: input.endDate ?? 'infinity' };
   const [ledger, hasReviewer, replaced] = await Promise.all([
-    loadLedger(ctx, member.id),
+    loadLedger(ctx, member.id, { around }),
     member.role !== 'admin' || needsReviewer(ctx, member.id),
     input.replacesId && findRequest(ctx, input.replacesId),
   ]);
@@ -59,6 +63,7 @@ export async function previewRequest(ctx, input) {
     onceApproved: effectOnceApproved(ledger, request),
     daysOnLeave: onLeave.length / 2,
     problem: problem && { code: problem.code, message: problem.message },
+    ...problem?.beside,
     outlook,
     skipsReview,
     reviewers,

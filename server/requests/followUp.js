@@ -1,5 +1,6 @@
 import { isApproved, isLive } from '@awaybook/rules/coverage';
 import { earlier, later } from '@awaybook/rules/dates';
+import { formatDays } from '@awaybook/rules/format';
 import { announceAbout, announceToEveryone } from '../live/announce.js';
 import { retargetWeeks } from '../weeks/retarget.js';
 import { refreshGiveBackDates } from './giveBackDates.js';
@@ -19,6 +20,13 @@ function scopeOf(requests) {
   };
 }
 
+async function askForGiveBacks(ctx, scope) {
+  for (const sickness of await loadRequests(ctx, await refreshGiveBackDates(ctx, scope))) {
+    const detail = `Sick on ${formatDays(sickness.giveBack.days)} of leave`;
+    await tellReviewers(ctx, sickness, 'giveBack', { detail });
+  }
+}
+
 /**
  * Brings give-backs, weeks' targets and open apps up to date after a change to one member's
  * requests. Takes each changed request both as it was and as it is.
@@ -30,10 +38,7 @@ export async function followUp(ctx, requests) {
   const lowersTarget =
     isAbsence || requests.some(each => each.source === 'timeBank' && isLive(each));
 
-  if (isAbsence) {
-    const waiting = await loadRequests(ctx, await refreshGiveBackDates(ctx, scope));
-    for (const sickness of waiting) await tellReviewers(ctx, sickness, 'giveBack');
-  }
+  if (isAbsence) await askForGiveBacks(ctx, scope);
   if (lowersTarget) await retargetWeeks(ctx, { ...scope, cause: CAUSE });
 
   const kinds = ['requests', 'balances', 'approvals'];

@@ -69,9 +69,9 @@ export const noticeToOwner = (ctx, request, event, extra) =>
 
 export const tellOwner = (ctx, ...about) => notify(ctx, [noticeToOwner(ctx, ...about)]);
 
-export function tellReviewers(ctx, request, event) {
+export function tellReviewers(ctx, request, event, extra) {
   const path = event === 'withdrawn' ? '/approvals' : `/approvals?item=${request.id}`;
-  const notice = noticeOf(ctx, request, TO_REVIEWERS[event], { path });
+  const notice = noticeOf(ctx, request, TO_REVIEWERS[event], { path, ...extra });
   return notifyReviewers(ctx, request.memberId, { ...notice, confidential: request.private });
 }
 

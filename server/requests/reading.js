@@ -59,5 +59,5 @@ export async function describeRequest(ctx, id) {
     standing.isSelf && lacksDeputy(ctx, row),
   ]);
   const actions = actionsOn(request, { mayAct, mayDecide });
-  return { ...request, history, reviewers, countsAs, needsDeputy, actions };
+  return { ...request, history, reviewers, countsAs, needsDeputy, actions, seesRecords: mayAct };
 }

@@ -32,7 +32,9 @@ function DraftRow({ draft }) {
     <Row
       left={<KindBadge kind="draft" />}
       title={title}
-      subtitle={[type?.name, name && `for ${name}`, 'Not sent'].filter(Boolean).join(' · ')}
+      subtitle={[values.replacesId ? 'New dates' : type?.name, name && `for ${name}`, 'Not sent']
+        .filter(Boolean)
+        .join(' · ')}
       chevron={false}
       onPress={() => navigation.navigate(screen, { draftId: draft.id })}
       actions={<IconButton icon="trash-2" label={`Delete draft: ${title}`} onPress={discard} />}

@@ -8,7 +8,7 @@ export function FormNote({ obstacle, children }) {
   return (
     <View style={wide && styles.beside}>
       {obstacle ? (
-        <Callout tone={obstacle.tone} icon={obstacle.icon}>
+        <Callout tone={obstacle.tone} icon={obstacle.icon} action={obstacle.action}>
           {obstacle.message}
         </Callout>
       ) : (

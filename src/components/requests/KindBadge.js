@@ -1,22 +1,23 @@
 import { View } from 'react-native';
-import { inkOn } from '../../theme/contrast';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../ui/Icon';
 
 const ICONS = { leave: 'sun', sick: 'thermometer', wfh: 'home', draft: 'edit-3' };
 
-/** A record's kind as an icon, on its type's colour while the record stands and else on grey. */
-export function KindBadge({ kind, color }) {
+/** A record's kind as an icon, tinted with its type's colour or else grey. */
+export function KindBadge({ kind, color, size = 18 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { dark, colors } = useTheme();
+  const tint = color && { backgroundColor: color + (dark ? '66' : '1F') };
+  const ink = dark ? colors.ink : color;
   return (
-    <View style={[styles.badge, color && { backgroundColor: color }]}>
-      <Icon name={ICONS[kind]} size={16} color={color ? inkOn(color) : colors.inkSoft} />
+    <View style={[styles.badge, { padding: size / 2 }, tint]}>
+      <Icon name={ICONS[kind]} size={size} color={color ? ink : colors.inkSoft} />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
-  badge: { padding: space.sm, borderRadius: radius.md, backgroundColor: colors.sunken },
+const useStyles = makeStyles(({ colors, radius }) => ({
+  badge: { borderRadius: radius.md, backgroundColor: colors.sunken },
 }));

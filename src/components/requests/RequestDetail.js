@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
 import { HistoryList } from '../history/HistoryList';
 import { Callout } from '../ui/Callout';
+import { Columns } from '../ui/Columns';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
+import { Stack } from '../ui/Stack';
 import { newsOf } from './newsOf';
 import { RequestActions } from './RequestActions';
-import { RequestFacts } from './RequestFacts';
+import { RequestBalance } from './RequestBalance';
+import { RequestSummary } from './RequestSummary';
 
 const NO_LONGER_THERE = [403, 404];
 
@@ -26,20 +29,29 @@ function News({ request }) {
   ));
 }
 
-/** Everything about one request. `query` is the result of useGetRequestQuery. */
-export function RequestDetail({ query, onDeleted }) {
+/**
+ * Everything about one request. `query` is the result of useGetRequestQuery, and `roomy` puts the
+ * history beside the rest on a desktop.
+ */
+export function RequestDetail({ query, roomy, onDeleted }) {
   if (NO_LONGER_THERE.includes(query.error?.status)) {
     return <EmptyState icon="slash" title="Nothing to show here" message={query.error.message} />;
   }
+  const Layout = roomy ? Columns : Stack;
   return (
     <QueryState query={query}>
       {request => (
-        <>
-          <News request={request} />
-          <RequestFacts request={request} />
-          <RequestActions key={request.id} request={request} onDeleted={onDeleted} />
-          <HistoryList history={request.history} />
-        </>
+        <Layout gap="xl">
+          <Stack>
+            <RequestSummary request={request} />
+            <News request={request} />
+            <RequestActions key={request.id} request={request} onDeleted={onDeleted} />
+          </Stack>
+          <Stack gap="xl">
+            {request.deductsBalance && request.seesRecords && <RequestBalance request={request} />}
+            <HistoryList history={request.history} />
+          </Stack>
+        </Layout>
       )}
     </QueryState>
   );

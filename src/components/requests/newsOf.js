@@ -33,7 +33,7 @@ function sicknessOnLeave({ kind, giveBack, countsAs, reviewers }, today) {
     return {
       tone: 'warning',
       icon: 'clock',
-      title: `${formatDays(giveBack.days)} fell on leave`,
+      title: `Sick on ${formatDays(giveBack.days)} of leave`,
       message:
         `${describeHalves(giveBack.halves, today)} will count as leave until ` +
         `${namesOf(reviewers)} gives the time back.`,

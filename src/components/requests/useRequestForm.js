@@ -20,13 +20,22 @@ const OFFLINE = {
 function usePreview(input) {
   const { success, data } = requestSchema.safeParse({ ...input, reason: undefined });
   const query = usePreviewRequestQuery(success ? data : skipToken);
-  const refused = success && query.error?.status >= 400 && query.error.status < 500;
+  const error = success ? query.error : undefined;
+  const isRefusal = error?.status >= 400 && error.status < 500;
   return {
     // The last answer stays while the next one loads, so that the form does not jump.
-    preview: success && !query.error ? query.data : undefined,
+    preview: success && !error ? query.data : undefined,
     isCounting: query.isFetching && !query.currentData,
-    problem: refused ? query.error : query.currentData?.problem,
+    problem: isRefusal ? error : query.currentData?.problem,
+    retry: error && !isRefusal ? query.refetch : undefined,
   };
+}
+
+function obstacleOf({ offline, problem, retry }) {
+  if (offline) return OFFLINE;
+  if (problem) return { ...problem, tone: 'danger' };
+  const message = 'The days could not be counted just now.';
+  return retry && { tone: 'warning', message, action: { label: 'Try again', onPress: retry } };
 }
 
 /**
@@ -53,25 +62,26 @@ export function useRequestForm({ draft, defaults, toInput = values => values, on
       onSent(data);
     },
   });
-  const { preview, isCounting, problem } = usePreview(inputOf(form.values));
+  const { preview, isCounting, problem, retry } = usePreview(inputOf(form.values));
   const forName = useOtherName(form.values.memberId);
 
   function close() {
-    if (form.dirty) {
+    // A sick report is complete as it opens, so offline it is worth keeping untouched too.
+    if (form.dirty || (offline && form.values.startDate)) {
+      draft.keep(form.values);
       const action = { label: 'Delete', onPress: draft.discard };
       showToast('Kept as a draft under Requests', { tone: 'info', action });
     }
     goBack();
   }
 
-  // After a refused try the form itself says why.
-  const obstacle = problem && !form.refusal && { tone: 'danger', message: problem.message };
   return {
     form,
     preview,
     isCounting,
     forName,
-    obstacle: offline && !form.refusal ? OFFLINE : obstacle,
+    // After a refused try the form itself says why.
+    obstacle: form.refusal ? undefined : obstacleOf({ offline, problem, retry }),
     page: {
       form,
       keepsDraft: true,

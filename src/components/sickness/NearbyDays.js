@@ -9,7 +9,7 @@ export function NearbyDays({ days, min, more = [], ...props }) {
   const { today } = useMe();
   const options = days
     .map(label => ({ label, value: addDays(today, DAYS_FROM_TODAY[label]) }))
-    .filter(option => option.value >= min);
+    .filter(option => !min || option.value >= min);
   if (options.length + more.length === 0) return null;
   return <Chips {...props} label="Usual answers" options={[...options, ...more]} />;
 }

@@ -1,5 +1,5 @@
 import { formatDays } from '@awaybook/rules/format';
-import { useGoBack } from '../../hooks/useGoBack';
+import { useNavigation } from '@react-navigation/native';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { DraftKeeper } from '../drafts/DraftKeeper';
@@ -14,6 +14,7 @@ import { FormPage } from '../ui/FormPage';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
+import { NearbyDays } from './NearbyDays';
 import { NO_END_HINT, NO_END_LABEL } from './noEnd';
 
 const isOver = ({ expectedEndDate }, today) => Boolean(expectedEndDate) && expectedEndDate < today;
@@ -34,7 +35,7 @@ function outcomeFor({ alone, needsReviewer }, forName) {
 export function SickForm({ draft, defaults, types }) {
   const me = useMe();
   const { wide } = useLayout();
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   const { form, page, preview, obstacle, forName } = useRequestForm({
     draft,
     defaults,
@@ -48,11 +49,15 @@ export function SickForm({ draft, defaults, types }) {
           ? 'Reported. Get well soon'
           : 'Sickness recorded',
       );
-      goBack();
+      navigation.goBack();
     },
   });
   const { values } = form;
   const title = forName ? 'Record sickness' : 'Report sick';
+  const openEarlier = preview?.overlappedId && {
+    label: 'Open that report',
+    onPress: () => navigation.replace('Request', { id: preview.overlappedId }),
+  };
 
   return (
     <FormPage
@@ -60,7 +65,7 @@ export function SickForm({ draft, defaults, types }) {
       title={title}
       submitLabel={title}
       footer={
-        <FormNote obstacle={obstacle}>
+        <FormNote obstacle={obstacle && { action: openEarlier, ...obstacle }}>
           <Text variant="small" align={wide ? 'left' : 'center'}>
             {outcomeFor(me, forName)}
           </Text>
@@ -69,8 +74,13 @@ export function SickForm({ draft, defaults, types }) {
     >
       <DraftKeeper draft={draft} />
       {types.length > 1 && <TypeField types={types} memberId={values.memberId} />}
-      <Stack gap={0}>
+      <Stack gap="sm">
         <DateField name="startDate" label="First sick day" />
+        <NearbyDays
+          days={['Yesterday', 'Today', 'Tomorrow']}
+          value={values.startDate}
+          onChange={date => form.setFieldValue('startDate', date)}
+        />
         <CheckboxField name="startHalf" label="From midday" />
       </Stack>
       <Stack gap={0}>
@@ -84,7 +94,7 @@ export function SickForm({ draft, defaults, types }) {
         />
         {Boolean(values.expectedEndDate) && <CheckboxField name="endHalf" label="Until midday" />}
       </Stack>
-      {preview?.daysOnLeave > 0 && (
+      {preview?.daysOnLeave > 0 && !preview.problem && (
         <Callout
           icon="rotate-ccw"
           title={`This falls on ${formatDays(preview.daysOnLeave)} of leave`}

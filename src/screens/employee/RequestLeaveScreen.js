@@ -3,6 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { FormLoader } from '../../components/requests/FormLoader';
 import { LeaveForm } from '../../components/requests/leaveForm/LeaveForm';
 import { DRAFT_KIND } from '../../components/requests/useRequestForm';
+import { showToast } from '../../components/ui/toast';
 import { useDraft } from '../../hooks/useDraft';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
@@ -27,7 +28,7 @@ function defaultsFor({ replacesId, ...params }, { earlier, types, me }) {
   };
 }
 
-export default function RequestLeaveScreen({ route: { params = {} } }) {
+export default function RequestLeaveScreen({ navigation, route: { params = {} } }) {
   const me = useMe();
   const draft = useDraft(DRAFT_KIND, params.draftId);
   const { replacesId } = draft.values ?? params;
@@ -37,6 +38,16 @@ export default function RequestLeaveScreen({ route: { params = {} } }) {
   const types = allTypes.data?.items.filter(
     type => type.kind !== 'sick' && isOfferedType(type, me.organization),
   );
+
+  function onSent({ id, memberId, kind, status, leaveTypeName }) {
+    showToast(status === 'approved' ? `${leaveTypeName} booked` : 'Request sent');
+    // The new request's page offers an approver a deputy. After Ask again, Back would show the old one.
+    const mayNeedDeputy =
+      memberId === me.member.id && kind === 'leave' && me.isApprover && me.needsReviewer;
+    if (mayNeedDeputy || params.againId) navigation.replace('Request', { id });
+    else navigation.goBack();
+  }
+
   return (
     <FormLoader title="Request leave" size="large" queries={[allTypes, earlierId && earlier]}>
       {() => (
@@ -45,6 +56,7 @@ export default function RequestLeaveScreen({ route: { params = {} } }) {
           types={types}
           defaults={defaultsFor(params, { earlier: earlier.data, types, me })}
           replaced={replacesId && earlier.data}
+          onSent={onSent}
         />
       )}
     </FormLoader>

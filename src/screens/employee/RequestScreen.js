@@ -7,13 +7,8 @@ export default function RequestScreen({ route }) {
   const goBack = useGoBack();
   const query = useGetRequestQuery(route.params.id);
   return (
-    <Page
-      back
-      width="narrow"
-      title={query.currentData?.leaveTypeName ?? 'Request'}
-      onRefresh={query.refetch}
-    >
-      <RequestDetail query={query} onDeleted={goBack} />
+    <Page back title={query.currentData?.leaveTypeName ?? 'Request'} onRefresh={query.refetch}>
+      <RequestDetail roomy query={query} onDeleted={goBack} />
     </Page>
   );
 }

@@ -54,7 +54,7 @@ export default function RequestsScreen({ navigation, route }) {
 
   const choose = id => navigation.setParams({ id });
   const open = id => (wide ? choose(id) : navigation.navigate('Request', { id }));
-  const hasNone = !status && requests.length === 0;
+  const hasNone = !status && requests.length === 0 && !list.isLoading;
 
   const rows = (
     <>
@@ -108,7 +108,7 @@ export default function RequestsScreen({ navigation, route }) {
             (chosen.currentData ?? requests.find(({ id }) => id === chosenId))?.leaveTypeName ??
             'Request'
           }
-          placeholder="Nothing to show"
+          placeholder={null}
           onCloseDetail={wide ? undefined : () => choose()}
         />
       )}

@@ -1,6 +1,8 @@
+import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
 import { describeDates } from '@awaybook/rules/requests/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
+import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { useLayout } from '../../../hooks/useLayout';
 import { useMe } from '../../../hooks/useMe';
 import { DraftKeeper } from '../../drafts/DraftKeeper';
@@ -10,7 +12,6 @@ import { Callout } from '../../ui/Callout';
 import { Columns } from '../../ui/Columns';
 import { FormPage } from '../../ui/FormPage';
 import { Stack } from '../../ui/Stack';
-import { showToast } from '../../ui/toast';
 import { FormNote } from '../FormNote';
 import { TypeField } from '../TypeField';
 import { useRequestForm } from '../useRequestForm';
@@ -27,21 +28,33 @@ function titleOf({ replaced, forName }) {
   return forName ? 'Record leave' : 'Request leave';
 }
 
+/** Adds to a balance that is too low what only the form knows about the way out. */
+function withAdvice(obstacle, { type, holdsBoth, isAdmin, navigation }) {
+  if (obstacle?.code !== 'over_balance') return obstacle;
+  if (holdsBoth) {
+    const message =
+      'The old dates keep their days until the new ones are approved, and the balance cannot ' +
+      'cover both. Pick fewer new days, or cancel the old leave first.';
+    return { ...obstacle, message };
+  }
+  if (!isAdmin || !type || !hasAllowance(type) || type.yearlyAllowanceDays > 0) return obstacle;
+  return {
+    ...obstacle,
+    message: `${type.name} has no yearly allowance yet, so its balance cannot cover this.`,
+    action: {
+      label: 'Set the allowance',
+      onPress: () => navigation.navigate('LeaveTypes', { edit: type.id }),
+    },
+  };
+}
+
 /** `replaced` is the approved request whose dates are being changed, if any. */
-export function LeaveForm({ draft, defaults, types, replaced }) {
+export function LeaveForm({ draft, defaults, types, replaced, onSent }) {
   const navigation = useNavigation();
   const { wide } = useLayout();
   const { height } = useWindowDimensions();
+  const keyboardShown = useKeyboardShown();
   const me = useMe();
-
-  function onSent(request) {
-    showToast(request.status === 'pending' ? 'Request sent' : `${request.leaveTypeName} booked`);
-    // An approver's own leave opens its page, which offers to name a deputy.
-    const isOwnLeave = request.memberId === me.member.id && request.kind === 'leave';
-    if (isOwnLeave && me.isApprover && me.needsReviewer)
-      navigation.replace('Request', { id: request.id });
-    else navigation.goBack();
-  }
 
   const { form, page, preview, isCounting, obstacle, forName } = useRequestForm({
     draft,
@@ -51,6 +64,8 @@ export function LeaveForm({ draft, defaults, types, replaced }) {
   const { values } = form;
   const type = types.find(({ id }) => id === values.leaveTypeId);
   const isAtOnce = Boolean(forName) || !me.needsReviewer || type?.requiresApproval === false;
+  const holdsBoth = preview?.onceApproved?.years.every(year => year.remaining >= 0);
+  const advice = withAdvice(obstacle, { type, holdsBoth, isAdmin: me.isAdmin, navigation });
   const pinsCost = !wide && height >= HEIGHT_FOR_PINNED_COST;
   const cost = <Cost preview={preview} isCounting={isCounting} values={values} />;
 
@@ -59,12 +74,12 @@ export function LeaveForm({ draft, defaults, types, replaced }) {
       {...page}
       size="large"
       title={titleOf({ replaced, forName })}
-      submitLabel={isAtOnce ? 'Book' : 'Send request'}
+      submitLabel={isAtOnce ? 'Book these days' : 'Send request'}
       footer={
         <>
-          {pinsCost && cost}
-          <FormNote obstacle={obstacle}>
-            <Outcome preview={preview} />
+          {pinsCost && !keyboardShown && cost}
+          <FormNote obstacle={advice}>
+            <Outcome preview={preview} hasDates={Boolean(values.startDate)} />
           </FormNote>
         </>
       }
@@ -88,8 +103,8 @@ export function LeaveForm({ draft, defaults, types, replaced }) {
         <Stack>
           <RangeFields form={form} />
           {!pinsCost && cost}
-          <TeamOutlook outlook={preview?.outlook} />
           <TextField name="reason" label="Reason (optional)" />
+          <TeamOutlook outlook={preview?.outlook} />
         </Stack>
       </Columns>
     </FormPage>

@@ -19,7 +19,7 @@ function inWords({ part, holiday, bookings }) {
 }
 
 /** A day to pick, shaded where it is not worked and marked with its holiday and bookings. */
-export function MarkedDay({ marks = UNKNOWN, inMonth, inRange, selected, ...props }) {
+export function MarkedDay({ marks = UNKNOWN, inMonth, selected, ...props }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { part, holiday, bookings } = marks;
@@ -27,13 +27,7 @@ export function MarkedDay({ marks = UNKNOWN, inMonth, inRange, selected, ...prop
   return (
     <View style={styles.day}>
       {part !== 'full' && <View style={[styles.timeOff, styles[part]]} />}
-      <DayCell
-        {...props}
-        label={inWords(marks)}
-        selected={selected}
-        inRange={inRange && part !== null}
-        muted={!inMonth || !part}
-      />
+      <DayCell {...props} label={inWords(marks)} selected={selected} muted={!inMonth || !part} />
       {holiday && (
         <View style={styles.holiday}>
           <HolidayMark color={onAccent} />

@@ -12,14 +12,14 @@ const AT_ONCE = {
 };
 
 /** What to do next or, once there are dates, what sending the form will do. */
-export function Outcome({ preview }) {
+export function Outcome({ preview, hasDates }) {
   const { today } = useMe();
   const { wide } = useLayout();
   const align = wide ? 'left' : 'center';
   if (!preview) {
     return (
       <Text variant="small" align={align}>
-        Pick the first day, then the last.
+        {hasDates ? 'Counting the days…' : 'Pick the first day, then the last.'}
       </Text>
     );
   }

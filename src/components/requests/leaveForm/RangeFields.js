@@ -29,31 +29,31 @@ export function RangeFields({ form: { values, setValues } }) {
   const setPart = part =>
     setValues({ ...values, startHalf: part === 'afternoon', endHalf: part === 'morning' });
   return (
-    <Stack gap="md">
+    <Stack gap="sm">
       <Columns always>
-        <Stack gap={0}>
-          <DateField
-            name="startDate"
-            label="First day"
-            placeholder="Choose"
-            min={from}
-            max={to}
-            onChange={date => setValues(withRange(values, date, later(endDate, date)))}
-          />
-          {isRange && <CheckboxField name="startHalf" label="From midday" />}
-        </Stack>
-        <Stack gap={0}>
-          <DateField
-            name="endDate"
-            label="Last day"
-            placeholder="Choose"
-            min={startDate ?? from}
-            max={to}
-            onChange={date => setValues(withRange(values, earlier(startDate, date), date))}
-          />
-          {isRange && <CheckboxField name="endHalf" label="Until midday" />}
-        </Stack>
+        <DateField
+          name="startDate"
+          label="First day"
+          placeholder="Choose"
+          min={from}
+          max={to}
+          onChange={date => setValues(withRange(values, date, later(endDate, date)))}
+        />
+        <DateField
+          name="endDate"
+          label="Last day"
+          placeholder="Choose"
+          min={startDate ?? from}
+          max={to}
+          onChange={date => setValues(withRange(values, earlier(startDate, date), date))}
+        />
       </Columns>
+      {isRange && (
+        <Columns always>
+          <CheckboxField name="startHalf" label="From midday" />
+          <CheckboxField name="endHalf" label="Until midday" />
+        </Columns>
+      )}
       {Boolean(startDate) && !isRange && (
         <Segmented
           label="Part of the day"

@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribe(onChange) {
+  const listeners = ['keyboardDidShow', 'keyboardDidHide'].map(event =>
+    Keyboard.addListener(event, onChange),
+  );
+  return () => listeners.forEach(listener => listener.remove());
+}
+
+/** Always false in a browser, where the keyboard makes the window lower instead. */
+export const useKeyboardShown = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
