@@ -10,3 +10,7 @@ export async function pickDays(page, from, to = from) {
   await pickDate(page, 'First day', from);
   await pickDate(page, 'Last day', to);
 }
+
+/** A request's row on Home or in My requests, by its dates in words. */
+export const requestRow = (page, dates) =>
+  page.getByRole('button', { name: new RegExp(`^${dates}`) });
