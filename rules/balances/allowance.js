@@ -47,14 +47,13 @@ export function fullAllowanceOf(allowances, type, year) {
 
 /** Adds { days, share, from } to that, where `days` is `fullDays` after pro-rata. */
 export function grantFor({ member, allowances }, type, year, range) {
-  const full = fullAllowanceOf(allowances, type, year);
-  const { fullDays } = full;
+  const { fullDays, personal, planned } = fullAllowanceOf(allowances, type, year);
   const share = shareOf(range, member);
   const days = share
     ? Math.min(fullDays, roundedUpShare(fullDays, share, ROUNDING_STEPS[share.unit]))
     : fullDays;
   const from = share?.count ? later(range.from, member.startDate) : range.from;
-  return { ...full, days, share, from };
+  return { days, from, fullDays, personal, planned, share };
 }
 
 /** Monthly accrual: [{ date, amount }], in equal parts that add up to the days exactly. */

@@ -48,7 +48,7 @@ function settleYear(ledger, type, year, carried) {
   const unspent = useBy ? unspentBy(useBy, carried, bookings, adjustments) : 0;
   const expired = useBy && ledger.today > useBy ? unspent : 0;
 
-  const figures = addUp([
+  const { terms, statement } = addUp([
     { kind: 'allowance', date: from, amount: days },
     ...(carried ? [{ kind: 'carriedOver', date: range.from, amount: carried, useBy }] : []),
     ...adjustments.map(adjustmentLine),
@@ -56,20 +56,22 @@ function settleYear(ledger, type, year, carried) {
     ...(expired ? [{ kind: 'expired', date: useBy, amount: -expired }] : []),
   ]);
   const expiring = unspent - expired;
-  const atYearEnd = toHundredths(figures.remaining - expiring);
+  const atYearEnd = toHundredths(terms.remaining - expiring);
   const accruesMonthly = policyFor(type, year).accrual === 'monthly';
   return {
     leaveTypeId: type.id,
     unit: 'days',
     year,
-    ...range,
-    ...figures,
+    from: range.from,
+    to: range.to,
+    statement,
     basis,
     useBy,
     expiring,
     atYearEnd,
     carriesOn: Math.max(0, Math.min(atYearEnd, carryCapOf(ledger, type, year))),
     releases: accruesMonthly ? monthlyReleases(days, range, ledger.member) : null,
+    ...terms,
   };
 }
 
@@ -82,17 +84,21 @@ function settleYear(ledger, type, year, carried) {
  *   carriesOn   the part of that which moves to the next year
  *   releases    with monthly accrual, when each part of the allowance can first be taken
  */
-export function balancesOver(ledger, type, firstYear, lastYear) {
-  let start = firstYear;
-  while (carryCapOf(ledger, type, start - 1) > 0) start--;
-
-  const balances = [];
-  for (let year = start, carried = 0; year <= lastYear; year++) {
-    const balance = settleYear(ledger, type, year, carried);
-    if (year >= firstYear) balances.push(balance);
-    carried = balance.carriesOn;
-  }
-  return balances;
-}
+export const balancesOver = (ledger, type, firstYear, lastYear) =>
+  compareBalances([ledger], type, firstYear, lastYear)[0];
 
 export const balanceOf = (ledger, type, year) => balancesOver(ledger, type, year, year)[0];
+
+/** The same run of balances for each of several ledgers that differ only from `firstYear` on. */
+export function compareBalances(ledgers, type, firstYear, lastYear) {
+  // This looks back only as far as the last year that could carry nothing.
+  const mayCarry = carryCapOf(ledgers[0], type, firstYear - 1) > 0;
+  const carriedIn = mayCarry ? balanceOf(ledgers[0], type, firstYear - 1).carriesOn : 0;
+  return ledgers.map(ledger => {
+    const balances = [];
+    for (let year = firstYear; year <= lastYear; year++) {
+      balances.push(settleYear(ledger, type, year, balances.at(-1)?.carriesOn ?? carriedIn));
+    }
+    return balances;
+  });
+}

@@ -1,37 +1,40 @@
-import { countedDays, isApproved, isLive, lastDateOf } from '../coverage.js';
-import { HALVES } from '../schedule.js';
+import { countedDays, isApproved, isLive, lastDateOf, workingHalvesOf } from '../coverage.js';
+import { earlier, later } from '../dates.js';
 
-const touches = (record, { from, to }, today) =>
+const touches = (record, { from, to, today }) =>
   (!to || record.startDate <= to) && lastDateOf(record, today) >= from;
+
+/** A waiting record holds what it would count as. It comes last, so shared halves stay approved. */
+function halvesCountedAs(record, schedule, approved, { from, to, today }) {
+  const when = {
+    today,
+    from: later(from, record.startDate),
+    to: earlier(to, lastDateOf(record, today)),
+  };
+  const halves = workingHalvesOf(schedule, record, when);
+  const rivals = approved.filter(other => other !== record && touches(other, when));
+  if (rivals.length === 0) return halves;
+
+  const asApproved = { ...record, status: 'approved' };
+  const days = countedDays(schedule, [...rivals, asApproved], when);
+  return halves.filter(({ date, half }) => days.get(date)[half] === asApproved);
+}
 
 /**
  * What the member's records of these types take from a balance within a range:
- * [{ record, waiting, halves: [{ date, half }] }]. A half that counts as another record, such as
- * sickness whose days were given back, is not charged, and no half is charged twice.
+ * [{ record, waiting, halves: [{ date, half, minutes }] }]. A half that counts as another record,
+ * such as sickness whose days were given back, is not charged, and no half is charged twice.
  */
-export function bookingsOf({ schedule, records, today }, types, range) {
-  const isOwn = record => types.some(type => type.id === record.leaveTypeId);
-  const inRange = records.filter(record => isLive(record) && touches(record, range, today));
-  const own = inRange.filter(isOwn);
-  if (own.length === 0) return [];
-
-  // Only given-back sickness can take a half from leave, which spares expanding all the rest.
-  const matters = record => isOwn(record) || record.givenBack || own[0].kind !== 'leave';
-  const approved = inRange.filter(record => isApproved(record) && matters(record));
-  // A waiting record holds what it would count as. It comes last, so shared halves stay approved.
-  const waiting = own
-    .filter(record => !isApproved(record))
-    .map(record => ({ ...record, status: 'approved' }));
-
-  const bookings = new Map(
-    own.map(record => [record.id, { record, waiting: !isApproved(record), halves: [] }]),
-  );
-  const days = countedDays(schedule, [...approved, ...waiting], { ...range, today });
-  for (const date of [...days.keys()].sort()) {
-    for (const half of HALVES) {
-      const record = days.get(date)[half];
-      if (record) bookings.get(record.id)?.halves.push({ date, half });
-    }
-  }
-  return [...bookings.values()].filter(booking => booking.halves.length > 0);
+export function bookingsOf({ schedule, records, today }, types, { from, to }) {
+  const when = { today, from, to };
+  const inRange = records.filter(record => touches(record, when) && isLive(record));
+  const approved = inRange.filter(isApproved);
+  return inRange
+    .filter(record => types.some(type => type.id === record.leaveTypeId))
+    .map(record => ({
+      record,
+      waiting: !isApproved(record),
+      halves: halvesCountedAs(record, schedule, approved, when),
+    }))
+    .filter(booking => booking.halves.length > 0);
 }

@@ -1,11 +1,11 @@
 // What a request does to a balance, and whether the balance allows it.
 import { sumOf, toHours } from '../amounts.js';
 import { isApproved, lastDateOf, workingHalvesOf } from '../coverage.js';
-import { later } from '../dates.js';
+import { earlier, later } from '../dates.js';
 import * as refusals from '../errors/balances.js';
 import { groupBy } from '../lists.js';
 import { firstShortfall } from './accrual.js';
-import { balancesOver } from './balance.js';
+import { compareBalances } from './balance.js';
 import { usesTimeBank } from './leaveTypes.js';
 import { leaveYearName, leaveYearOf } from './leaveYears.js';
 import { firstBankMonday, timeBankOf } from './timeBank.js';
@@ -52,10 +52,12 @@ function refusalInYear(type, record, before, after) {
 }
 
 function effectOnAllowance(ledgers, type, record, years) {
-  const firstYear = years[0].year;
-  const lastYear = Math.max(firstYear, lastYearInUse(ledgers[1], type));
-  const [before, after] = ledgers.map(ledger =>
-    balancesOver(ledger, type, firstYear, lastYear).map(balance => ({ ledger, balance })),
+  const { records, startMonth } = ledgers[0];
+  const replaced = records.find(({ id }) => id === record.replacesId);
+  const firstYear = leaveYearOf(earlier(record.startDate, replaced?.startDate), startMonth);
+  const lastYear = Math.max(years[0].year, lastYearInUse(ledgers[1], type));
+  const [before, after] = compareBalances(ledgers, type, firstYear, lastYear).map(
+    (balances, side) => balances.map(balance => ({ ledger: ledgers[side], balance })),
   );
   const firstRefusal = () =>
     before.map((each, index) => refusalInYear(type, record, each, after[index])).find(Boolean) ??

@@ -23,20 +23,20 @@ export const totalOf = lines => toHundredths(sumOf(lines, line => line.amount));
 
 /** The terms of the balance formula, and the statement that adds up to `remaining`. */
 export function addUp(lines) {
-  const sums = { allowance: 0, carriedOver: 0, adjusted: 0, expired: 0, used: 0, pending: 0 };
-  let remaining = 0;
-  const statement = inDateOrder(lines).map(line => {
-    sums[line.kind] = toHundredths(sums[line.kind] + line.amount);
-    remaining = toHundredths(remaining + line.amount);
-    return { ...line, balance: remaining };
-  });
-  const { expired, used, pending } = sums;
-  return {
-    ...sums,
-    expired: 0 - expired,
-    used: 0 - used,
-    pending: 0 - pending,
-    remaining,
-    statement,
+  const terms = {
+    allowance: 0,
+    carriedOver: 0,
+    adjusted: 0,
+    expired: 0,
+    used: 0,
+    pending: 0,
+    remaining: 0,
   };
+  const statement = inDateOrder(lines).map(line => {
+    terms[line.kind] = toHundredths(terms[line.kind] + line.amount);
+    terms.remaining = toHundredths(terms.remaining + line.amount);
+    return Object.assign({ balance: terms.remaining }, line);
+  });
+  for (const term of ['expired', 'used', 'pending']) terms[term] = Math.abs(terms[term]);
+  return { terms, statement };
 }

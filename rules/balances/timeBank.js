@@ -25,21 +25,20 @@ const weekLine = ({ monday, workedMinutes, targetMinutes }) => ({
 
 function linesInMinutes(ledger) {
   const types = ledger.types.filter(usesTimeBank);
-  const minutesOf = ({ date, half }) => workingMinutesOn(ledger.schedule, date)[half];
   return [
     ...ledger.weeks.filter(week => week.status === 'approved').map(weekLine),
     ...ledger.adjustments
       .filter(({ leaveTypeId }) => types.some(type => type.id === leaveTypeId))
       .map(adjustment => adjustmentLine({ ...adjustment, amount: toMinutes(adjustment.amount) })),
     ...bookingsOf(ledger, types, { from: firstBankMonday(ledger.timeBankFrom) }).map(booking =>
-      bookingLine(booking, -sumOf(booking.halves, minutesOf)),
+      bookingLine(booking, -sumOf(booking.halves, half => half.minutes)),
     ),
   ];
 }
 
 /** The bank's balance and statement, summed in minutes and given in hours. */
 export function timeBankOf(ledger) {
-  const { statement, ...terms } = addUp(ledger.timeBankFrom ? linesInMinutes(ledger) : []);
+  const { terms, statement } = addUp(ledger.timeBankFrom ? linesInMinutes(ledger) : []);
   return {
     unit: 'hours',
     from: ledger.timeBankFrom,

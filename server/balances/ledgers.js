@@ -27,7 +27,7 @@ const approvedWeeksAsOne = since => sql`
   from weeks where member_id = m.id and monday >= ${since} and status = 'approved'
   having count(*) > 0`;
 
-function loadGrants({ db, org }, memberIds, eachWeekFor) {
+function loadGrants({ db, org }, memberIds, { eachWeekFor = [], bankFor = memberIds }) {
   const since = firstBankMonday(org.timeBankFrom);
   return db.all(sql`
     select m.id, m.start_date, m.end_date, m.added_on,
@@ -36,22 +36,31 @@ function loadGrants({ db, org }, memberIds, eachWeekFor) {
       (${ALLOWANCES}) as allowances,
       (${ADJUSTMENTS}) as adjustments,
       case when m.id = any(${eachWeekFor}) then (${eachWeek(since)})
-        else (${approvedWeeksAsOne(since)}) end as weeks
+        when m.id = any(${bankFor}) then (${approvedWeeksAsOne(since)}) end as weeks
     from members m where m.id = any(${memberIds})`);
 }
 
+/** Home days and sickness are most of the records, and touch no balance unless one of them deducts. */
+const onBalanceOrWithin = ({ org }, { from, to }) => sql`
+  kind = 'leave' or given_back <> '{}' or give_back_due_on is not null
+  or (reach >= ${from} and start_date <= ${to})
+  or exists (select from leave_types where org_id = ${org.id} and deducts_balance and kind <> 'leave')`;
+
 /**
  * The ledgers (see rules/balances/balance.js) of the members named, by member id, in a fixed
- * number of queries. Only those in `eachWeekFor` get their weeks one by one, which the time bank's
- * statement and its list of unsubmitted weeks need.
+ * number of queries. The options read more or less:
+ *
+ *   eachWeekFor   whose weeks come one by one, for the bank's statement and unsubmitted weeks
+ *   bankFor       whose time bank is wanted at all; everyone's by default
+ *   around        { from, to }: records that no balance depends on are read only within it
  */
-export async function loadLedgers(ctx, memberIds, { eachWeekFor = [] } = {}) {
+export async function loadLedgers(ctx, memberIds, { around, ...bankOptions } = {}) {
   if (memberIds.length === 0) return new Map();
   const [types, schedules, records, grants] = await Promise.all([
     typesWithPolicies(ctx),
     loadSchedules(ctx, { memberIds }),
-    loadRecords(ctx, { memberIds }),
-    loadGrants(ctx, memberIds, eachWeekFor),
+    loadRecords(ctx, { memberIds, where: around && onBalanceOrWithin(ctx, around) }),
+    loadGrants(ctx, memberIds, bankOptions),
   ]);
   const { leaveYearStartMonth: startMonth, timeBankFrom } = ctx.org;
   return new Map(

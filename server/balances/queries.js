@@ -28,11 +28,12 @@ const headingOf = (ctx, member, type) => ({
 export async function listBalances(ctx, query) {
   const year = chosenLeaveYear(ctx, query.year);
   const member = await memberToSee(ctx, query.memberId);
-  const ledger = await loadLedger(ctx, member.id);
+  const around = leaveYearRange(year, ctx.org.leaveYearStartMonth);
+  const ledger = await loadLedger(ctx, member.id, { around });
   return {
     ...whose(member),
     year,
-    ...leaveYearRange(year, ledger.startMonth),
+    ...around,
     ...wholeList(balancesOf(ledger, year)),
     otherAbsence: absenceWithoutBalance(ledger, year),
   };

@@ -89,6 +89,7 @@ export async function saveBalances(ctx, people) {
     const ledgers = await loadLedgers(
       ctx,
       batch.map(({ after }) => after.id),
+      { around: { from: ctx.today, to: ctx.today } },
     );
     const adjustments = batch.flatMap(({ after, openings }) =>
       openings.map(opening => openingAdjustment(ledgers.get(after.id), opening, year)),

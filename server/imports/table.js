@@ -19,8 +19,13 @@ const OPENING_CHARACTERS = 50_000;
 // Empty rows do not count towards the limit, but there has to be an end to them too.
 const MOST_LINES = 10 * LIMITS.importRows;
 
+// More than any field takes, so a cell that is cut here is still refused as too long.
+const LONGEST_CELL = 1000;
+
 const tidy = cell =>
   cell
+    .trim()
+    .slice(0, LONGEST_CELL)
     .normalize()
     .replace(/[\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')

@@ -55,8 +55,11 @@ function Verdict({ preview }) {
 }
 
 /** `steps` is the result of useImport. The date question comes first, since the rest depends on it. */
-export function ImportPreview({ steps: { preview, file, busy, setDateOrder, readColumnAs } }) {
+export function ImportPreview({
+  steps: { preview, file, reading, saving, setDateOrder, readColumnAs },
+}) {
   const { dateQuestion, counts } = preview;
+  const busy = reading || saving;
   const settled = !dateQuestion || file.dateOrder;
   return (
     <>
@@ -65,7 +68,7 @@ export function ImportPreview({ steps: { preview, file, busy, setDateOrder, read
           question={dateQuestion}
           answer={file.dateOrder}
           onAnswer={setDateOrder}
-          disabled={Boolean(busy)}
+          disabled={busy}
         />
       )}
       {settled && <Verdict preview={preview} />}
@@ -78,7 +81,7 @@ export function ImportPreview({ steps: { preview, file, busy, setDateOrder, read
           ]}
         />
       )}
-      <ColumnChoices preview={preview} onChange={readColumnAs} disabled={Boolean(busy)} />
+      <ColumnChoices preview={preview} onChange={readColumnAs} disabled={busy} />
       {settled && <PeoplePreview preview={preview} />}
     </>
   );

@@ -1,70 +1,61 @@
 import { tooLarge } from '@awaybook/rules/errors/general';
 import { LIMITS } from '@awaybook/rules/limits';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useImportMembersMutation, usePreviewImportMutation } from '../../services/imports.service';
 
 const toUpload = ({ bytes, dateOrder, columns }) => ({
   bytes,
   dateOrder,
-  columns:
-    Object.entries(columns)
-      .map(choice => choice.join('='))
-      .join(',') || undefined,
+  columns: columns.map(({ index, field }) => `${index}=${field}`).join() || undefined,
 });
+
+const headingsOf = ({ preview }) =>
+  preview.columns.map(({ index, heading }) => index + heading).join();
 
 /**
  * The steps of an import. A `file` and its `preview` only ever change together, so what is saved
- * is what was shown.
+ * is what was shown. `error` says why a chosen file could not be read at all.
  */
 export function useImport() {
   const { pickFile } = usePlatform();
   const [previewImport] = usePreviewImportMutation();
   const [importMembers] = useImportMembersMutation();
   const [state, setState] = useState({});
-  const running = useRef(false);
-
-  async function step(busy, work) {
-    if (running.current) return;
-    running.current = true;
-    setState(before => ({ ...before, busy, error: null }));
-    const outcome = await work().catch(error => ({ error }));
-    setState(before => ({ ...before, ...outcome, busy: null }));
-    running.current = false;
-  }
 
   const read = async file => ({ file, preview: await previewImport(toUpload(file)).unwrap() });
-  const readAgain = changes => step('reading', () => read({ ...state.file, ...changes }));
 
-  async function chooseFile() {
-    const picked = await pickFile({ accept: '.csv,.tsv,.txt,.xlsx' });
-    if (!picked) return;
-    // A corrected file keeps the answers given about it.
-    const earlier = picked.name === state.file?.name ? state : null;
-    setState({});
-    await step('reading', async () => {
-      if (picked.size > LIMITS.importBytes) throw tooLarge(LIMITS.importBytes);
-      const bytes = await picked.arrayBuffer();
-      const fresh = await read({ name: picked.name, bytes, columns: {} });
-      const headingsOf = ({ preview }) =>
-        preview.columns.map(({ index, heading }) => index + heading).join();
-      return earlier && headingsOf(earlier) === headingsOf(fresh)
-        ? read({ ...earlier.file, bytes })
-        : fresh;
-    });
+  /** A corrected file keeps the answers that were given about it. */
+  async function readPicked(picked) {
+    if (picked.size > LIMITS.importBytes) throw tooLarge(LIMITS.importBytes);
+    const bytes = await picked.arrayBuffer();
+    const fresh = await read({ name: picked.name, bytes, columns: [] });
+    const isCorrection =
+      picked.name === state.file?.name && headingsOf(state) === headingsOf(fresh);
+    return isCorrection ? read({ ...state.file, bytes }) : fresh;
   }
+
+  const [show, reading] = useAction(async load => setState(await load()));
+  const readAgain = changes => show(() => read({ ...state.file, ...changes }));
+  const [save, saving] = useAction(async () =>
+    setState({ saved: await importMembers(toUpload(state.file)).unwrap() }),
+  );
 
   return {
     ...state,
-    chooseFile,
+    reading,
+    saving,
+    save,
+    async chooseFile() {
+      const picked = await pickFile({ accept: '.csv,.tsv,.txt,.xlsx' });
+      if (picked) await show(() => readPicked(picked).catch(error => ({ error })));
+    },
     setDateOrder: dateOrder => readAgain({ dateOrder }),
     readColumnAs(index, field) {
-      const others = Object.entries(state.file.columns).filter(
-        ([, each]) => each !== field || each === 'ignored',
-      );
-      return readAgain({ columns: { ...Object.fromEntries(others), [index]: field } });
+      const stands = other =>
+        other.index !== index && (other.field !== field || field === 'ignored');
+      return readAgain({ columns: [...state.file.columns.filter(stands), { index, field }] });
     },
-    save: () =>
-      step('saving', async () => ({ saved: await importMembers(toUpload(state.file)).unwrap() })),
   };
 }

@@ -23,22 +23,23 @@ function CurrentStep({ steps }) {
   }
   if (steps.saved) return <ImportDone saved={steps.saved} />;
   if (steps.preview) return <ImportPreview steps={steps} />;
-  return <ChooseFile onChoose={steps.chooseFile} busy={Boolean(steps.busy)} />;
+  return <ChooseFile onChoose={steps.chooseFile} busy={steps.reading} />;
 }
 
-function buttonsFor({ preview: { counts, rows }, busy, chooseFile, save }) {
+function buttonsFor({ preview: { counts, rows }, reading, saving, chooseFile, save }) {
   return (
     <>
       <Button
         variant="secondary"
         title="Change file"
-        busy={busy === 'reading'}
+        busy={reading}
+        disabled={saving}
         onPress={chooseFile}
       />
       <Button
         title={`Import ${formatCount(rows.length, 'person', 'people')}`}
-        disabled={counts.problem > 0 || counts.unchanged === rows.length || busy === 'reading'}
-        busy={busy === 'saving'}
+        disabled={counts.problem > 0 || counts.unchanged === rows.length || reading}
+        busy={saving}
         onPress={save}
       />
     </>
