@@ -1,5 +1,5 @@
 // What approving a waiting item does to its owner's balances, found by working them out both ways.
-import { balancesOver } from '../balances/balance.js';
+import { compareBalances } from '../balances/balance.js';
 import { usesTimeBank } from '../balances/leaveTypes.js';
 import { leaveYearOf } from '../balances/leaveYears.js';
 import { firstBankMonday, timeBankOf } from '../balances/timeBank.js';
@@ -12,9 +12,7 @@ function changeOfBank(ledgers) {
 
 function changesOfType(ledgers, type, years) {
   if (usesTimeBank(type)) return [{ leaveTypeId: type.id, ...changeOfBank(ledgers) }];
-  const [before, after] = ledgers.map(ledger =>
-    balancesOver(ledger, type, Math.min(...years), Math.max(...years)),
-  );
+  const [before, after] = compareBalances(ledgers, type, Math.min(...years), Math.max(...years));
   return after.map(({ leaveTypeId, unit, year, remaining }, index) => ({
     leaveTypeId,
     name: type.name,

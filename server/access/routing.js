@@ -14,6 +14,7 @@ export function currentMember(alias, today) {
  *
  *   reviewer (id, role, user_id)         those who can review today
  *   approval (member_id, approver_id)    each member's approver, where they have one
+ *   usual (member_id, reviewer_id, via)  where a member's items go, deputies aside
  *   route (member_id, reviewer_id, via, ordinary, confidential)
  *                                        whose queue shows a member's items, and which of them;
  *                                        private types and give-backs are the confidential ones
@@ -25,22 +26,22 @@ export const routing = ({ org, today }) => sql`
     select r.id, r.role, r.user_id from members r
     where r.org_id = ${org.id} and r.role <> 'employee' and ${currentMember('r', today)}
   ),
-  approval as not materialized (
-    select m.id as member_id, r.id as approver_id, r.user_id is not null as signs_in
-    from members m join reviewer r on r.id = m.approver_id and r.id <> m.id
-    union all
-    select m.id, r.id, r.user_id is not null
+  choice as not materialized (
+    select m.id, m.role, own.id as own_id, lead.id as lead_id,
+      case when own.id is null then lead.user_id else own.user_id end as approver_login
     from members m
-    join teams t on t.id = m.team_id
-    join reviewer r on r.id = t.lead_id and r.id <> m.id
-    where not exists (select from reviewer own where own.id = m.approver_id and own.id <> m.id)
+    left join reviewer own on own.id = m.approver_id and own.id <> m.id
+    left join (teams t join reviewer lead on lead.id = t.lead_id)
+      on t.id = m.team_id and lead.id <> m.id
+    where m.org_id = ${org.id}
+  ),
+  approval as not materialized (
+    select id as member_id, own_id as approver_id from choice where own_id is not null
+    union all
+    select id, lead_id from choice where own_id is null and lead_id is not null
   ),
   -- An approver who cannot sign in decides nothing, so for routing that is the same as none.
-  unattended as not materialized (
-    select m.id, m.role from members m
-    where m.org_id = ${org.id}
-      and not exists (select from approval a where a.member_id = m.id and a.signs_in)
-  ),
+  unattended as not materialized (select id, role from choice where approver_login is null),
   usual as not materialized (
     select member_id, approver_id as reviewer_id, 'approver' as via from approval
     union all
@@ -49,21 +50,23 @@ export const routing = ({ org, today }) => sql`
     where admin.role = 'admin'
   ),
   cover as not materialized (
-    select covered.member_id, d.deputy_id
+    select d.member_id as away_id, d.deputy_id
     from deputies d
-    join reviewer r on r.id = d.deputy_id
-    cross join lateral (select member_id from usual where reviewer_id = d.member_id) covered
     where d.org_id = ${org.id} and d.end_date >= ${today} and d.start_date <= ${today}
+      and (select true from reviewer where id = d.deputy_id)
   ),
   route as not materialized (
     select member_id, reviewer_id, via, true as ordinary, true as confidential from usual
     union all
-    select member_id, deputy_id, 'deputy', true, false from cover where deputy_id <> member_id
+    select member_id, deputy_id, 'deputy', true, false
+    from cover join usual on reviewer_id = away_id and member_id <> deputy_id
     union all
-    -- What a deputy may not take, their own items included, goes to the admins meanwhile.
-    select c.member_id, admin.id, 'admin', c.deputy_id = c.member_id, true
-    from reviewer admin join cover c on c.member_id <> admin.id
-    where admin.role = 'admin'
+    -- What a deputy may not take, their own items included, goes to the admins meanwhile. The
+    -- offset makes PostgreSQL start from the few deputies and not from everyone's approver.
+    select a.member_id, admin.id, 'admin', a.member_id = deputy_id, true
+    from reviewer admin, cover,
+      lateral (select member_id from approval where approver_id = away_id offset 0) a
+    where admin.role = 'admin' and admin.id <> a.member_id
     union all
     select admin.id, r.id, 'onlyAdmin', true, true
     from unattended admin join reviewer r on r.role = 'approver'

@@ -10,7 +10,7 @@ import { coversEveryone, itemFilters, managesOwner, ownerColumns } from './filte
 const decisionsIn = org => sql`
   select h.id as decision_id, h.subject_id as id, h.action, h.comment, h.at, h.actor_id,
     coalesce(r.member_id, w.member_id) as member_id,
-    w.monday, w.worked_minutes, w.status as week_status,
+    w.monday, case when h.action = w.status then w.worked_minutes end as worked_minutes,
     case when w.id is not null then 'week'
       when h.action in ('gaveBack', 'keptAsLeave') then 'giveBack'
       when h.action in ('cancelled', 'cancellationRejected') then 'cancellation'
@@ -23,12 +23,11 @@ const decisionsIn = org => sql`
       'gaveBack', 'keptAsLeave')`;
 
 /** Whoever no longer manages the member keeps just the dates, and what they themselves decided. */
-function present({ monday, workedMinutes, weekStatus, request, type, ...decision }) {
+function present({ monday, workedMinutes, request, type, ...decision }) {
   const { manages } = decision;
   if (monday) {
     const totalHours = manages && workedMinutes !== null ? toHours(workedMinutes) : null;
-    const week = { totalHours, status: manages ? weekStatus : null };
-    return { ...decision, isoWeek: isoWeekOf(monday), week };
+    return { ...decision, isoWeek: isoWeekOf(monday), week: { totalHours } };
   }
   const { label: leaveTypeName, color } = appearanceOf(type, manages);
   return { ...decision, request: { ...request, leaveTypeName, color } };

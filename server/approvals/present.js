@@ -23,6 +23,19 @@ async function loadWeeks(ctx, items) {
   return presentWeeks(ctx, rows);
 }
 
+/** Sickness may have fallen on leave of any type, so it counts as bearing on every balance. */
+function loadLedgersFor(ctx, requests, weeks) {
+  const banked = ctx.org.timeBankFrom ? weeks : [];
+  const ownersWhere = bears =>
+    ownersOf([...banked, ...requests.filter(each => each.kind === 'sick' || bears(each))]);
+  const onAnyBalance = ownersWhere(request => request.deductsBalance);
+  return loadLedgers(ctx, onAnyBalance, {
+    around: { from: ctx.today, to: ctx.today },
+    bankFor: ownersWhere(request => request.source === 'timeBank'),
+    eachWeekFor: ownersOf(requests.filter(asksForLieu)),
+  });
+}
+
 const STILL_WAITS = {
   leave: isPending,
   cancellation: request => request.status === 'cancel_requested',
@@ -39,13 +52,9 @@ const withBalances = balances => ({ balance: balances[0] ?? null, balances });
 export async function presentItems(ctx, items) {
   const requests = await loadRequests(ctx, idsOf(items.filter(item => !isWeek(item))));
   const pending = requests.filter(isPending);
-  const onBalance = [
-    ...requests.filter(request => request.deductsBalance || request.kind === 'sick'),
-    ...(ctx.org.timeBankFrom ? items.filter(isWeek) : []),
-  ];
   const [weeks, ledgers, outlooks] = await Promise.all([
     loadWeeks(ctx, items.filter(isWeek)),
-    loadLedgers(ctx, ownersOf(onBalance), { eachWeekFor: ownersOf(requests.filter(asksForLieu)) }),
+    loadLedgersFor(ctx, requests, items.filter(isWeek)),
     teamOutlook(ctx, pending),
   ]);
   const subjects = indexById([...requests, ...weeks]);

@@ -2,30 +2,37 @@ import { pageOf } from '../db/paging.js';
 import { sql, when } from '../db/sql.js';
 import { coversEveryone, itemFilters, ownerColumns } from './filters.js';
 import { presentItems } from './present.js';
-import { ROUTE_CARRIES_ITEM, waitingItems } from './waiting.js';
+import { waitingItems } from './waiting.js';
 
-function inQueue(ctx, filters) {
+/** Definitions that end in `queue`: the rows of `waiting` that the caller asks for and may see. */
+function queueOf(ctx, filters) {
   const { id } = ctx.member;
-  const whose = coversEveryone(ctx, filters)
-    ? sql`member_id <> ${id}`
-    : sql`exists (select from route where route.reviewer_id = ${id} and ${ROUTE_CARRIES_ITEM})`;
-  return sql`${whose} ${itemFilters(filters)}`;
+  // Finding the caller's people first keeps the cost to the size of their own queue.
+  const routed = sql`
+    with own_route as materialized (select * from route where reviewer_id = ${id})
+    select * from waiting
+    where member_id = any(array(select member_id from own_route))
+      and case when confidential
+        then member_id in (select member_id from own_route where confidential)
+        else member_id in (select member_id from own_route where ordinary) end`;
+  const everyones = sql`select * from waiting where member_id <> ${id}`;
+  return sql`
+    ${waitingItems(ctx)},
+    queue as (${coversEveryone(ctx, filters) ? everyones : routed} ${itemFilters(filters)})`;
 }
 
 export const countWaiting = (ctx, filters) =>
-  ctx.db.one(sql`
-    with ${waitingItems(ctx)} select count(*) from waiting where ${inQueue(ctx, filters)}`);
+  ctx.db.one(sql`with ${queueOf(ctx, filters)} select count(*) from queue`);
 
 /** What waits for the caller, the longest first. */
 export async function listWaiting(ctx, { cursor, limit, ...filters }) {
   const [since, id, kind] = cursor ?? [];
   const rows = await ctx.db.all(sql`
-    with ${waitingItems(ctx)}
+    with ${queueOf(ctx, filters)}
     select kind, id, member_id, since as waiting_since, ${ownerColumns(ctx)}
     from (
-      select * from waiting
-      where ${inQueue(ctx, filters)}
-        ${when(cursor, sql`and (since, id, kind) > (${since}, ${id}, ${kind})`)}
+      select * from queue
+      ${when(cursor, sql`where (since, id, kind) > (${since}, ${id}, ${kind})`)}
       order by since, id, kind limit ${limit + 1}
     ) item
     order by since, id, kind`);

@@ -5,6 +5,7 @@ import {
 } from '@awaybook/rules/schemas/approvals';
 import { id, oneOf } from '@awaybook/rules/schemas/fields';
 import * as z from 'zod/mini';
+import { withKnownFilters } from '../access/knownFilters.js';
 import { pageQuery } from '../db/paging.js';
 import { route } from '../http/route.js';
 import { approveSeveral } from './approveSeveral.js';
@@ -18,20 +19,20 @@ export const routes = [
   route('GET /approvals', {
     summary: 'List what waits for your decision, the longest first',
     caller: 'approver',
-    query: z.extend(approvalsQuery, pageQuery([instant, id(), oneOf(ITEM_KINDS)], 50)),
-    handle: (ctx, { query }) => listWaiting(ctx, query),
+    query: z.extend(approvalsQuery, pageQuery([instant, id(), oneOf(ITEM_KINDS)], 30)),
+    handle: withKnownFilters(listWaiting),
   }),
   route('GET /approvals/count', {
     summary: 'Count what waits for your decision',
     caller: 'approver',
     query: approvalsQuery,
-    handle: (ctx, { query }) => countWaiting(ctx, query),
+    handle: withKnownFilters(countWaiting),
   }),
   route('GET /approvals/decided', {
     summary: 'List past decisions, the latest first',
     caller: 'approver',
     query: z.extend(approvalsQuery, pageQuery([z.int()], 30)),
-    handle: (ctx, { query }) => listDecided(ctx, query),
+    handle: withKnownFilters(listDecided),
   }),
   route('POST /approvals/approve', {
     summary: 'Approve several items, with a result for each',

@@ -27,8 +27,3 @@ export const waitingItems = ctx => sql`
     from weeks w
     where w.org_id = ${ctx.org.id} and w.status = 'submitted'
   )`;
-
-/** The condition that a row of `route` carries the row of `waiting`. */
-export const ROUTE_CARRIES_ITEM = sql`
-  route.member_id = waiting.member_id
-  and case when waiting.confidential then route.confidential else route.ordinary end`;

@@ -7,7 +7,7 @@ import { lastMonday, unsubmittedLastWeek } from './unsubmitted.js';
 /** The condition that member `m` is one of the caller's people today. */
 const isOneOfMine = (ctx, { teamId }) => sql`
   m.org_id = ${ctx.org.id} and m.id <> ${ctx.member.id} and ${currentMember('m', ctx.today)}
-  ${when(ctx.member.role !== 'admin', sql`and m.id in ${managedMemberIds(ctx)}`)}
+  ${when(ctx.member.role !== 'admin', sql`and m.id = any(array${managedMemberIds(ctx)})`)}
   ${when(teamId, sql`and m.team_id = ${teamId}`)}`;
 
 const loggedSoFar = ({ today }) => sql`

@@ -2,6 +2,7 @@ import { LIMITS } from '@awaybook/rules/limits';
 import { id, text } from '@awaybook/rules/schemas/fields';
 import { myTeamQuery, myTeamSummaryQuery } from '@awaybook/rules/schemas/myTeam';
 import * as z from 'zod/mini';
+import { withKnownFilters } from '../access/knownFilters.js';
 import { pageQuery } from '../db/paging.js';
 import { route } from '../http/route.js';
 import { listMyTeam, summarizeMyTeam } from './overview.js';
@@ -11,12 +12,12 @@ export const routes = [
     summary: 'List the people you approve, with where they are today and their latest weeks',
     caller: 'approver',
     query: z.extend(myTeamQuery, pageQuery([text('', LIMITS.noteLength), id()], 30)),
-    handle: (ctx, { query }) => listMyTeam(ctx, query),
+    handle: withKnownFilters(listMyTeam),
   }),
   route('GET /my-team/summary', {
     summary: 'Count the people you approve by where they are today',
     caller: 'approver',
     query: myTeamSummaryQuery,
-    handle: (ctx, { query }) => summarizeMyTeam(ctx, query),
+    handle: withKnownFilters(summarizeMyTeam),
   }),
 ];

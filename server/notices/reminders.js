@@ -6,7 +6,7 @@ import { tz } from '@date-fns/tz';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { getHours } from 'date-fns/getHours';
 import { currentMember } from '../access/routing.js';
-import { ROUTE_CARRIES_ITEM, waitingItems } from '../approvals/waiting.js';
+import { waitingItems } from '../approvals/waiting.js';
 import { dateIn, daysAfter } from '../clock.js';
 import { sql } from '../db/sql.js';
 import { lastMonday, unsubmittedLastWeek } from '../myTeam/unsubmitted.js';
@@ -40,8 +40,9 @@ async function remindReviewers(ctx) {
   const queues = await db.all(sql`
     with ${waitingItems(ctx)}
     select route.reviewer_id, count(distinct (waiting.kind, waiting.id)), min(waiting.since) as since
-    from waiting join route on ${ROUTE_CARRIES_ITEM}
-    where route.reviewer_id in (select id from reviewer where user_id is not null)
+    from waiting join route using (member_id)
+    where case when waiting.confidential then route.confidential else route.ordinary end
+      and route.reviewer_id in (select id from reviewer where user_id is not null)
     group by route.reviewer_id`);
   if (queues.length === 0) return;
 

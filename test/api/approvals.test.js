@@ -125,4 +125,5 @@ test('the queue is filtered, counted and paged, the longest wait first', async (
   const { nextCursor: cursor } = await admin.get('/approvals', { scope, limit: 2 });
   assert.deepEqual(await idsInQueue(admin, { scope, cursor }), [last.id]);
   assertRefused(await admin.try.get('/approvals', { cursor: 'nonsense' }), 422);
+  assertRefused(await admin.try.get('/approvals', { teamId: first.id }), 404);
 });

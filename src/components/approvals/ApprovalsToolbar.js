@@ -3,6 +3,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useGetWaitingCountQuery } from '../../services/approvals.service';
 import { TeamFilter } from '../teams/TeamFilter';
+import { Scroller } from '../ui/Scroller';
 import { Segmented } from '../ui/Segmented';
 import { Select } from '../ui/Select';
 import { Stack } from '../ui/Stack';
@@ -41,13 +42,15 @@ export function ApprovalsToolbar({ view, filters, onChange }) {
         ]}
         style={wide && styles.views}
       />
-      <Stack row wrap gap="sm">
-        {isAdmin && <Select compact label="Whose" options={SCOPES} {...filter('scope')} />}
-        <Select compact label="Kind" options={KINDS} {...filter('kind')} />
-        {isAdmin && <TeamFilter {...filter('teamId')} />}
-      </Stack>
+      <Scroller horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
+        <Stack row gap="sm">
+          {isAdmin && <Select compact label="Whose" options={SCOPES} {...filter('scope')} />}
+          <Select compact label="Kind" options={KINDS} {...filter('kind')} />
+          {isAdmin && <TeamFilter {...filter('teamId')} />}
+        </Stack>
+      </Scroller>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ views: { minWidth: 260 } });
+const styles = StyleSheet.create({ views: { minWidth: 260 }, filters: { flexGrow: 0 } });

@@ -20,17 +20,24 @@ function explain({ kind, request: { replaces } }, today) {
 }
 
 export function RequestReview({ item }) {
-  const { today } = useMe();
+  const { today, organization } = useMe();
   const { currentData: inFull } = useGetRequestQuery(item.id);
   const { kind, request, unsubmittedWeeks } = item;
   const explanation = explain(item, today);
   const reason = kind === 'cancellation' ? request.cancelReason : request.reason;
+  const mayRetarget = kind !== 'giveBack' && request.kind !== 'wfh' && request.startDate < today;
 
   return (
     <>
       {reason ? <Text tone="soft">“{reason}”</Text> : null}
       {explanation && <Callout tone="neutral">{explanation}</Callout>}
       <BalanceChanges balances={item.balances} />
+      {mayRetarget && organization.timeBankFrom ? (
+        <Text variant="small">
+          Where these days lie in a week that is already approved, its target changes as well, and
+          with it the time bank.
+        </Text>
+      ) : null}
       {unsubmittedWeeks.length > 0 && (
         <Callout
           tone="warning"

@@ -17,20 +17,20 @@ export function useOpenItem(items) {
   const navigation = useNavigation();
   const id = useRoute().params?.item;
   const { wide } = useLayout();
-  const [position, setPosition] = useState(0);
+  const [offer, setOffer] = useState({});
   const [kind, setKind] = useState(null);
 
   // One sick record can be listed twice, as a cancellation and as a give-back.
   const linked = items.filter(each => each.id === id);
   const listed = linked.find(each => each.kind === kind) ?? linked[0];
   const lookup = useGetApprovalsInfiniteQuery({ id }, { skip: !id || Boolean(listed) });
-  const offered = wide ? items[Math.min(position, items.length - 1)] : undefined;
+  const offered = wide && offer ? items.find(each => each.id === offer.id) ?? items[0] : undefined;
   const item = id ? listed ?? itemsOf(lookup.currentData)[0] : offered;
   const key = item && keyOf(item);
   const settledKey = useDebounced(key, DOUBLE_CLICK_MS);
 
-  function leaveFor(nextPosition) {
-    setPosition(nextPosition);
+  function leaveFor(nextOffer) {
+    setOffer(nextOffer);
     navigation.setParams({ item: undefined, kind: undefined });
   }
 
@@ -42,7 +42,7 @@ export function useOpenItem(items) {
       setKind(chosen.kind);
       navigation.setParams({ item: chosen.id });
     },
-    close: () => leaveFor(-1),
-    moveOn: () => leaveFor(Math.max(0, items.indexOf(item))),
+    close: () => leaveFor(null),
+    moveOn: () => leaveFor({ id: items[items.indexOf(item) + 1]?.id }),
   };
 }

@@ -21,7 +21,6 @@ const LOOKS = {
   keptAsLeave: look('Days kept as leave', 'x', 'danger'),
   recounted: look('Days recounted', 'refresh-cw'),
   retargeted: look('Target changed', 'refresh-cw'),
-  cancellationApproved: look('Cancellation approved', 'check', 'success'),
   entryAdded: look('Entry added', 'plus'),
   entryChanged: look('Entry changed', 'edit-3'),
   entryDeleted: look('Entry deleted', 'trash-2'),

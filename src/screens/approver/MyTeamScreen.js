@@ -60,7 +60,6 @@ export default function MyTeamScreen() {
           <Stack row gap="sm">
             <View style={styles.search}>
               <SearchField
-                label="Search by name"
                 maxLength={LIMITS.nameLength}
                 value={filters.search}
                 onChange={change('search')}
