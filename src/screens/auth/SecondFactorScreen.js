@@ -34,6 +34,11 @@ export default function SecondFactorScreen({ navigation, route }) {
   });
   const lockedFor = form.refusal?.retryAfter;
 
+  function askForMail() {
+    form.resetForm();
+    mailCode({ challenge });
+  }
+
   if (!challenge || [form.refusal?.code, mail.error?.code].includes('challenge_expired')) {
     return (
       <AuthPage title="This sign-in has expired" intro="Enter your password again, then a code.">
@@ -56,7 +61,7 @@ export default function SecondFactorScreen({ navigation, route }) {
           icon="mail"
           title={mail.data ? 'E-mail me another code' : 'E-mail me a code'}
           busy={mail.isLoading}
-          onPress={() => mailCode({ challenge })}
+          onPress={askForMail}
         />
         {mail.data && !lockedFor && (
           <Callout tone="success">
