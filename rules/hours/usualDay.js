@@ -1,6 +1,6 @@
 // What a person most likely worked on a date, learnt from their recent entries.
 import { sumOf } from '../amounts.js';
-import { weekdayOf } from '../dates.js';
+import { addDays, weekdayOf } from '../dates.js';
 import { groupBy } from '../lists.js';
 import { inStartOrder, isRunning, measureEntry, refusalOfEntry } from './entries.js';
 import { DAY_MINUTES, minuteOfDay, timeOf } from './times.js';
@@ -11,6 +11,8 @@ const BREAK_MINUTES = 30;
 
 const timesOf = shifts => shifts.map(({ start, end, breakMinutes }) => [start, end, breakMinutes]);
 
+const minutesOf = shifts => sumOf(shifts, shift => measureEntry(shift).minutes);
+
 /** The largest group of items that are alike. Of equally large groups, the first wins. */
 function commonest(items, keyOf) {
   const groups = [...groupBy(items, keyOf).values()];
@@ -18,6 +20,12 @@ function commonest(items, keyOf) {
 }
 
 const commonestDays = days => commonest(days, shifts => timesOf(shifts).join());
+
+/** Finished entries, grouped by date, with the latest date first. */
+function daysWorked(entries) {
+  const finished = inStartOrder(entries).filter(entry => !isRunning(entry));
+  return [...groupBy(finished, entry => entry.date).values()].reverse();
+}
 
 /** A habit on that weekday comes first, then the commonest of the days meant to be as long. */
 function usualShifts(day, week, pastDays) {
@@ -56,14 +64,13 @@ function likelyLocation(day, past) {
  */
 export function usualDayOn(date, week, recentEntries) {
   const day = week[weekdayOf(date) - 1];
-  const past = inStartOrder(recentEntries).filter(each => !isRunning(each) && each.date !== date);
-  const pastDays = [...groupBy(past, entry => entry.date).values()].reverse();
+  const pastDays = daysWorked(recentEntries.filter(entry => entry.date !== date));
   const usual = usualShifts(day, week, pastDays);
 
   const isPartDay = day.dueMinutes > 0 && day.dueMinutes < day.patternMinutes;
-  const fits = usual && !(isPartDay && sumOf(usual, e => measureEntry(e).minutes) > day.dueMinutes);
+  const fits = usual && !(isPartDay && minutesOf(usual) > day.dueMinutes);
   const shifts = fits ? usual : [shiftOfDueHours(day, usual ?? commonestDays(pastDays)[0])];
-  const location = likelyLocation(day, [...past].reverse());
+  const location = likelyLocation(day, pastDays.flat());
   return shifts.map(({ start, end, endsNextDay, breakMinutes }) => ({
     date,
     start,
@@ -73,6 +80,14 @@ export function usualDayOn(date, week, recentEntries) {
     location,
     note: '',
   }));
+}
+
+/** The date of a new entry: today's, or yesterday's for someone who has just come off a night. */
+export function suggestDate(now, knownEntries) {
+  const yesterday = addDays(now.date, -1);
+  const last = commonestDays(daysWorked(knownEntries))[0]?.at(-1);
+  const isLogged = knownEntries.some(entry => entry.date === yesterday && entry.endsNextDay);
+  return last?.endsNextDay && now.time < last.start && !isLogged ? yesterday : now.date;
 }
 
 /** What a new entry opens with: the first usual shift that is still free, or else no times. */

@@ -34,7 +34,7 @@ export async function saveEntry(ctx, id, { memberId, version, ...values }) {
   const around = await entriesAround(ctx, entry);
   const before = around.find(other => other.id === id);
   // The answer to a write may have been lost, so its repeat succeeds even in a week locked since.
-  if (before && isSameEntry(before, entry)) return presentEntry(ctx, before);
+  if (before && isSameEntry(before, entry)) return presentEntry(ctx, before, around);
   if (before) {
     await assertMayChange(ctx, before, version);
   } else {
@@ -56,7 +56,7 @@ export async function saveEntry(ctx, id, { memberId, version, ...values }) {
   });
   if (!after) throw notFound('entry');
   await tellOfEntry(ctx, { before, after });
-  return presentEntry(ctx, after);
+  return presentEntry(ctx, after, around);
 }
 
 export async function deleteEntry(ctx, id, version) {

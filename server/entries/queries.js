@@ -15,10 +15,6 @@ export const entriesOfWeeks = ({ db }, weekIds) =>
     ? []
     : db.all(sql`select ${ENTRY_COLUMNS} from entries e where e.week_id = any(${weekIds})`);
 
-export const entriesOn = ({ db }, memberId, date) =>
-  db.all(sql`
-    select ${ENTRY_COLUMNS} from entries e where e.member_id = ${memberId} and e.date = ${date}`);
-
 /** What a write has to be checked against: the entry itself, its neighbours, a running clock. */
 export const entriesAround = ({ db }, { id, memberId, date }) =>
   db.all(sql`

@@ -18,6 +18,7 @@ create table weeks (
   foreign key (org_id, reviewer_id) references members (org_id, id) deferrable initially deferred
 );
 create index weeks_waiting on weeks (org_id, member_id) where status = 'submitted';
+create index weeks_not_approved on weeks (member_id, monday) where status <> 'approved';
 
 create table entries (
   -- Made by the client, so that a write can be repeated safely.

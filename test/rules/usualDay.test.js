@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { eachDate } from '@awaybook/rules/dates';
-import { fillEmptyDays, suggestEntry, usualDayOn } from '@awaybook/rules/hours/usualDay';
+import {
+  fillEmptyDays,
+  suggestDate,
+  suggestEntry,
+  usualDayOn,
+} from '@awaybook/rules/hours/usualDay';
 import { formatEntry, formatTimes } from '@awaybook/rules/hours/words';
 import { booked, plannedWeek, shift } from './hoursFixtures.js';
 
@@ -51,6 +56,14 @@ describe('the usual day', () => {
 });
 
 describe('a new entry', () => {
+  it('is dated yesterday on the morning after a usual night, until that night is logged', () => {
+    const morning = { date: FRIDAY, time: '06:10' };
+    const nights = lastWeek('22:00', '06:00');
+    assert.equal(suggestDate(morning, nights), '2027-01-14');
+    assert.equal(suggestDate(morning, [...nights, shift('2027-01-14', '22:00', '06:00')]), FRIDAY);
+    assert.equal(suggestDate(morning, EARLY), FRIDAY);
+  });
+
   it('offers a split shift’s parts in turn, and then no times', () => {
     const known = [...lastWeek('05:00', '10:00'), ...lastWeek('14:00', '17:00')];
     const starts = [1, 2, 3].map(() => {

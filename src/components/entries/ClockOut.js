@@ -1,7 +1,7 @@
 import { formatDate } from '@awaybook/rules/format';
 import { minutesOnClock, stopClock, wasLeftRunning } from '@awaybook/rules/hours/clock';
 import { measureEntry, refusalOfEntry } from '@awaybook/rules/hours/entries';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatDuration } from '@awaybook/rules/hours/words';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
@@ -14,11 +14,8 @@ import { Tag } from '../ui/Tag';
 import { showToast } from '../ui/toast';
 import { UNSENT_TAG } from '../weeks/EntryLine';
 
-function formatElapsed(minutes) {
-  if (minutes < 1) return 'Just started';
-  const hours = minutes < 60 ? '' : `${Math.floor(minutes / 60)} h `;
-  return `${hours}${minutes % 60} min so far`;
-}
+const formatElapsed = minutes =>
+  minutes < 1 ? 'Just started' : `${formatDuration(minutes)} so far`;
 
 export function ClockOut({ clock, known }) {
   const dispatch = useDispatch();
@@ -37,7 +34,7 @@ export function ClockOut({ clock, known }) {
       edit(values.end);
     } else {
       await dispatch(saveEntry({ values, entry: clock }));
-      showToast(`Clocked out after ${formatMinutes(measureEntry(values).minutes)}`, {
+      showToast(`Clocked out after ${formatDuration(measureEntry(values).minutes)}`, {
         action: { label: clock.breakMinutes ? 'Edit' : 'Add a break', onPress: () => edit() },
       });
     }

@@ -3,6 +3,7 @@ import { wasLeftRunning } from '@awaybook/rules/hours/clock';
 import { isRunning } from '@awaybook/rules/hours/entries';
 import { useEffect, useState } from 'react';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { deviceNow } from '../../utils/deviceNow';
 import { Button } from '../ui/Button';
@@ -16,6 +17,7 @@ import { useSaveEntry } from './useSaveEntry';
 /** `end` is one to propose, as after a clock-out that could not be saved as it stood. */
 export function EditEntryForm({ entry, end = entry.end, memberId, subtitle }) {
   const { today } = useMe();
+  const { wide } = useLayout();
   const goBack = useGoBack();
   const remove = useDeleteEntry();
   const leftRunning = isRunning(entry) && wasLeftRunning(entry, deviceNow());
@@ -30,6 +32,15 @@ export function EditEntryForm({ entry, end = entry.end, memberId, subtitle }) {
     if (deleted) goBack();
   }, [deleted, goBack]);
 
+  const deleteButton = (
+    <Button
+      variant="danger"
+      icon="trash-2"
+      title="Delete entry"
+      onPress={async () => setDeleted(await remove(entry))}
+    />
+  );
+
   return (
     <FormPage
       title={leftRunning ? 'When did the shift end?' : 'Edit entry'}
@@ -37,14 +48,7 @@ export function EditEntryForm({ entry, end = entry.end, memberId, subtitle }) {
       form={state.form}
       submitLabel="Save"
       keepsDraft={deleted}
-      footer={
-        <Button
-          variant="danger"
-          icon="trash-2"
-          title="Delete entry"
-          onPress={async () => setDeleted(await remove(entry))}
-        />
-      }
+      footer={wide && deleteButton}
     >
       {leftRunning && (
         <Callout tone="warning" icon="clock">
@@ -56,6 +60,7 @@ export function EditEntryForm({ entry, end = entry.end, memberId, subtitle }) {
         <Callout icon="clock">The clock is running. Leave the end empty to keep it going.</Callout>
       )}
       <EntryFields {...state} mayKeepRunning={mayKeepRunning} />
+      {!wide && deleteButton}
     </FormPage>
   );
 }

@@ -1,7 +1,8 @@
 import { formatDate } from '@awaybook/rules/format';
 import { formatTimes } from '@awaybook/rules/hours/words';
-import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useMe } from '../../hooks/useMe';
 import { discardDraft } from '../../store/drafts';
@@ -9,12 +10,20 @@ import { Group } from '../ui/Group';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 
+/** The list holds still behind the dialog in which a draft is being typed. */
+function useSettledDrafts() {
+  const drafts = useDrafts('entry');
+  const [shown, setShown] = useState(drafts);
+  if (useIsFocused() && !shallowEqual(shown, drafts)) setShown(drafts);
+  return shown;
+}
+
 /** Entries that were begun and not saved, to finish or to delete. */
 export function EntryDrafts({ memberId }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { today } = useMe();
-  const drafts = useDrafts('entry').filter(draft => draft.values.memberId === memberId);
+  const drafts = useSettledDrafts().filter(draft => draft.values.memberId === memberId);
   if (drafts.length === 0) return null;
 
   return (

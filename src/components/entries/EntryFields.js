@@ -1,5 +1,6 @@
 import { LOCATION_NAMES } from '@awaybook/rules/hours/words';
 import { reachFrom } from '@awaybook/rules/limits';
+import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../hooks/useMe';
 import { DateField } from '../form/DateField';
 import { NumberField } from '../form/NumberField';
@@ -12,13 +13,16 @@ import { Columns } from '../ui/Columns';
 import { DayMarks } from '../weeks/DayMarks';
 import { EntryFigures } from './EntryFigures';
 
+const TYPING_PAUSE_MS = 400;
 const LOCATIONS = Object.entries(LOCATION_NAMES).map(([value, label]) => ({ value, label }));
 
 /** Takes what useEntryForm gives. */
 export function EntryFields({ form, day, problem, tally, offersNextDay, mayKeepRunning }) {
   const { from, to } = reachFrom(useMe().today);
-  // After a try to save, a problem stands at its field. The switch speaks for itself.
-  const warns = problem && !form.refusal && problem.code !== 'end_not_after_start';
+  // A half-typed time is often wrong, so what it brings up waits for a pause in the typing.
+  const showsSwitch = useDebounced(offersNextDay, TYPING_PAUSE_MS);
+  const speaksForItself = problem?.code === 'end_not_after_start';
+  const warning = useDebounced(speaksForItself ? undefined : problem?.message, TYPING_PAUSE_MS);
   return (
     <>
       <EntryFigures day={day} tally={tally} />
@@ -28,18 +32,19 @@ export function EntryFields({ form, day, problem, tally, offersNextDay, mayKeepR
         <TimeField name="start" label="Start" />
         <TimeField name="end" label="End" clearable={mayKeepRunning} />
       </Columns>
-      {offersNextDay && (
+      {showsSwitch && (
         <SwitchField
           name="endsNextDay"
           label="Ends the next day"
-          hint="For a shift past midnight. It counts for the day it starts."
+          hint="A night counts for the day it starts."
         />
       )}
       <Columns always>
         <NumberField name="breakMinutes" label="Break" unit="min" whole placeholder="0" />
         <SegmentedField name="location" label="Location" options={LOCATIONS} />
       </Columns>
-      {warns ? <Callout tone="warning">{problem.message}</Callout> : null}
+      {/* After a try to save, the problem stands at its field. */}
+      {warning && !form.refusal ? <Callout tone="warning">{warning}</Callout> : null}
       <TextField name="note" label="Note" placeholder="Optional" />
     </>
   );

@@ -1,4 +1,6 @@
+import { isRunning } from '@awaybook/rules/hours/entries';
 import { suggestEntry } from '@awaybook/rules/hours/usualDay';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDraft } from '../../hooks/useDraft';
 import { useDrafts } from '../../hooks/useDrafts';
@@ -10,12 +12,16 @@ import { useEntryForm } from './useEntryForm';
 import { useSaveEntry } from './useSaveEntry';
 
 function DraftedForm({ date, memberId, week, known, subtitle, draftId, onStartAfresh }) {
+  const navigation = useNavigation();
   const draft = useDraft('entry', draftId);
   const [initialValues] = useState(
     () => draft.values ?? { ...suggestEntry(date, week.days, known), memberId },
   );
   const onSave = useSaveEntry({ memberId, draft });
   const state = useEntryForm({ initialValues, memberId, onSave });
+
+  const clock = known.find(entry => isRunning(entry) && entry.date === state.form.values.date);
+  const finishClock = () => navigation.setParams({ id: clock.id, date: clock.date });
 
   function startAfresh() {
     draft.discard();
@@ -28,6 +34,11 @@ function DraftedForm({ date, memberId, week, known, subtitle, draftId, onStartAf
       {draft.values ? (
         <Callout icon="edit-3" action={{ label: 'Start afresh', onPress: startAfresh }}>
           You began this entry earlier and didn’t save it.
+        </Callout>
+      ) : null}
+      {clock ? (
+        <Callout icon="clock" action={{ label: 'Finish that entry', onPress: finishClock }}>
+          The clock has been running since {clock.start} on this day.
         </Callout>
       ) : null}
       <EntryFields {...state} />

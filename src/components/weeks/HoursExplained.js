@@ -16,9 +16,8 @@ function BankRow({ week, change, memberId }) {
   const when = week.status === 'approved' ? 'It has been counted' : 'It counts once approved';
   return (
     <Row
-      title="Time bank"
+      title={underWay ? 'Time bank' : `Time bank: ${formatChange(change, 'hours')}`}
       subtitle={`The whole week’s hours minus its target, saved up for time off. ${when}.`}
-      value={underWay ? null : formatChange(change, 'hours')}
       onPress={week.canEdit ? () => navigation.navigate('TimeBank', { memberId }) : undefined}
     />
   );
@@ -31,16 +30,14 @@ export function HoursExplained({ week, memberId }) {
   return (
     <Group title="How this week counts">
       <Row
-        title="Target"
+        title={week.assumed ? 'Target' : `Target: ${formatMinutes(week.targetMinutes)}`}
         subtitle="The usual working hours, less holidays, leave and sickness."
-        value={week.assumed ? '–' : formatMinutes(week.targetMinutes)}
       />
       <Row
-        title="Overtime"
+        title={`Overtime: ${formatMinutes(week.overtimeMinutes)}`}
         subtitle={`Time above ${dailyHours.join(
           ', later ',
         )} in one day. A short day doesn’t lower it.`}
-        value={formatMinutes(week.overtimeMinutes)}
       />
       {change !== null && <BankRow week={week} change={change} memberId={memberId} />}
     </Group>

@@ -8,6 +8,8 @@ import { UNSENT_TAG } from './EntryLine';
 import { WeekBars } from './WeekBars';
 import { WeekStatus } from './WeekStatus';
 
+const unbroken = words => words.replace(/ /g, '\u00a0');
+
 function progressOf({ entries, assumed, workedMinutes, targetMinutes }) {
   if (assumed) return 'On this device so far';
   if (entries.length === 0) return 'No entries yet';
@@ -23,7 +25,9 @@ export function WeekProgress({ week }) {
       <View style={styles.words}>
         <Text variant="display">
           {formatMinutes(week.workedMinutes)}
-          {!week.assumed && <Text tone="soft"> of {formatMinutes(week.targetMinutes)}</Text>}
+          {!week.assumed && (
+            <Text tone="soft"> {unbroken(`of ${formatMinutes(week.targetMinutes)}`)}</Text>
+          )}
         </Text>
         {week.status === 'draft' ? (
           <Text variant="small">{progressOf(week)}</Text>

@@ -5,7 +5,7 @@ import { useWithdrawWeekMutation } from '../../services/weeks.service';
 import { Callout } from '../ui/Callout';
 import { ReopenWeekSheet } from './ReopenWeekSheet';
 
-const quoted = comment => (comment ? `“${comment}” ` : '');
+const quoted = comment => (comment ? `“${comment}”\n` : '');
 
 function Waiting({ week }) {
   const { isoWeek, memberId, version } = week;

@@ -23,7 +23,10 @@ import { useMe } from '../../hooks/useMe';
 import { useReadEverythingAgain } from '../../hooks/useReadEverythingAgain';
 import { useWeek } from '../../hooks/useWeek';
 
-/** Left out in the current week, which makes it today; else the first day that still lacks hours. */
+// In a narrower window the side column has no room for three figures.
+const OVERVIEW_ASIDE_FROM = 1150;
+
+/** Left to the form in the current week; else the first day that still lacks hours. */
 function dateToLog({ isoWeek, days }, today) {
   if (isoWeek === isoWeekOf(today)) return undefined;
   return (days.find(day => day.targetMinutes && !day.workedMinutes) ?? days[0]).date;
@@ -32,7 +35,7 @@ function dateToLog({ isoWeek, days }, today) {
 /** One's own timesheet or, with `memberId`, that of someone whom one reviews. */
 export default function TimesheetScreen({ navigation, route: { name, params = {} } }) {
   const { member, today } = useMe();
-  const { wide } = useLayout();
+  const { wide, width } = useLayout();
   const isoWeek = isIsoWeek(params.week) ? params.week : isoWeekOf(today);
   const memberId = params.memberId === member.id ? undefined : params.memberId;
   const { query, week, known, ready } = useWeek(isoWeek, memberId);
@@ -55,11 +58,11 @@ export default function TimesheetScreen({ navigation, route: { name, params = {}
     <Columns weights={[5, 3]}>
       <Stack>
         <WeekStanding week={week} />
-        {!wide && renderOverview()}
+        {width < OVERVIEW_ASIDE_FROM && renderOverview()}
         {week.canEdit ? <EditableDays week={week} memberId={memberId} /> : <WeekDays week={week} />}
       </Stack>
       <Stack gap={20}>
-        {wide && renderOverview()}
+        {width >= OVERVIEW_ASIDE_FROM && renderOverview()}
         <HoursExplained week={week} memberId={memberId} />
         <HistoryList history={week.history} />
       </Stack>
