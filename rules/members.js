@@ -5,6 +5,7 @@ import {
   ownApprover,
   signInAddress,
 } from './errors/members.js';
+import { assertNearToday } from './limits.js';
 import { hasRole, isCurrent } from './roles.js';
 
 export const NEW_MEMBER = Object.freeze({
@@ -29,13 +30,14 @@ export function reviseMember(before, changes, today) {
 
   if (before.userId && after.email !== before.email) throw signInAddress(before.name);
   if (after.approverId === after.id) throw ownApprover();
+  if (after.endDate !== before.endDate) assertNearToday({ endDate: after.endDate }, today);
   if (after.startDate && after.endDate && after.endDate < after.startDate) {
     throw leavesBeforeStart(changes.endDate ? 'endDate' : 'startDate');
   }
   return after;
 }
 
-/** The last day of work that a change has just set or brought forward, if it has. */
+/** The last day of work that a change has just set, if it has set one. */
 export function newLastDay(before, after, today) {
   if (before.active && !after.active && isCurrent({ ...after, active: true }, today)) return today;
   return after.endDate !== before.endDate ? after.endDate : null;

@@ -32,11 +32,13 @@ export async function previewInvite(ctx, { code }) {
 }
 
 /** Only an organization that was made by mistake, with nobody else in it, can be left this way. */
-async function giveUpMembership(ctx, { confirmed }) {
+async function giveUpMembership(ctx, invite, { confirmed }) {
   const membership = await claimAccount(ctx);
   if (!membership) return;
   if (membership.orgId !== ctx.org?.id) throw alreadyChanged();
-  if (!(await isSoleMember(ctx, membership))) throw alreadyMember(ctx.org.name);
+  if (membership.orgId === invite.orgId || !(await isSoleMember(ctx, membership))) {
+    throw alreadyMember(ctx.org.name);
+  }
   if (!confirmed) throw unconfirmedDeletion(ctx.org.name);
   await deleteOrganization(ctx, membership.orgId);
 }
@@ -76,7 +78,7 @@ export async function acceptInvite(ctx, { code, deleteMyOrganization }) {
     }
     const locked = { ...ctx, db };
     const invite = await openInvite(locked, code);
-    await giveUpMembership(locked, { confirmed: deleteMyOrganization });
+    await giveUpMembership(locked, invite, { confirmed: deleteMyOrganization });
     return join(locked, invite);
   });
 }

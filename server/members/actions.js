@@ -5,6 +5,7 @@ import { findMember } from '../access/standing.js';
 import { sql } from '../db/sql.js';
 import { dropInvitesTo } from '../invites/queries.js';
 import { announceAbout, announceToEveryone } from '../live/announce.js';
+import { settleUnreviewed } from './followUp.js';
 import { hasOtherAdmin } from './lastAdmin.js';
 import { presentMember } from './queries.js';
 import { saveMembers } from './save.js';
@@ -38,6 +39,7 @@ export async function removeMember(ctx, id) {
   await db.run(sql`update members set approver_id = null where approver_id = ${id}`);
   await db.run(sql`update teams set lead_id = null where lead_id = ${id}`);
   await dropInvitesTo(ctx, [member.email]);
+  await settleUnreviewed(ctx);
   await announceToEveryone(ctx, ['members', 'teams', 'approvals', 'deputies', 'reports']);
   await announceAbout(ctx, [id], ['me', 'invites']);
 }

@@ -79,6 +79,16 @@ test('a later start date recounts leave before it, and nobody leaves before they
   );
 });
 
+test('a leaving date must lie within ten years, while a start date need not', async () => {
+  const { admin } = await createOrganization(server);
+  const { id } = await admin.post('/members', { name: 'Dora', startDate: '1985-09-01' });
+  assertRefused(
+    await admin.try.patch(`/members/${id}`, { endDate: '2037-01-16' }),
+    422,
+    /10 years/,
+  );
+});
+
 test('when an approver goes, what waited for them moves on or takes effect', async () => {
   const { admin, ben, join, ask, leave } = await createBakery(server);
   const lena = await join('Lena Lead', { role: 'approver' });
