@@ -48,7 +48,9 @@ export function StillSickSheet({ request, onClose }) {
         value={expectedEndDate}
         onChange={date => form.setFieldValue('expectedEndDate', date)}
       />
-      {!expectedEndDate && <Text variant="small">{NO_END_HINT}</Text>}
+      <Text variant="small">
+        {expectedEndDate ? 'Later days count as sick only if you move this again.' : NO_END_HINT}
+      </Text>
     </FormSheet>
   );
 }
