@@ -1,4 +1,4 @@
-// Suggestions from date-holidays, whose data is under CC BY-SA 3.0. It misses one-off days and
+// Suggestions from date-holidays, whose data is under CC BY-SA 4.0. It misses one-off days and
 // types some real holidays as bank or school ones, so an admin always ticks what is added.
 import { addDays, yearOf } from '@awaybook/rules/dates';
 import { invalidField } from '@awaybook/rules/errors/general';

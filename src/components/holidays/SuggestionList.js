@@ -31,7 +31,7 @@ export function SuggestionList({ days, onTick }) {
       )}
       <Text variant="caption">
         Check these against an official list: one-off days can be missing. From the date-holidays
-        project, CC BY-SA 3.0.
+        project, CC BY-SA 4.0.
       </Text>
     </Stack>
   );
