@@ -5,12 +5,9 @@ import { groupBy } from '@awaybook/rules/lists';
 import { reportFileName } from '@awaybook/rules/reports/files';
 import { workWeekOn } from '@awaybook/rules/schedule';
 import { Download } from '../http/route.js';
-import { loadSchedules } from '../schedules/schedules.js';
 import { csvHeader, csvRows } from './csv.js';
-import { payrollEntries } from './queries.js';
-import { inBatches, peopleInScope } from './scope.js';
-
-const PERSON_DAYS_AT_ONCE = 1000;
+import { payrollOfEach } from './queries.js';
+import { scopeOf } from './scope.js';
 
 // Hours are rounded line by line, so the exact minutes stand beside them to be added up.
 const COLUMNS = [
@@ -37,27 +34,17 @@ const withDailyOvertime = (entries, schedule) =>
     withOvertime(ofDate, workWeekOn(schedule, date).dailyMinutes),
   );
 
-/** Holds no database connection between batches, so a slow download keeps nobody waiting. */
-async function* payrollText(ctx, people, range) {
+async function* payrollText(ctx, { range, memberIds, people, schedules }) {
   const isoWeeks = new Map(eachDate(range.from, range.to).map(date => [date, isoWeekOf(date)]));
   yield csvHeader(COLUMNS);
-  for (const { batch, scope } of inBatches(people, range, PERSON_DAYS_AT_ONCE)) {
-    const [entries, schedules] = await Promise.all([
-      payrollEntries(ctx, scope),
-      loadSchedules(ctx, scope),
-    ]);
-    const linesOf = person =>
-      withDailyOvertime(entries.get(person.memberId) ?? [], schedules.get(person.memberId)).map(
-        entry => ({ person, entry, isoWeek: isoWeeks.get(entry.date) }),
-      );
-    yield csvRows(COLUMNS, batch.flatMap(linesOf));
+  for await (const { id, entries } of payrollOfEach(ctx, memberIds, range)) {
+    const toLine = entry => ({ person: people.get(id), entry, isoWeek: isoWeeks.get(entry.date) });
+    yield csvRows(COLUMNS, withDailyOvertime(entries, schedules.get(id)).map(toLine));
   }
 }
 
+/** Sent as it is read, since years of a large organization's entries would not fit in memory. */
 export async function payrollFile(ctx, query) {
-  const people = await peopleInScope(ctx, query);
-  return new Download({
-    name: reportFileName('payroll', query),
-    content: payrollText(ctx, people, query),
-  });
+  const scope = await scopeOf(ctx, query);
+  return new Download({ name: reportFileName('payroll', query), content: payrollText(ctx, scope) });
 }

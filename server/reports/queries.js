@@ -1,12 +1,21 @@
-import { eachDate, mondayOf } from '@awaybook/rules/dates';
-import { groupBy, indexById } from '@awaybook/rules/lists';
+import { APPROVED_STATUSES } from '@awaybook/rules/coverage';
+import { countDates, eachDate, mondayOf } from '@awaybook/rules/dates';
+import { REPORT_DEADLINE_MS } from '@awaybook/rules/reports/files';
 import { managedMemberIds } from '../access/routing.js';
 import { sql, when } from '../db/sql.js';
+import { cursorReader } from './cursor.js';
+
+// Payroll files go at the pace of their download, so they queue apart from reports.
+const readReportRows = cursorReader({ atOnce: 2, deadlineMs: REPORT_DEADLINE_MS });
+const readPayrollRows = cursorReader({ atOnce: 2, deadlineMs: REPORT_DEADLINE_MS });
+
+/** How many people to fetch at a time: few enough that other requests get a turn in between. */
+const peopleFor = (personDays, { from, to }) => Math.ceil(personDays / countDates(from, to));
 
 /** Everyone whom the caller may report on, by name, and whether they were employed in the range. */
 export const peopleToReportOn = (ctx, { from, to, teamId }) =>
   ctx.db.all(sql`
-    select m.id as member_id, m.name, m.email, t.name as team,
+    select m.id, m.name, m.email, t.name as team,
       (m.start_date > ${to} or least(m.end_date, m.deactivated_on) < ${from}) is not true as employed
     from members m left join teams t on t.id = m.team_id
     where m.org_id = ${ctx.org.id} and m.id in ${managedMemberIds(ctx)}
@@ -14,51 +23,54 @@ export const peopleToReportOn = (ctx, { from, to, teamId }) =>
     order by lower(m.name), m.id`);
 
 /**
- * Makes a reader of members' finished entries in a range: [{ date, minutes, atHome, approved }]
- * by member id. They travel as three arrays a member, straight from the index, which is several
- * times faster than a row each.
+ * Each member's approved records and finished entries in the range, from one snapshot. Entries
+ * travel as three arrays, straight from the index, which is several times faster than a row each.
  */
-export function workReader({ db }, { from, to }) {
+export async function* workOfEach({ pool }, memberIds, { from, to }) {
   const dates = eachDate(from, to);
   const mondays = dates.map(mondayOf);
+  const query = sql`
+    select m.id, worked.*,
+      (select json_agg(monday) from weeks where member_id = m.id and status <> 'approved'
+        and monday between ${mondays[0]} and ${to}) as "openMondays",
+      (select json_agg(record) from (
+        select leave_type_id as "leaveTypeId", kind, status, start_date as "startDate",
+          end_date as "endDate", expected_end_date as "expectedEndDate", start_half as "startHalf",
+          end_half as "endHalf", nullif(given_back, '{}') as "givenBack"
+        from requests where member_id = m.id and reach >= ${from} and start_date <= ${to}
+          and status = any(${APPROVED_STATUSES})) as record) as records
+    from unnest(${memberIds}::uuid[]) with ordinality as m (id, place), lateral (
+      select to_json(array_agg(date - ${from}::date)) as days,
+        to_json(array_agg(minutes)) as minutes, to_json(array_agg(location = 'home')) as "atHome"
+      from (
+        select date, minutes, location from entries
+        where member_id = m.id and date between ${from} and ${to} and minutes > 0 order by date
+      ) as finished
+    ) as worked
+    order by m.place`;
 
-  function unpack({ days, minutes, atHome, openMondays }) {
-    const open = new Set(openMondays);
-    return (days ?? []).map((day, index) => ({
+  for await (const row of readReportRows(pool, query, peopleFor(20_000, { from, to }))) {
+    const open = new Set(row.openMondays);
+    const entries = row.days?.map((day, index) => ({
       date: dates[day],
-      minutes: minutes[index],
-      atHome: atHome[index],
+      minutes: row.minutes[index],
+      atHome: row.atHome[index],
       approved: !open.has(mondays[day]),
     }));
+    yield { id: row.id, records: row.records ?? [], entries: entries ?? [] };
   }
-
-  return async memberIds => {
-    const rows = await db.all(sql`
-      select m.id, worked.*,
-        (select json_agg(monday) from weeks where member_id = m.id and status <> 'approved'
-          and monday between ${mondays[0]} and ${to}) as open_mondays
-      from unnest(${memberIds}::uuid[]) as m (id), lateral (
-        select to_json(array_agg(date - ${from}::date)) as days,
-          to_json(array_agg(minutes)) as minutes, to_json(array_agg(location = 'home')) as at_home
-        from (
-          select date, minutes, location from entries
-          where member_id = m.id and date between ${from} and ${to} and minutes > 0 order by date
-        ) as finished
-      ) as worked`);
-    // Unpacked one member at a time, so that the entries are short-lived and cheap to collect.
-    const packed = indexById(rows);
-    return memberId => unpack(packed.get(memberId));
-  };
 }
 
-/** Members' finished entries in full, each with its week's status, by member id. */
-export async function payrollEntries({ db }, { memberIds, from, to }) {
-  const entries = await db.all(sql`
-    select e.id, e.member_id, e.date, e.start_time as start, e.end_time as end, e.ends_next_day,
-      e.break_minutes, e.minutes, e.location, e.note,
-      (select status from weeks where id = e.week_id) as week_status
-    from entries e
-    where e.member_id = any(${memberIds}) and e.date between ${from} and ${to} and e.minutes > 0
-    order by e.member_id, e.date`);
-  return groupBy(entries, entry => entry.memberId);
+/** Each member's finished entries in full, with their weeks' statuses, from one snapshot. */
+export function payrollOfEach({ pool }, memberIds, { from, to }) {
+  const query = sql`
+    select m.id, (select coalesce(json_agg(entry), '[]') from (
+      select date, left(start_time::text, 5) as start, left(end_time::text, 5) as end,
+        ends_next_day as "endsNextDay", break_minutes as "breakMinutes", minutes, location, note,
+        (select status from weeks where id = week_id) as "weekStatus"
+      from entries where member_id = m.id and date between ${from} and ${to} and minutes > 0
+      order by date) as entry) as entries
+    from unnest(${memberIds}::uuid[]) with ordinality as m (id, place)
+    order by m.place`;
+  return readPayrollRows(pool, query, peopleFor(300, { from, to }));
 }
