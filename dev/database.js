@@ -61,9 +61,9 @@ export async function createDevelopmentDatabaseIfMissing() {
   });
 }
 
-/** An empty database with a name of its own, to be dropped after use. */
-export async function createScratchDatabase(purpose) {
+/** A database with a name of its own, to be dropped after use. */
+export async function createScratchDatabase(purpose, template = 'template1') {
   const name = `awaybook_${purpose}_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} template ${template}`);
   return { name, url: urlOf(name), drop: () => administer(`drop database ${name} with (force)`) };
 }

@@ -24,6 +24,12 @@ const TYPE_NAMES = {
   lieu: 'Time off in lieu',
 };
 
+export async function typeIdsOf(member) {
+  const { items } = await member.get('/leave-types');
+  const idOf = name => items.find(type => type.name === name).id;
+  return Object.fromEntries(Object.entries(TYPE_NAMES).map(([key, name]) => [key, idOf(name)]));
+}
+
 /**
  * An organization made through the API: { admin, types, join }. Each person is an API client whose
  * `id` is their member id, and `types` holds the ids of the starting leave types.
@@ -40,14 +46,8 @@ export async function createOrganization(
     dailyHours: 8,
     ...settings,
   });
-  const [me, { items }] = await Promise.all([founder.get('/me'), founder.get('/leave-types')]);
+  const [me, types] = await Promise.all([founder.get('/me'), typeIdsOf(founder)]);
   const admin = { ...founder, id: me.member.id };
-  const types = Object.fromEntries(
-    Object.entries(TYPE_NAMES).map(([key, name]) => [
-      key,
-      items.find(type => type.name === name).id,
-    ]),
-  );
   if (allowance)
     await admin.patch(`/leave-types/${types.annual}`, { yearlyAllowanceDays: allowance });
 

@@ -1,9 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { apiClient } from '../../dev/apiClient.js';
 import { TEST_SECRET_KEY } from './server.js';
 import { waitFor } from './waitFor.js';
+
+const START_ARGUMENTS = JSON.parse(readFileSync('package.json')).scripts.start.split(' ').slice(1);
 
 export async function freePort() {
   const probe = createServer();
@@ -17,7 +20,7 @@ export async function freePort() {
 export async function startServerProcess(database, { port, env } = {}) {
   const ownPort = port ?? (await freePort());
   const url = `http://127.0.0.1:${ownPort}`;
-  const child = spawn(process.execPath, ['server/main.js'], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
@@ -39,6 +42,7 @@ export async function startServerProcess(database, { port, env } = {}) {
   return {
     url,
     port: ownPort,
+    pid: child.pid,
     anonymous: apiClient(url),
     output: () => output,
     /** Gives the exit code. */
