@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useGetWaitingCountQuery } from '../../services/approvals.service';
+import { makeStyles } from '../../theme/makeStyles';
 import { TeamFilter } from '../teams/TeamFilter';
 import { Scroller } from '../ui/Scroller';
 import { Segmented } from '../ui/Segmented';
@@ -22,6 +22,7 @@ const SCOPES = [
 ];
 
 export function ApprovalsToolbar({ view, filters, onChange }) {
+  const styles = useStyles();
   const { wide } = useLayout();
   const { isAdmin } = useMe();
   const { data: waiting } = useGetWaitingCountQuery(filters);
@@ -43,7 +44,7 @@ export function ApprovalsToolbar({ view, filters, onChange }) {
         style={wide && styles.views}
       />
       <Scroller horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
-        <Stack row gap="sm">
+        <Stack row gap="sm" style={styles.chips}>
           {isAdmin && <Select compact label="Whose" options={SCOPES} {...filter('scope')} />}
           <Select compact label="Kind" options={KINDS} {...filter('kind')} />
           {isAdmin && <TeamFilter {...filter('teamId')} />}
@@ -53,4 +54,9 @@ export function ApprovalsToolbar({ view, filters, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ views: { minWidth: 260 }, filters: { flexGrow: 0 } });
+const useStyles = makeStyles(({ space }) => ({
+  views: { minWidth: 260 },
+  // Filters that do not fit slide under the screen's edge, not under the page's margin.
+  filters: { flexGrow: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
+  chips: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+}));
