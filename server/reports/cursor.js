@@ -1,5 +1,6 @@
 import { finished, PassThrough } from 'node:stream';
 import QueryStream from 'pg-query-stream';
+import { rethrowOutage } from '../db/database.js';
 
 /** Lets `places` callers in at a time, in order of arrival. */
 function createGate(places) {
@@ -38,6 +39,8 @@ export function cursorReader({ atOnce, deadlineMs }) {
       rows = openCursor(client, query, { batchSize, signal: AbortSignal.timeout(deadlineMs) });
       // On the stream, since a stalled download never resumes this function.
       yield* rows.once('close', gate.leave);
+    } catch (error) {
+      rethrowOutage(error);
     } finally {
       if (!rows) gate.leave();
     }
