@@ -58,6 +58,7 @@ function settleYear(ledger, type, year, carried) {
   const expiring = unspent - expired;
   const atYearEnd = toHundredths(terms.remaining - expiring);
   const accruesMonthly = policyFor(type, year).accrual === 'monthly';
+  const releases = accruesMonthly ? monthlyReleases(days, range, ledger.member) : null;
   return {
     leaveTypeId: type.id,
     unit: 'days',
@@ -70,7 +71,8 @@ function settleYear(ledger, type, year, carried) {
     expiring,
     atYearEnd,
     carriesOn: Math.max(0, Math.min(atYearEnd, carryCapOf(ledger, type, year))),
-    releases: accruesMonthly ? monthlyReleases(days, range, ledger.member) : null,
+    releases,
+    released: releases ? totalOf(releases.filter(({ date }) => date <= ledger.today)) : days,
     ...terms,
   };
 }
@@ -83,6 +85,7 @@ function settleYear(ledger, type, year, carried) {
  *   atYearEnd   `remaining` without those
  *   carriesOn   the part of that which moves to the next year
  *   releases    with monthly accrual, when each part of the allowance can first be taken
+ *   released    how much of the allowance that is by today
  */
 export const balancesOver = (ledger, type, firstYear, lastYear) =>
   compareBalances([ledger], type, firstYear, lastYear)[0];

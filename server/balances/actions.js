@@ -13,6 +13,7 @@ import { memberToActFor } from '../access/standing.js';
 import { typeAmong, typesWithPolicies } from '../leaveTypes/queries.js';
 import { announceAbout } from '../live/announce.js';
 import { notify } from '../notices/send.js';
+import { balanceNotice } from './notices.js';
 import { findAdjustment, saveAdjustments, saveAllowances } from './store.js';
 import { chosenLeaveYear } from './years.js';
 
@@ -25,15 +26,8 @@ async function memberAndType(ctx, memberId, leaveTypeId) {
 }
 
 function tellOfChange(ctx, { member, type, year, detail }) {
-  // The link is mailed, so it must not point at a private type.
   const statement = usesTimeBank(type) ? '/time-bank' : `/balances/${type.id}?year=${year}`;
-  const notice = {
-    memberId: member.id,
-    kind: 'balance',
-    text: `${ctx.member.name} changed one of your balances`,
-    detail,
-    path: type.private ? '/' : statement,
-  };
+  const notice = balanceNotice(ctx, member.id, { detail, path: type.private ? '/' : statement });
   return Promise.all([
     notify(ctx, [notice]),
     announceAbout(ctx, [member.id], ['balances', 'approvals']),

@@ -8,9 +8,11 @@ import { timeBankOf } from '@awaybook/rules/balances/timeBank';
 import { formatAmount } from '@awaybook/rules/format';
 import { groupBy } from '@awaybook/rules/lists';
 import { loadLedgers } from '../balances/ledgers.js';
+import { balanceNotice } from '../balances/notices.js';
 import { saveAdjustments, saveAllowances } from '../balances/store.js';
 import { chosenLeaveYear } from '../balances/years.js';
 import { announceToEveryone } from '../live/announce.js';
+import { notify } from '../notices/send.js';
 import { allowancesOf, openingsOf } from './queries.js';
 
 /** A figure equal to the type's makes no personal allowance, so that a later rise reaches everyone. */
@@ -78,6 +80,9 @@ function inBatches(people) {
   ).values();
 }
 
+export const changesBalances = ({ allowances, openings }) =>
+  allowances.length + openings.length > 0;
+
 /** Comes after the members are saved, since an opening depends on start date and allowance. */
 export async function saveBalances(ctx, people) {
   const year = chosenLeaveYear(ctx);
@@ -96,5 +101,11 @@ export async function saveBalances(ctx, people) {
     );
     await saveAdjustments(ctx, adjustments);
   }
+  const signingIn = people.filter(person => person.after.userId && changesBalances(person));
+  const detail = 'It was brought in from a spreadsheet.';
+  await notify(
+    ctx,
+    signingIn.map(({ after }) => balanceNotice(ctx, after.id, { detail })),
+  );
   await announceToEveryone(ctx, ['balances', 'leaveTypes']);
 }

@@ -1,3 +1,4 @@
+import { changesBalances } from './balances.js';
 import { changesMember } from './planMembers.js';
 
 const EXAMPLE_LENGTH = 60;
@@ -18,10 +19,10 @@ export const presentColumns = ({ rows }, columns, fields) => ({
 });
 
 function outcomeOf(person) {
-  const { problems, before, allowances, openings } = person;
+  const { problems, before } = person;
   if (problems.length > 0) return 'problem';
   if (!before) return 'added';
-  return changesMember(person) || allowances.length + openings.length > 0 ? 'updated' : 'unchanged';
+  return changesMember(person) || changesBalances(person) ? 'updated' : 'unchanged';
 }
 
 const presentPerson = person => ({

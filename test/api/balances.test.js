@@ -77,6 +77,15 @@ test('a change of policy rewrites neither last year nor the days carried from it
   assertHas(await annual(2028), { allowance: 25, carriedOver: 0 });
 });
 
+test('days given back for last year’s sickness are carried over', async () => {
+  const { admin, book, reportSick, annual } = await withFiveCarried();
+  await book('2026-12-01', '2026-12-28');
+  const { id } = await reportSick('2026-12-02', { endDate: '2026-12-03' });
+  assert.equal((await annual()).carriedOver, 0);
+  await admin.post(`/requests/${id}/give-back`, { accept: true });
+  assert.equal((await annual()).carriedOver, 2);
+});
+
 test('of 28 days, starting on 1 June gives 16.5 and leaving on it 11.7', async () => {
   const { admin, ben, annual } = await bakeryWith({ yearlyAllowanceDays: 28 });
   await admin.patch(`/members/${ben.id}`, { startDate: '2027-06-01' });

@@ -5,6 +5,7 @@ import { assertHas } from '../support/assertHas.js';
 import { balanceFor } from '../support/balances.js';
 import { createBakery } from '../support/requests.js';
 import { csv, problemsIn } from '../support/spreadsheets.js';
+import { textsInInbox } from '../support/team.js';
 
 const server = serverForThisFile();
 
@@ -139,6 +140,7 @@ test('“Annual leave left” makes today’s balance that figure, once', async 
     adjusted: -13.5,
     remaining: 12.5,
   });
+  assert.equal((await textsInInbox(ben)).at(-1), 'Ada Baker changed one of your balances');
 
   await book('2027-03-01');
   assert.match((await bringIn(...lines)).rows[0].notes[0], /not applied again/);

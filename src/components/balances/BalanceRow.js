@@ -19,7 +19,7 @@ export const headlineOf = balance =>
     : `${formatDays(balance.remaining)} left`;
 
 function summaryOf(balance) {
-  const { remaining, used, pending, unit } = balance;
+  const { remaining, used, pending, unit, allowance, released } = balance;
   if (isTimeBank(balance)) {
     if (pending) return `After ${formatAmount(pending, unit)} of time off that is waiting`;
     return remaining < 0 ? 'Hours to make up' : 'Extra hours to take as time off';
@@ -28,6 +28,7 @@ function summaryOf(balance) {
   if (!total && !used && !pending) return 'No allowance yet';
   return [
     `${formatNumber(total)} in all`,
+    released < allowance && `${formatNumber(allowance - released)} still to build up`,
     used && `${formatNumber(used)} approved`,
     pending && `${formatNumber(pending)} waiting`,
   ]

@@ -31,24 +31,26 @@ export function BalanceSum({ balance }) {
         {isTimeBank(balance) && ' in the bank'}
       </Text>
       {!isTimeBank(balance) && <BalanceBar balance={balance} />}
-      <View style={[styles.terms, wide && styles.roomy]}>
-        {terms.map(({ label, amount }, index) => {
-          const signed = amount > 0 && (index > 0 || isTimeBank(balance));
-          const figure = `${signed ? '+' : ''}${formatNumber(amount)}`;
-          return (
-            <View
-              key={label}
-              accessible
-              role="group"
-              aria-label={`${label}: ${figure}`}
-              style={!wide && styles.third}
-            >
-              <Text variant="title">{figure}</Text>
-              <Text variant="small">{label}</Text>
-            </View>
-          );
-        })}
-      </View>
+      {terms.length > 1 && (
+        <View style={[styles.terms, wide && styles.roomy]}>
+          {terms.map(({ label, amount }, index) => {
+            const signed = amount > 0 && (index > 0 || isTimeBank(balance));
+            const figure = `${signed ? '+' : ''}${formatNumber(amount)}`;
+            return (
+              <View
+                key={label}
+                accessible
+                role="group"
+                aria-label={`${label}: ${figure}`}
+                style={!wide && styles.third}
+              >
+                <Text variant="title">{figure}</Text>
+                <Text variant="small">{label}</Text>
+              </View>
+            );
+          })}
+        </View>
+      )}
     </Card>
   );
 }

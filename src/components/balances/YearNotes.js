@@ -1,17 +1,17 @@
 import { leaveYearName } from '@awaybook/rules/balances/leaveYears';
-import { totalOf } from '@awaybook/rules/balances/statement';
 import { describePolicy } from '@awaybook/rules/balances/wording';
 import { formatDate, formatDays, formatNumber } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
 import { Group } from '../ui/Group';
 import { Row } from '../ui/Row';
 
-function describeReleases({ releases, allowance }, today) {
-  const soFar = totalOf(releases.filter(({ date }) => date <= today));
+function describeReleases({ releases, released, allowance }, today) {
   const next = releases.find(({ date }) => date > today);
   if (!next) return `All ${formatDays(allowance)} have built up.`;
   return (
-    `${formatNumber(soFar)} of ${formatDays(allowance)} so far, and ${formatNumber(next.amount)} ` +
+    `${formatNumber(released)} of ${formatDays(allowance)} so far, and ${formatNumber(
+      next.amount,
+    )} ` +
     `more on ${formatDate(next.date, today)}. Leave can be booked ahead, for dates by which ` +
     'its days will be there.'
   );

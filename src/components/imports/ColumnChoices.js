@@ -19,7 +19,7 @@ export function ColumnChoices({ preview: { columns, fields }, onChange, disabled
         {columns.map(({ index, heading, field, example }) => {
           const title = heading || `Column ${index + 1}`;
           return (
-            <View key={index} style={[styles.column, wide && styles.quarter]}>
+            <View key={index} style={[styles.column, wide && styles.beside]}>
               <Text variant="label" lines={1}>
                 {title}
                 <Text variant="caption">{`  ${example ?? 'empty'}`}</Text>
@@ -42,6 +42,6 @@ export function ColumnChoices({ preview: { columns, fields }, onChange, disabled
 
 const useStyles = makeStyles(({ space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.sm },
-  column: { width: '50%', padding: space.sm, gap: space.xs },
-  quarter: { width: '25%' },
+  column: { width: '100%', padding: space.sm, gap: space.xs },
+  beside: { width: '25%', minWidth: 200 },
 }));

@@ -1,5 +1,8 @@
 import { formatAs, formatNumber } from '@awaybook/rules/format';
 import { ROLE_NAMES } from '@awaybook/rules/roles';
+import { useLayout } from '../../hooks/useLayout';
+import { Group } from '../ui/Group';
+import { Row } from '../ui/Row';
 import { Status } from '../ui/Status';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
@@ -12,19 +15,24 @@ const OUTCOMES = {
   problem: { label: 'Problem', tone: 'danger' },
 };
 
-const personOf = ({ name, email, notes }) => (
+const notesOf = ({ notes }) =>
+  notes.map(note => (
+    <Text key={note} variant="caption" tone="info">
+      {note}
+    </Text>
+  ));
+
+const outcomeOf = ({ outcome }) => <Status {...OUTCOMES[outcome]} />;
+
+const personOf = row => (
   <>
-    <Text variant="strong">{name ?? '–'}</Text>
-    {email ? (
+    <Text variant="strong">{row.name ?? '–'}</Text>
+    {row.email ? (
       <Text variant="small" lines={1}>
-        {email}
+        {row.email}
       </Text>
     ) : null}
-    {notes.map(note => (
-      <Text key={note} variant="caption" tone="info">
-        {note}
-      </Text>
-    ))}
+    {notesOf(row)}
   </>
 );
 
@@ -36,40 +44,61 @@ const DETAILS = {
 };
 const AMOUNT = { width: 84, align: 'right', show: formatNumber };
 
-function tableColumns({ columns, fields }) {
-  const details = fields
+/** A table column for each field that the file has, name and e-mail aside. */
+const detailsOf = ({ columns, fields }) =>
+  fields
     .filter(({ key, sets }) => (sets || DETAILS[key]) && columns.some(({ field }) => field === key))
     .map(({ key, label }) => {
       const { show, ...size } = DETAILS[key] ?? AMOUNT;
       return { key, title: label, ...size, render: row => (key in row ? show(row[key]) : '–') };
     });
-  return [
+
+function PeopleTable({ rows, details }) {
+  const columns = [
     { key: 'row', title: 'Row', width: 56 },
     { key: 'name', title: 'Person', flex: 5, render: personOf },
     ...details,
-    {
-      key: 'outcome',
-      title: 'Result',
-      width: 104,
-      align: 'right',
-      render: row => <Status {...OUTCOMES[row.outcome]} />,
-    },
+    { key: 'outcome', title: 'Result', width: 104, align: 'right', render: outcomeOf },
   ];
+  return (
+    <Table
+      label="People"
+      columns={columns}
+      rows={rows}
+      keyOf={row => row.row}
+      minWidth={columns.length * 104}
+    />
+  );
+}
+
+function PeopleList({ rows, details }) {
+  return (
+    <Group>
+      {rows.map(row => (
+        <Row
+          key={row.row}
+          title={row.name ?? `Row ${row.row}`}
+          subtitle={row.email}
+          right={outcomeOf(row)}
+        >
+          <Text variant="caption">
+            {details
+              .filter(({ key }) => key in row)
+              .map(({ title, render }) => `${title}: ${render(row)}`)
+              .join('\n')}
+          </Text>
+          {notesOf(row)}
+        </Row>
+      ))}
+    </Group>
+  );
 }
 
 export function PeoplePreview({ preview }) {
-  const columns = tableColumns(preview);
+  const People = useLayout().wide ? PeopleTable : PeopleList;
   return (
     <InPages title="People" items={preview.rows} size={25}>
-      {rows => (
-        <Table
-          label="People"
-          columns={columns}
-          rows={rows}
-          keyOf={row => row.row}
-          minWidth={columns.length * 104}
-        />
-      )}
+      {rows => <People rows={rows} details={detailsOf(preview)} />}
     </InPages>
   );
 }

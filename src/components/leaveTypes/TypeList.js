@@ -46,19 +46,19 @@ const nameOf = ({ name, color }) => (
 );
 
 const columnsFor = startMonth => [
-  { key: 'name', title: 'Type', flex: 3, render: nameOf },
+  { key: 'name', title: 'Type', flex: 4, render: nameOf },
   { key: 'limit', title: 'Limit', flex: 3, render: limitOf },
   { key: 'carry', title: 'Carry-over', flex: 3, render: type => carryOverOf(type, startMonth) },
   {
     key: 'approval',
     title: 'Approval',
-    flex: 2,
+    width: 100,
     render: type => (type.requiresApproval ? 'Needed' : 'Not needed'),
   },
   {
     key: 'privacy',
     title: 'Colleagues see',
-    flex: 2,
+    width: 116,
     render: type => (type.private ? 'Only “Absent”' : 'The type'),
   },
   { key: 'open', width: 34, render: () => <Icon name="chevron-right" tone="faint" /> },
