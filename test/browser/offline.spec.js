@@ -93,10 +93,10 @@ test(
     await expect(shown(second, 'No entries yet')).toBeVisible();
 
     await cutOffServer(context);
-    await Promise.all([
-      logDay(first, 'First tab', '2027-01-11'),
-      logDay(second, 'Second tab', '2027-01-12'),
-    ]);
+    await second.bringToFront();
+    await logDay(second, 'Second tab', '2027-01-12');
+    await first.bringToFront();
+    await logDay(first, 'First tab', '2027-01-11');
     await expect(shown(second, 'First tab')).toBeVisible();
     await expect(shown(first, 'Second tab')).toBeVisible();
 

@@ -44,11 +44,11 @@ export default function HomeScreen() {
           <WaitingApprovals />
           <SetupList />
           <WeekSummary />
-          <WaitingRequests />
         </Stack>
         <Stack gap="xl">
           <BalanceList />
           <ExpiryWarnings />
+          <WaitingRequests />
           <AwayToday />
         </Stack>
       </Columns>

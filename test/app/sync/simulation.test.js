@@ -29,11 +29,14 @@ const ACTS = {
     const entry = pick(await device.entries(story.isoWeek));
     if (!entry) return;
     await device.delete(entry);
-    story.deleted.push(entry.note);
+    story.deleted.push(entry);
   },
-  applyAgain({ device, pick }) {
+  async applyAgain({ device, story, pick }) {
     const change = pick(device.refused());
-    return change && device.dispatch(applyAgain(change));
+    if (!change) return;
+    await device.dispatch(applyAgain(change));
+    // The person has chosen their version over the one shown beside it.
+    story.rewritten.push(change.refusal.current?.note);
   },
   send: ({ device, story }) => Promise.race([device.send(), story.network.holdsAnAnswer()]),
   restart: ({ device }) => device.restart(),
@@ -70,6 +73,8 @@ async function play(story, script) {
   }
 }
 
+const notesOf = entries => entries.map(entry => entry.note);
+
 async function expectAgreement({ person, isoWeek, devices, typed, rewritten, deleted }) {
   const saved = await entriesOnServer(person, isoWeek);
   for (const device of devices) {
@@ -77,13 +82,16 @@ async function expectAgreement({ person, isoWeek, devices, typed, rewritten, del
     expect(await device.entries(isoWeek)).toEqual(saved);
   }
 
-  const onServer = saved.map(entry => entry.note);
-  const refused = devices.flatMap(device => device.refused()).map(change => change.values.note);
-  const accountedFor = [...onServer, ...refused, ...rewritten, ...deleted];
+  const refused = devices.flatMap(device => device.refused());
+  const onServer = notesOf(saved);
+  const needAttention = notesOf(refused.map(change => change.values));
+  const accountedFor = [...onServer, ...needAttention, ...rewritten, ...notesOf(deleted)];
+  const isOnServer = ({ id }) => saved.some(entry => entry.id === id);
+  const ownerWasTold = ({ id }) => refused.some(change => change.deletes && change.entryId === id);
   expect({
     lost: typed.filter(note => !accountedFor.includes(note)),
     doubled: onServer.filter((note, index) => onServer.indexOf(note) !== index),
-    revived: deleted.filter(note => onServer.includes(note) && !refused.includes(note)),
+    revived: deleted.filter(entry => isOnServer(entry) && !ownerWasTold(entry)),
   }).toEqual({ lost: [], doubled: [], revived: [] });
 }
 
