@@ -9,7 +9,7 @@ export class DatabaseUnreachable extends Error {
 // Connection faults, exhausted resources, shutdowns, and a database closed to connections.
 const OUTAGE_CODES = /^(08|53|57P|55000)/;
 
-function rethrowOutage(error) {
+export function rethrowOutage(error) {
   const answered = error instanceof pg.DatabaseError && !OUTAGE_CODES.test(error.code);
   throw answered ? error : new DatabaseUnreachable(error);
 }
