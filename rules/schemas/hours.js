@@ -19,7 +19,10 @@ export const entrySchema = z
   })
   .check(z.overwrite(entry => (entry.end ? entry : { ...entry, endsNextDay: false })));
 
-export const entryVersionSchema = z.object({ version: field.numberInQuery(version()) });
+export const entryVersionSchema = z.object({
+  memberId: field.optionalMemberId(),
+  version: z.optional(field.numberInQuery(version())),
+});
 
 export const byIsoWeek = z.object({ isoWeek: field.isoWeek() });
 

@@ -7,7 +7,14 @@ import { assertNearToday } from '@awaybook/rules/limits';
 import { memberToActFor, memberToSee } from '../access/standing.js';
 import { ensureWeek, findWeek } from '../weeks/queries.js';
 import { presentEntry } from './present.js';
-import { entriesAround, eraseEntry, findClaim, findEntry, writeEntry } from './queries.js';
+import {
+  entriesAround,
+  eraseEntry,
+  findClaim,
+  findEntry,
+  retireId,
+  writeEntry,
+} from './queries.js';
 import { tellOfEntry } from './tell.js';
 import { minutesIn } from './zoneMinutes.js';
 
@@ -59,13 +66,17 @@ export async function saveEntry(ctx, id, { memberId, version, ...values }) {
   return presentEntry(ctx, after, around);
 }
 
-export async function deleteEntry(ctx, id, version) {
+/** With no `version`, the device never saw the entry confirmed, and its write may still arrive. */
+export async function deleteEntry(ctx, id, { memberId, version }) {
   const claim = await findClaim(ctx, id);
-  if (!claim) throw notFound('entry');
-  await memberToActFor(ctx, claim.memberId);
+  if (!claim && version) throw notFound('entry');
+  const member = await memberToActFor(ctx, claim?.memberId ?? memberId);
 
   const before = await findEntry(ctx, id);
-  if (!before) return;
+  if (before?.memberId !== member.id) {
+    await retireId(ctx, id, member.id);
+    return;
+  }
   await assertMayChange(ctx, before, version);
   await eraseEntry(ctx, id);
   await tellOfEntry(ctx, { before });

@@ -66,3 +66,7 @@ export const eraseEntry = ({ db }, id) =>
   db.run(sql`
     with erased as (delete from entries where id = ${id} returning id, member_id)
     insert into deleted_entries (id, member_id) select id, member_id from erased`);
+
+export const retireId = ({ db }, id, memberId) =>
+  db.run(sql`
+    insert into deleted_entries (id, member_id) values (${id}, ${memberId}) on conflict do nothing`);

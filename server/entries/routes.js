@@ -24,6 +24,6 @@ export const routes = [
     summary: 'Delete an entry for good',
     params: byId,
     query: entryVersionSchema,
-    handle: (ctx, { params, query }) => deleteEntry(ctx, params.id, query.version),
+    handle: (ctx, { params, query }) => deleteEntry(ctx, params.id, query),
   }),
 ];

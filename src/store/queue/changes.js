@@ -26,11 +26,9 @@ export function nextChangeId(changes, now, unique) {
   return `${String(Math.max(now, latest + 1)).padStart(15, '0')}-${unique}`;
 }
 
-export const forerunnerOf = (change, changes) => changes.find(other => other.id === change.after);
-
 /** The server's entry that a change builds on, which its forerunner may only just have made. */
 export function baseOf(change, changes) {
-  const forerunner = forerunnerOf(change, changes);
+  const forerunner = changes.find(other => other.id === change.after);
   return forerunner ? forerunner.saved ?? baseOf(forerunner, changes) : change.base;
 }
 

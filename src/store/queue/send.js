@@ -2,23 +2,19 @@ import { api } from '../../services/api';
 import { callServer } from '../../services/callServer';
 import { editShelf, readShelf } from '../device/shelves';
 import { selectAccountId } from '../session/slice';
-import { baseOf, forerunnerOf, isWaiting } from './changes';
+import { baseOf, isWaiting } from './changes';
 import { selectChanges } from './slice';
 
 // Any other failure says nothing against the entry itself, so it is tried again.
 const REFUSALS = [400, 403, 404, 409, 413, 422];
 
+// Even an entry that was never confirmed is deleted on the server, where a delayed copy of it may
+// yet arrive.
 function requestFor({ entryId, memberId, deletes, values }, version) {
   const url = `/entries/${entryId}`;
   return deletes
-    ? { url, method: 'DELETE', params: { version } }
+    ? { url, method: 'DELETE', params: { memberId, version } }
     : { url, method: 'PUT', data: { ...values, memberId, version } };
-}
-
-/** The server never confirmed the entry, but may hold a version that another device has edited. */
-function deletionOfUnconfirmed(change, changes) {
-  const refusal = forerunnerOf(change, changes)?.refusal;
-  return refusal?.current ? { status: 'refused', refusal } : { status: 'superseded' };
 }
 
 function refusalOf(change, error, changes) {
@@ -33,8 +29,6 @@ function refusalOf(change, error, changes) {
 const deliver = change => async (dispatch, getState) => {
   const changes = () => selectChanges(getState());
   const version = baseOf(change, changes())?.version;
-  if (change.deletes && !version) return deletionOfUnconfirmed(change, changes());
-
   const { data, error } = await dispatch(callServer(requestFor(change, version)));
   if (change.deletes && (!error || error.status === 404)) return { status: 'sent', saved: null };
   if (data?.id === change.entryId) return { status: 'sent', saved: data };

@@ -117,6 +117,18 @@ test('an edit of an entry deleted elsewhere can be applied again as a new entry'
   expect(await entriesOnServer(ada)).toMatchObject([{ note: 'phone' }]);
 });
 
+test('an entry deleted before it was accepted is not brought back by a late copy', async () => {
+  const { entry } = await sharedEntry();
+  const id = await phone.save({ note: 'overlaps' });
+  const mistake = (await phone.entries()).find(other => other.id === id);
+  await phone.delete(mistake);
+  expect(await phone.reconnect()).toEqual({ unsent: 0, refused: 0 });
+
+  await ada.delete(`/entries/${entry.id}`, { version: entry.version });
+  await ada.try.put(`/entries/${id}`, mistake);
+  expect(await entriesOnServer(ada)).toEqual([]);
+});
+
 test('a week locked in the meantime keeps the edit beside the entry as it stands', async () => {
   const { entry } = await sharedEntry();
   await phone.save({ note: 'too late' }, entry);

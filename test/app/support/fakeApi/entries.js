@@ -47,8 +47,8 @@ export const entryRoutes = {
   'DELETE /entries/:id'(ctx, { id, query }) {
     const { version } = parseOrRefuse(entryVersionSchema, query);
     if (ctx.deletedEntryIds.has(id)) return;
-    if (!ctx.entries.has(id)) throw notFound('entry');
-    assertMayChange(ctx, ctx.entries.get(id), version);
+    if (ctx.entries.has(id)) assertMayChange(ctx, ctx.entries.get(id), version);
+    else if (version) throw notFound('entry');
     ctx.entries.delete(id);
     ctx.deletedEntryIds.add(id);
   },
