@@ -1,21 +1,55 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { deliverMail } from '../mail/deliver.js';
+import { releaseAbandonedMail } from '../mail/queue.js';
 import { doChores } from './chores.js';
 
-/** Runs queued e-mails and the hourly chores. Of several processes, one takes each job. */
-export function startWorker(services, mailer) {
+const RESTART_MS = 5000;
+
+function runJobs(services, mailer) {
   const { pool, log } = services;
   return run({
     pgPool: pool,
     concurrency: 2,
     noHandleSignals: true,
+    // Only batched outcomes are saved with retries. Otherwise a database outage ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
     ),
-    crontab: '5 * * * * doChores ?max=3',
+    crontab: ['5 * * * * doChores ?max=3', '* * * * * releaseAbandonedMail ?max=1'].join('\n'),
     taskList: {
       sendMail: payload => deliverMail(services, mailer, payload),
       doChores: () => doChores(services),
+      releaseAbandonedMail: () => releaseAbandonedMail(services),
     },
   });
+}
+
+/** Runs queued e-mails and the hourly chores. Of several processes, one takes each job. */
+export async function startWorker(services, mailer) {
+  let stopped = false;
+  let runner = await runJobs(services, mailer);
+
+  // A runner gives up during a long outage.
+  async function keepRunning() {
+    while (!stopped) {
+      try {
+        runner ??= await runJobs(services, mailer);
+        await (stopped ? runner.stop() : runner.promise);
+      } catch (err) {
+        services.log.warn({ err }, 'the job worker is down');
+      }
+      runner = undefined;
+      await pause(RESTART_MS, undefined, { ref: false });
+    }
+  }
+  keepRunning();
+
+  return {
+    async stop() {
+      stopped = true;
+      await runner?.stop();
+    },
+  };
 }

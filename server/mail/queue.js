@@ -16,3 +16,11 @@ export async function queueMail({ db, vault }, messages) {
 
 /** The full address of one of the app's screens. It never depends on a request's Host header. */
 export const linkTo = ({ settings }, path) => settings.publicUrl + path;
+
+/** A process that dies while sending leaves its e-mail locked, by default for four hours. */
+export async function releaseAbandonedMail({ db }) {
+  await db.run(sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs
+      where task_identifier = 'sendMail' and locked_at < now() - interval '3 minutes'))`);
+}

@@ -1,7 +1,10 @@
 // The production entry, as a process of its own, sends to a real SMTP listener on loopback.
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import pg from 'pg';
 import { createScratchDatabase } from '../../dev/database.js';
+import { createDatabase } from '../../server/db/database.js';
+import { releaseAbandonedMail } from '../../server/mail/queue.js';
 import { signUp } from '../support/people.js';
 import { freePort, startServerProcess } from '../support/serverProcess.js';
 import { startSmtpListener } from '../support/smtpListener.js';
@@ -53,5 +56,19 @@ test('mail waits for an SMTP server that comes up late', async t => {
   const email = await forgetPassword();
   await waitFor(() => server.output().includes('ECONNREFUSED'));
   const { mailTo } = await listenForMail(t);
+  assert.equal((await mailTo(email)).length, 1);
+});
+
+test('mail that a dead process was sending goes out after all', async t => {
+  const pool = new pg.Pool({ connectionString: database.url });
+  t.after(() => pool.end());
+  const email = await forgetPassword();
+  const abandon = `update graphile_worker._private_jobs
+    set locked_by = 'a dead process', locked_at = now() - interval '5 minutes', run_at = now()
+    where locked_by is null`;
+  await waitFor(async () => (await pool.query(abandon)).rowCount);
+
+  const { mailTo } = await listenForMail(t);
+  await releaseAbandonedMail({ db: createDatabase(pool) });
   assert.equal((await mailTo(email)).length, 1);
 });
