@@ -22,8 +22,8 @@ export const callServer =
     if (offline !== selectOffline(getState())) {
       dispatch(offline ? connectionLost() : connectionFound());
     }
-    if (result.error?.status === 401 && accountId && accountId === selectAccountId(getState())) {
-      dispatch(signInRefused());
-    }
+    const sameSignIn =
+      accountId && accountId === selectAccountId(getState()) && token === selectToken(getState());
+    if (result.error?.status === 401 && sameSignIn) dispatch(signInRefused());
     return result;
   };

@@ -1,12 +1,13 @@
 import { v4 as makeUuid } from 'uuid';
 import { editShelf } from '../device/shelves';
 import { keepDraft } from '../drafts';
-import { selectMemberId } from '../session/slice';
+import { selectAccountId, selectMemberId } from '../session/slice';
 import { nextChangeId } from './changes';
 import { sendWaiting } from './send';
 import { changeQueued, selectChanges, selectRefusedChanges, selectUnsentCount } from './slice';
 
 const NOT_STORED = 'This device couldn’t store the entry. Free up some space and try again.';
+const SIGNED_OUT = 'You were signed out before the entry was saved. Sign in and try again.';
 
 const valuesOf = ({ date, start, end, breakMinutes, location, note, endsNextDay }) => ({
   date,
@@ -25,10 +26,19 @@ const basisOf = entry => ({
 });
 
 const enqueue = fields => async (dispatch, getState) => {
+  if (!selectAccountId(getState())) throw new Error(SIGNED_OUT);
   const id = nextChangeId(selectChanges(getState()), Date.now(), makeUuid());
   const change = { deletes: false, ...fields, id, status: 'waiting' };
+
+  async function store(shelf) {
+    await shelf.put(change);
+    // Refused while its form was open. Left under Needs attention, it could be logged once more.
+    const replaced = selectRefusedChanges(getState()).find(other => other.id === change.after);
+    if (replaced) await shelf.put({ ...replaced, status: 'superseded' });
+  }
+
   try {
-    await dispatch(editShelf('changes', shelf => shelf.put(change)));
+    await dispatch(editShelf('changes', store));
   } catch (cause) {
     throw new Error(NOT_STORED, { cause });
   }

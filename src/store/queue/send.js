@@ -43,15 +43,16 @@ export const sendWaiting =
   () =>
   (dispatch, getState, { tabs }) => {
     const accountId = selectAccountId(getState());
-    const next = () =>
-      accountId === selectAccountId(getState()) && selectChanges(getState()).find(isWaiting);
+    const stillSignedIn = () => accountId === selectAccountId(getState());
+    const next = () => stillSignedIn() && selectChanges(getState()).find(isWaiting);
 
     async function sendAll() {
       await dispatch(readShelf('changes', accountId));
       let settledAny = false;
       for (let change = next(); change; change = next()) {
         const outcome = await dispatch(deliver(change));
-        if (!outcome) break;
+        // An answer that outlives the sign-in must not be left on the device.
+        if (!outcome || !stillSignedIn()) break;
         const settled = { ...change, ...outcome, settledAt: Date.now() };
         await dispatch(editShelf('changes', shelf => shelf.put(settled), accountId));
         settledAny = true;

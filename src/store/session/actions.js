@@ -60,7 +60,11 @@ export const signIn =
     await credentials.save(token);
     dispatch(tokenLoaded(token));
     const error = await dispatch(identify());
-    if (error) throw error;
+    if (!error) return;
+    // Told that it failed, the person may hand the phone on.
+    dispatch(tokenLoaded(null));
+    await credentials.clear();
+    throw error;
   };
 
 /** Clears the device of everything but unsent entries, which wait for this account's return. */

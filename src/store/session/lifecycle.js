@@ -31,7 +31,10 @@ export const leaveDevice =
 
     // Another tab may have signed the next person in already.
     if ((await device.shared.get(SIGN_IN))?.me?.user.id === accountId) {
-      await device.shared.put({ id: SIGN_IN, signOutOwed });
+      // A full disk refuses the write, and the next start would open as this person.
+      await device.shared
+        .put({ id: SIGN_IN, signOutOwed })
+        .catch(() => device.shared.remove([SIGN_IN]));
       await credentials.clear();
       tabs.tell({ signInChanged: true });
     }

@@ -77,6 +77,58 @@ test('a revoked sign-in returns to Sign in, and keeps the unsent entry and the d
   expect(await phone.entries()).toMatchObject([{ hours: 8 }, { note: 'late shift', hours: 8 }]);
 });
 
+test('signing out holds on a full disk', async () => {
+  phone.phone.storage.setItem = () => Promise.reject(new Error('The disk is full.'));
+  await phone.restart();
+  await phone.dispatch(signOut());
+
+  await phone.restart();
+  expect(phone.select(selectMe)).toBeNull();
+  expect(await everythingStored()).not.toMatch(/early shift|Ben Miller/);
+});
+
+test('a sign-in that was said to have failed does not open at the next start', async () => {
+  await phone.dispatch(signOut());
+  phone.network = delivered;
+  await phone.restart();
+  phone.network = lost;
+  await expect(phone.dispatch(signIn(ada.token))).rejects.toMatchObject({ offline: true });
+
+  phone.network = delivered;
+  await phone.restart();
+  expect(phone.select(selectMe)).toBeNull();
+});
+
+test('an entry saved as the sign-in ends is not reported as stored', async () => {
+  await phone.dispatch(signOut());
+  await expect(phone.save()).rejects.toThrow('Sign in and try again');
+});
+
+/** Sends the unsent entry, and holds the server's answer back until `meanwhile` has run. */
+function sendAround(meanwhile) {
+  phone.network = config => {
+    if (config.method !== 'put') return lost(config);
+    phone.network = lost;
+    return delivered(config).finally(meanwhile);
+  };
+  return phone.send();
+}
+
+test('an answer that arrives after signing out is not stored', async () => {
+  await sendAround(() => phone.dispatch(signOut()));
+  expect(await everythingStored()).not.toMatch(/version/);
+
+  await signInOnPhone(ben);
+  expect(await phone.send()).toEqual({ unsent: 0, refused: 0 });
+  expect(await entriesOnServer(ben)).toHaveLength(2);
+});
+
+test('a late refusal of the old token does not end the new sign-in', async () => {
+  await ben.post('/auth/sign-out', {});
+  await sendAround(() => signInOnPhone(ben));
+  expect(phone.select(selectMe)).not.toBeNull();
+});
+
 test('a deleted account leaves nothing behind', async () => {
   await phone.dispatch(forgetAccount(phone.select(selectMe).user.id));
   expect(await everythingStored()).not.toMatch(/accounts/);

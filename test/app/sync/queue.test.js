@@ -62,6 +62,18 @@ test('an entry that is confirmed while its form is open does not conflict with i
   expect(await entriesOnServer(ada)).toMatchObject([{ note: 'second' }]);
 });
 
+test('an entry that is refused while its form is open is replaced by what the form saves', async () => {
+  await sharedEntry();
+  const id = await phone.save({ note: 'overlaps' });
+  const inTheForm = (await phone.entries()).find(entry => entry.id === id);
+  await phone.reconnect();
+  await phone.save({ note: 'Tuesday', date: '2027-01-12' }, inTheForm);
+  await phone.send();
+
+  expect(phone.refused()).toEqual([]);
+  expect(await entriesOnServer(ada)).toMatchObject([{ note: 'first' }, { note: 'Tuesday' }]);
+});
+
 test('changes keep their order, so hours freed by one can be taken by the next', async () => {
   const { entry } = await sharedEntry();
   await phone.delete(entry);
