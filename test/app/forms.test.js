@@ -1,6 +1,8 @@
 import { amount, name } from '@awaybook/rules/schemas/fields';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import * as z from 'zod/mini';
+import { CheckboxField } from '../../src/components/form/CheckboxField';
 import { FoldAway } from '../../src/components/form/FoldAway';
 import { Form } from '../../src/components/form/Form';
 import { FormError } from '../../src/components/form/FormError';
@@ -11,7 +13,7 @@ import { useForm } from '../../src/components/form/useForm';
 
 const schema = z.object({ name: name(), hours: amount(1, 24) });
 
-function ShiftForm({ onSubmit, ...initial }) {
+function ShiftForm({ onSubmit, children, ...initial }) {
   const form = useForm({
     schema,
     initialValues: { name: 'Nights', hours: 8, ...initial },
@@ -23,6 +25,7 @@ function ShiftForm({ onSubmit, ...initial }) {
       <FoldAway names={['hours']}>
         <NumberField name="hours" label="Hours" />
       </FoldAway>
+      {children}
       <FormError />
       <SubmitButton title="Save" />
     </Form>
@@ -79,4 +82,27 @@ test('Enter submits, and further tries are ignored while that one is on its way'
   expect(onSubmit).toHaveBeenCalledTimes(1);
   await save();
   expect(onSubmit).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['moves on to a text field', <TextField name="note" label="Note" />, 'next'],
+  ['closes the keyboard before a control', <CheckboxField name="paid" label="Paid" />, 'done'],
+])('on a phone Return %s, and sends nothing', async (_case, following, key) => {
+  const onSubmit = jest.fn();
+  render(<ShiftForm onSubmit={onSubmit}>{following}</ShiftForm>);
+  await act(async () => fireEvent(screen.getByLabelText('Name'), 'submitEditing'));
+  expect(screen.getByLabelText('Name')).toHaveProp('enterKeyHint', key);
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+test('an error at a control that a phone can’t scroll to is pointed out and spoken', async () => {
+  const refusal = { fields: { paid: 'Night shifts are always paid.' } };
+  render(
+    <ShiftForm onSubmit={() => Promise.reject(refusal)}>
+      <CheckboxField name="paid" label="Paid" />
+    </ShiftForm>,
+  );
+  await save();
+  expect(screen.getByText('Check the marked field above.')).toBeVisible();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(refusal.fields.paid);
 });

@@ -16,7 +16,7 @@ const format = value => (Number.isFinite(value) ? String(value) : '');
 
 /** Holds a number, or null when empty. `signed` and `whole` choose the keypad. */
 export function NumberField({ name, label, hint, onChange, unit, signed, whole, ...props }) {
-  const field = useFormField(name, { label, hint, onChange });
+  const field = useFormField(name, { label, hint, onChange, typed: true });
   const { value, onChangeText } = useTypedText({
     value: field.value,
     onChange: field.setValue,
@@ -32,7 +32,7 @@ export function NumberField({ name, label, hint, onChange, unit, signed, whole, 
         onChangeText={onChangeText}
         autoComplete="off"
         selectTextOnFocus
-        onSubmitEditing={field.submit}
+        {...field.returnKey}
         after={
           unit ? (
             <Text tone="faint" style={styles.unit}>

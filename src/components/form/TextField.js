@@ -11,7 +11,7 @@ const KINDS = {
 };
 
 export function TextField({ name, label, hint, onChange, kind, ...props }) {
-  const field = useFormField(name, { label, hint, onChange });
+  const field = useFormField(name, { label, hint, onChange, typed: true });
   return (
     <Field {...field.frame}>
       <Input
@@ -20,7 +20,7 @@ export function TextField({ name, label, hint, onChange, kind, ...props }) {
         {...KINDS[kind]}
         value={field.value ?? ''}
         onChangeText={field.setValue}
-        onSubmitEditing={props.multiline ? undefined : field.submit}
+        {...(!props.multiline && field.returnKey)}
         {...props}
       />
     </Field>

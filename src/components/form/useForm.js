@@ -10,7 +10,7 @@ function errorsOf(result) {
   return errors;
 }
 
-/** The fields on screen, each `{ name, ref }`, in the order in which they appeared. */
+/** The fields on screen, each `{ name, ref, typed }`, in the order in which they appeared. */
 function useShownFields() {
   const [fields, setFields] = useState([]);
   const showField = useCallback(field => {
@@ -85,6 +85,8 @@ export function useForm({ schema, toInput = values => values, onSubmit, ...optio
     refusal,
     unsaved: formik.dirty && !saved,
     isSending: () => sending.current,
+    fields,
+    firstInvalid,
     showField,
     submit,
   };

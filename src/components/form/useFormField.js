@@ -1,19 +1,24 @@
 import { getIn } from 'formik';
 import { useContext, useEffect, useId, useRef } from 'react';
 import { FormContext } from './FormContext';
+import { returnKeyOf } from './returnKeyOf';
 
-/** Binds a control to the form around it. Spread `frame` on its Field and `control` on itself. */
-export function useFormField(name, { label, hint, onChange } = {}) {
-  const { values, setFieldValue, errorAt, showField, submit } = useContext(FormContext);
+/**
+ * Binds a control to the form around it. Spread `frame` on its Field and `control` on itself, and
+ * on a `typed` one also `returnKey`.
+ */
+export function useFormField(name, { label, hint, onChange, typed } = {}) {
+  const form = useContext(FormContext);
+  const { values, setFieldValue, errorAt, showField } = form;
   const ref = useRef(null);
   const noteId = useId();
-  useEffect(() => showField({ name, ref }), [name, showField]);
+  useEffect(() => showField({ name, ref, typed }), [name, typed, showField]);
 
   const error = errorAt(name);
   return {
     value: getIn(values, name),
     error,
-    submit,
+    returnKey: typed && returnKeyOf(name, form),
     setValue(value) {
       setFieldValue(name, value);
       onChange?.(value);

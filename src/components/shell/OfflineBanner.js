@@ -1,7 +1,8 @@
 import { formatCount } from '@awaybook/rules/format';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMe } from '../../hooks/useMe';
 import { selectUnsentCount } from '../../store/queue/slice';
 import { makeStyles } from '../../theme/makeStyles';
@@ -18,6 +19,8 @@ export function OfflineBanner() {
   const styles = useStyles();
   const { member } = useMe();
   const unsent = useSelector(selectUnsentCount);
+  // The frame's live region speaks everywhere else.
+  useAnnouncement(Platform.OS === 'ios' && 'You’re offline.');
   return (
     <View style={[styles.banner, { paddingTop: useSafeAreaInsets().top }]}>
       <Icon name="wifi-off" size={14} tone="warning" />

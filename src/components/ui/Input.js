@@ -38,6 +38,8 @@ export function Input({
         aria-invalid={invalid}
         selectTextOnFocus={selectTextOnFocus && !IN_BROWSER}
         readOnly={disabled}
+        // iOS brings a text area above the keyboard only if it does not scroll by itself.
+        scrollEnabled={props.multiline ? false : undefined}
         placeholderTextColor={colors.inkFaint}
         {...props}
         // Always handled, or Enter would make the browser submit the form and reload the page.

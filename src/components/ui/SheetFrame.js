@@ -1,5 +1,10 @@
 import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlatform } from '../../platform/PlatformContext';
 import { makeStyles } from '../../theme/makeStyles';
@@ -12,11 +17,18 @@ const DIALOGS = {
   large: { width: 820, drop: 0.04 },
 };
 
+/** A sheet covers the offline banner too, which otherwise keeps the screen clear of the notch. */
+function useWindowInsets() {
+  const insets = useSafeAreaInsets();
+  const { y } = useSafeAreaFrame();
+  return { ...insets, top: insets.top + y, bottom: useKeyboardShown() ? 0 : insets.bottom };
+}
+
 /** An open panel over a dimmed screen: along the bottom of a phone, or a dialog on a desktop. */
 export function SheetFrame({ label, size = 'medium', tall, onClose, overlay, children }) {
   const styles = useStyles();
   const { wide } = useLayout();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const { SheetModal } = usePlatform();
   const { height } = useWindowDimensions();
   const { width, drop } = DIALOGS[size];
@@ -36,7 +48,7 @@ export function SheetFrame({ label, size = 'medium', tall, onClose, overlay, chi
         {/* After the panel, so that the browser puts the focus on the panel and not on this. */}
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.outside} />
       </KeyboardAvoidingView>
-      {overlay}
+      <SafeAreaInsetsContext value={insets}>{overlay}</SafeAreaInsetsContext>
     </SheetModal>
   );
 }
