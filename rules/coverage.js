@@ -62,6 +62,21 @@ const precedenceOf = (record, date, half) =>
   PRECEDENCE[record.givenBack?.includes(halfKey(date, half)) ? 'givenBack' : record.kind];
 
 /**
+ * Records of one kind share a half when dates are being changed, or when a day off between them
+ * becomes a working day. Then the approved one counts, and of equals the one that starts first.
+ */
+function outranks(record, rival, date, half) {
+  const lead = precedenceOf(rival, date, half) - precedenceOf(record, date, half);
+  if (lead !== 0) return lead > 0;
+  if (record.waiting !== rival.waiting) return !record.waiting;
+  return record.startDate + record.id < rival.startDate + rival.id;
+}
+
+/** A waiting record holds the halves that it would count as. This lets countedDays count them. */
+export const asHeld = record =>
+  isApproved(record) ? record : { ...record, status: 'approved', waiting: true };
+
+/**
  * For one member's records, the one approved record that each working half counts as:
  * Map(date → { date, morning, afternoon }), in no set order, with null for a half that none covers.
  * `when` is { today, from?, to? }.
@@ -74,9 +89,7 @@ export function countedDays(schedule, records, when) {
       let day = days.get(date);
       if (!day) days.set(date, (day = { date, morning: null, afternoon: null }));
       const rival = day[half];
-      if (!rival || precedenceOf(record, date, half) < precedenceOf(rival, date, half)) {
-        day[half] = record;
-      }
+      if (!rival || outranks(record, rival, date, half)) day[half] = record;
     });
   }
   return days;

@@ -1,23 +1,33 @@
-import { countedDays, isApproved, isLive, lastDateOf, workingHalvesOf } from '../coverage.js';
+import {
+  asHeld,
+  countedDays,
+  isApproved,
+  isLive,
+  lastDateOf,
+  workingHalvesOf,
+} from '../coverage.js';
 import { earlier, later } from '../dates.js';
 
 const touches = (record, { from, to, today }) =>
   (!to || record.startDate <= to) && lastDateOf(record, today) >= from;
 
-/** A waiting record holds what it would count as. It comes last, so shared halves stay approved. */
-function halvesCountedAs(record, schedule, approved, { from, to, today }) {
+// A waiting record takes nothing from an approved one, and from a waiting one only of its kind.
+const mayTakeFrom = (record, other) =>
+  other !== record && (isApproved(other) || (!isApproved(record) && other.kind === record.kind));
+
+function halvesCountedAs(record, schedule, records, { from, to, today }) {
   const when = {
     today,
     from: later(from, record.startDate),
     to: earlier(to, lastDateOf(record, today)),
   };
   const halves = workingHalvesOf(schedule, record, when);
-  const rivals = approved.filter(other => other !== record && touches(other, when));
+  const rivals = records.filter(other => touches(other, when) && mayTakeFrom(record, other));
   if (rivals.length === 0) return halves;
 
-  const asApproved = { ...record, status: 'approved' };
-  const days = countedDays(schedule, [...rivals, asApproved], when);
-  return halves.filter(({ date, half }) => days.get(date)[half] === asApproved);
+  const held = asHeld(record);
+  const days = countedDays(schedule, [...rivals.map(asHeld), held], when);
+  return halves.filter(({ date, half }) => days.get(date)[half] === held);
 }
 
 /**
@@ -28,13 +38,12 @@ function halvesCountedAs(record, schedule, approved, { from, to, today }) {
 export function bookingsOf({ schedule, records, today }, types, { from, to }) {
   const when = { today, from, to };
   const inRange = records.filter(record => touches(record, when) && isLive(record));
-  const approved = inRange.filter(isApproved);
   return inRange
     .filter(record => types.some(type => type.id === record.leaveTypeId))
     .map(record => ({
       record,
       waiting: !isApproved(record),
-      halves: halvesCountedAs(record, schedule, approved, when),
+      halves: halvesCountedAs(record, schedule, inRange, when),
     }))
     .filter(booking => booking.halves.length > 0);
 }

@@ -1,6 +1,6 @@
 // What is expected of a member on each date, before any hours are logged.
 import { sumOf } from '../amounts.js';
-import { countedDays } from '../coverage.js';
+import { asHeld, countedDays } from '../coverage.js';
 import { eachDate, weekdayOf } from '../dates.js';
 import { distinct } from '../lists.js';
 import { appearanceOf } from '../privacy.js';
@@ -10,7 +10,7 @@ import { HALVES, holidayOn, partOf, patternOn, workingMinutesOn, workWeekOn } fr
 const withLieuHeld = (records, types) =>
   records.map(record =>
     record.status === 'pending' && types.get(record.leaveTypeId).source === 'timeBank'
-      ? { ...record, status: 'approved', waiting: true }
+      ? asHeld(record)
       : record,
   );
 
@@ -66,3 +66,7 @@ export function planDays({ schedule, records, types }, { from, to, today, masked
 
 export const targetOf = ({ dueMinutes, excused }, workedMinutes) =>
   excused ? Math.min(dueMinutes, workedMinutes) : dueMinutes;
+
+/** The target of some planned days, given the minutes worked by date. */
+export const targetOfDays = (days, workedByDate) =>
+  sumOf(days, day => targetOf(day, workedByDate?.[day.date] ?? 0));

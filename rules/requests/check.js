@@ -75,7 +75,7 @@ export function checkRequest(ledger, input, today) {
   assertSoundDates(request, today);
   const held = request.replacesId && recordToReplace(ledger.records, request);
   const days = daysOf(ledger.schedule, request, today);
-  if (days === 0 && type.kind !== 'sick') throw noWorkingDays();
+  if (days === 0 && type.kind === 'leave') throw noWorkingDays();
   return { request, type, days, overlap: overlapRefusal(ledger, request, { held, today }) };
 }
 

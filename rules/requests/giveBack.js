@@ -20,10 +20,13 @@ export function halvesOnLeave(schedule, sickness, records, today) {
     .map(({ date, half }) => halfKey(date, half));
 }
 
-/** Those of them that are still to be decided. */
+/** Those of them that are still to be decided. Open sickness may have grown into another's. */
 export function giveBackHalves(schedule, sickness, records, today) {
   if (!isApproved(sickness)) return [];
-  const decided = new Set([...(sickness.givenBack ?? []), ...(sickness.keptAsLeave ?? [])]);
+  const decided = new Set([
+    ...[sickness, ...records].flatMap(record => record.givenBack ?? []),
+    ...(sickness.keptAsLeave ?? []),
+  ]);
   return halvesOnLeave(schedule, sickness, records, today).filter(key => !decided.has(key));
 }
 

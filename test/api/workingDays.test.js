@@ -65,3 +65,23 @@ test('a recount may leave the balance negative, and cancels nothing', async () =
   const { status, days } = await read(week);
   assert.deepEqual([status, days, await daysLeft()], ['approved', 6, -1]);
 });
+
+for (const step of ['ask', 'book']) {
+  test(`a former holiday that two requests share is charged once (${step})`, async () => {
+    const { admin, daysLeft, [step]: request } = await createBakery(server);
+    const { id } = await admin.post('/holidays', { date: '2027-06-16', name: 'Town fair' });
+    await request('2027-06-14', '2027-06-16');
+    await request('2027-06-16', '2027-06-18');
+    assert.equal(await daysLeft(), 16);
+    await admin.delete(`/holidays/${id}`);
+    assert.equal(await daysLeft(), 15);
+  });
+}
+
+test('a home day is not leave, so it may be asked for on a day off', async () => {
+  const { admin, ben, types, leave, ask } = await createBakery(server);
+  const saturday = ['2027-03-13', '2027-03-13', { leaveTypeId: types.home }];
+  assert.equal((await ben.post('/requests/preview', leave(...saturday))).days, 0);
+  await ask(...saturday);
+  assert.equal((await admin.get('/approvals')).items[0].request.days, 0);
+});
