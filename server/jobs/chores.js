@@ -5,6 +5,7 @@ import { sql } from '../db/sql.js';
 import { sweepInvites } from '../invites/sweep.js';
 import { sweepNotices } from '../notices/inbox.js';
 import { sendReminders } from '../notices/reminders.js';
+import { askForGiveBacks } from '../requests/giveBackDates.js';
 import { settleUnreviewedRequests } from '../requests/unreviewed.js';
 import { retargetUnderOpenSickness } from '../weeks/retarget.js';
 import { settleUnreviewedWeeks } from '../weeks/unreviewed.js';
@@ -13,6 +14,7 @@ const ORGANIZATION_CHORES = [
   sweepInvites,
   settleUnreviewedRequests,
   settleUnreviewedWeeks,
+  askForGiveBacks,
   retargetUnderOpenSickness,
   sendReminders,
 ];

@@ -21,11 +21,12 @@ create table requests (
   review_comment text,
   cancel_reason text,
   replaces_id uuid,
-  -- For sickness that fell on leave: the halves given back, the halves that stay leave, and the
-  -- date from which some half is still to be decided.
+  -- For sickness that fell on leave: the halves given back, the halves that stay leave, the date
+  -- from which some half is still to be decided, and whether the reviewers have been told of that.
   given_back text[] not null default '{}',
   kept_as_leave text[] not null default '{}',
   give_back_due_on date,
+  give_back_told boolean not null default false,
   waiting_since timestamptz,
   -- Rises with each change, so that a decision can name what the reviewer saw.
   version integer not null default 1,

@@ -1,11 +1,8 @@
 import { isApproved, isLive } from '@awaybook/rules/coverage';
 import { earlier, later } from '@awaybook/rules/dates';
-import { formatDays } from '@awaybook/rules/format';
 import { announceAbout, announceToEveryone } from '../live/announce.js';
 import { retargetWeeks } from '../weeks/retarget.js';
-import { refreshGiveBackDates } from './giveBackDates.js';
-import { tellReviewers } from './notices.js';
-import { loadRequests } from './present.js';
+import { refreshGiveBacks } from './giveBackDates.js';
 
 // A deputy may read a week's history, so the cause names no type.
 const CAUSE = 'an absence changed';
@@ -20,13 +17,6 @@ function scopeOf(requests) {
   };
 }
 
-async function askForGiveBacks(ctx, scope) {
-  for (const sickness of await loadRequests(ctx, await refreshGiveBackDates(ctx, scope))) {
-    const detail = `Sick on ${formatDays(sickness.giveBack.days)} of leave`;
-    await tellReviewers(ctx, sickness, 'giveBack', { detail });
-  }
-}
-
 /**
  * Brings give-backs, weeks' targets and open apps up to date after a change to one member's
  * requests. Takes each changed request both as it was and as it is.
@@ -38,7 +28,7 @@ export async function followUp(ctx, requests) {
   const lowersTarget =
     isAbsence || requests.some(each => each.source === 'timeBank' && isLive(each));
 
-  if (isAbsence) await askForGiveBacks(ctx, scope);
+  if (isAbsence) await refreshGiveBacks(ctx, scope);
   if (lowersTarget) await retargetWeeks(ctx, { ...scope, cause: CAUSE });
 
   const kinds = ['requests', 'balances', 'approvals'];

@@ -1,11 +1,13 @@
-// The one place that keeps requests.give_back_due_on right.
+// The one place that keeps requests.give_back_due_on right, and tells reviewers when it comes.
 import { formatDays } from '@awaybook/rules/format';
 import { giveBackDueOn, giveBackHalves } from '@awaybook/rules/requests/giveBack';
 import { describeHalves } from '@awaybook/rules/requests/wording';
 import { needsReviewer } from '../access/routing.js';
 import { json, sql } from '../db/sql.js';
 import { recordHistory } from '../history/history.js';
-import { loadSurroundings } from './present.js';
+import { announceAbout } from '../live/announce.js';
+import { tellReviewers } from './notices.js';
+import { loadRequests, loadSurroundings } from './present.js';
 import { inScope, updateRequest } from './queries.js';
 
 const sicknessNearLeave = (ctx, scope) =>
@@ -43,12 +45,27 @@ async function givenBackIfUnreviewed(ctx, sickness, { schedule, records }) {
 }
 
 /**
- * Works out again from when each sick record in scope, { memberIds?, from?, to? }, has halves to
- * decide. Gives the ids of those that have just begun to wait.
+ * Tells the reviewers, once, of each give-back in scope that has begun to wait. It is also a chore,
+ * since open sickness grows into leave with no write.
  */
-export async function refreshGiveBackDates(ctx, scope) {
+export async function askForGiveBacks(ctx, scope = {}) {
+  const begun = await ctx.db.all(sql`
+    update requests r set give_back_told = true
+    where ${inScope(ctx, scope)} and give_back_due_on <= ${ctx.today} and not give_back_told
+    returning id`);
+  const ids = begun.map(({ id }) => id);
+  for (const sickness of await loadRequests(ctx, ids)) {
+    if (!sickness.giveBack) continue;
+    const detail = `Sick on ${formatDays(sickness.giveBack.days)} of leave`;
+    await tellReviewers(ctx, sickness, 'giveBack', { detail });
+    await announceAbout(ctx, [sickness.memberId], ['requests', 'approvals']);
+  }
+}
+
+/** Works out again from when each sick record in scope, { memberIds?, from?, to? }, needs a decision. */
+export async function refreshGiveBacks(ctx, scope) {
   const rows = await sicknessNearLeave(ctx, scope);
-  if (rows.length === 0) return [];
+  if (rows.length === 0) return;
 
   const around = await loadSurroundings(ctx, rows);
   const changes = [];
@@ -56,14 +73,12 @@ export async function refreshGiveBackDates(ctx, scope) {
     const { schedule, records } = around(row);
     const sickness = await givenBackIfUnreviewed(ctx, row, { schedule, records });
     const due = giveBackDueOn(schedule, sickness, records, ctx.today);
-    if (due !== row.giveBackDueOn) changes.push({ id: row.id, due, before: row.giveBackDueOn });
+    if (due !== row.giveBackDueOn) changes.push({ id: row.id, due });
   }
   await ctx.db.run(sql`
-    update requests r set give_back_due_on = change.due
-    from jsonb_to_recordset(${json(
-      changes,
-    )}) as change (id uuid, due date) where r.id = change.id`);
-
-  const waits = date => date !== null && date <= ctx.today;
-  return changes.filter(({ due, before }) => waits(due) && !waits(before)).map(({ id }) => id);
+    update requests r set give_back_due_on = change.due,
+      give_back_told = give_back_told and (change.due <= ${ctx.today}) is true
+    from jsonb_to_recordset(${json(changes)}) as change (id uuid, due date)
+    where r.id = change.id`);
+  await askForGiveBacks(ctx, scope);
 }

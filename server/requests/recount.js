@@ -7,7 +7,7 @@ import { announceAbout, announceToEveryone } from '../live/announce.js';
 import { notify } from '../notices/send.js';
 import { loadSchedules } from '../schedules/schedules.js';
 import { retargetWeeks } from '../weeks/retarget.js';
-import { refreshGiveBackDates } from './giveBackDates.js';
+import { refreshGiveBacks } from './giveBackDates.js';
 import { noticeToOwner } from './notices.js';
 import { inScope, IS_LIVE, requestsWhere } from './queries.js';
 
@@ -61,7 +61,7 @@ async function saveChanges(ctx, changed, cause) {
 export async function recountRequests(ctx, { cause, ...scope }) {
   const changed = await findChanges(ctx, scope);
   if (changed.length > 0) await saveChanges(ctx, changed, cause);
-  await refreshGiveBackDates(ctx, scope);
+  await refreshGiveBacks(ctx, scope);
   await retargetWeeks(ctx, { ...scope, cause });
 
   await (scope.memberIds

@@ -116,3 +116,32 @@ test('the question goes when the day becomes a holiday, and returns when that is
   await admin.delete(`/holidays/${id}`);
   assert.deepEqual(await idsInQueue(admin), [sick.id]);
 });
+
+const timesAsked = async reviewer =>
+  (await reviewer.get('/notices')).items.filter(({ text }) => /needs a decision/.test(text)).length;
+
+test('the approver hears of a question that a recount raises', async () => {
+  const { admin, ben, join, book, reportSick } = await createBakery(server);
+  const lea = await join('Lea Lead', { role: 'approver' });
+  await admin.patch(`/members/${ben.id}`, { approverId: lea.id });
+  const { id } = await admin.post('/holidays', { date: '2027-08-03', name: 'Town fair' });
+  await book('2027-08-02', '2027-08-06');
+  await reportSick('2027-08-03', { endDate: '2027-08-03' });
+  assert.equal(await timesAsked(lea), 0);
+  await admin.delete(`/holidays/${id}`);
+  assert.equal(await timesAsked(lea), 1);
+});
+
+test('the approver hears once when open sickness grows into leave, and again after deciding', async () => {
+  const { admin, book, reportSick } = await createBakery(server);
+  await book('2027-01-18', '2027-01-22');
+  const sick = await reportSick('2027-01-15');
+  async function askedBy(date) {
+    await server.travelTo(date);
+    await server.doChores();
+    return timesAsked(admin);
+  }
+  assert.deepEqual([await askedBy('2027-01-18'), await askedBy('2027-01-19')], [1, 1]);
+  await admin.post(`/requests/${sick.id}/give-back`, { accept: true });
+  assert.equal(await askedBy('2027-01-20'), 2);
+});
