@@ -18,6 +18,18 @@ export const policyFor = ({ policies }, year) => inForce(policies, year) ?? poli
 const isSamePolicy = (a, b) => POLICY_FIELDS.every(field => a[field] === b[field]);
 
 /**
+ * The type with its earliest values dated back to the year in which it was first used, so that
+ * changing them does not rewrite a year that they only covered.
+ */
+export function withPoliciesSince(type, year) {
+  const [earliest, ...rest] = type.policies;
+  return {
+    ...type,
+    policies: [{ ...earliest, fromYear: Math.min(year, earliest.fromYear) }, ...rest],
+  };
+}
+
+/**
  * A type's policies after a change from a year on. Each changed value runs on until a later year
  * that was given a value of its own.
  */

@@ -4,11 +4,17 @@ import {
   assertKeepsItsMeaning,
   settleType,
 } from '@awaybook/rules/balances/leaveTypes';
-import { changePolicies, DEFAULT_POLICY } from '@awaybook/rules/balances/policies';
+import { leaveYearOf } from '@awaybook/rules/balances/leaveYears';
+import {
+  changePolicies,
+  DEFAULT_POLICY,
+  withPoliciesSince,
+} from '@awaybook/rules/balances/policies';
 import { typeNameTaken, usedTypeStays } from '@awaybook/rules/errors/balances';
 import { chosenLeaveYear } from '../balances/years.js';
 import { announceToEveryone } from '../live/announce.js';
 import {
+  firstUseOf,
   namesakeOf,
   presentType,
   removeType,
@@ -58,7 +64,11 @@ async function typeAndOthers(ctx, id) {
 
 export async function changeType(ctx, id, changes) {
   const { type, others } = await typeAndOthers(ctx, id);
-  return applyChanges(ctx, type, changes, others);
+  const firstUse = await firstUseOf(ctx, id);
+  const dated = firstUse
+    ? withPoliciesSince(type, leaveYearOf(firstUse, ctx.org.leaveYearStartMonth))
+    : type;
+  return applyChanges(ctx, dated, changes, others);
 }
 
 export async function deleteType(ctx, id) {

@@ -2,6 +2,7 @@ import { policyFor } from '@awaybook/rules/balances/policies';
 import { notFound } from '@awaybook/rules/errors/general';
 import { chosenLeaveYear } from '../balances/years.js';
 import { json, sql, when } from '../db/sql.js';
+import { IS_LIVE } from '../requests/queries.js';
 
 const TYPE_COLUMNS = sql`
   id, org_id, name, color, kind, requires_approval, deducts_balance, private, source, archived`;
@@ -60,6 +61,15 @@ export async function saveType({ db, org }, type) {
     select ${type.id}, * from jsonb_to_recordset(${json(type.policies)})
       as policy ("fromYear" smallint, "yearlyAllowanceDays" numeric, accrual text,
         "carryOverMaxDays" numeric, "carryOverMonths" smallint)`);
+}
+
+/** The earliest date that is booked or adjusted under a type, or null. */
+export async function firstUseOf({ db }, id) {
+  const { date } = await db.one(sql`
+    select least(
+      (select min(start_date) from requests where leave_type_id = ${id} and ${IS_LIVE}),
+      (select min(date) from adjustments where leave_type_id = ${id})) as date`);
+  return date;
 }
 
 export const removeType = ({ db }, id) => db.run(sql`delete from leave_types where id = ${id}`);

@@ -86,3 +86,15 @@ test('an unused type can be deleted, but not the last one for sickness or the ti
   );
   assertRefused(await admin.try.delete(`/leave-types/${types.lieu}`), 422, /only type/);
 });
+
+test('changing a type’s first allowance leaves an earlier year alone once it holds leave', async () => {
+  const { admin, ben, types, book } = await createBakery(server);
+  const setTo = yearlyAllowanceDays =>
+    admin.patch(`/leave-types/${types.annual}`, { yearlyAllowanceDays });
+  await setTo(25);
+  await book('2026-12-28', '2026-12-31');
+  await setTo(2);
+
+  assertHas(await balanceFor(ben, types.annual, { year: 2026 }), { allowance: 25, remaining: 21 });
+  assertHas(await balanceFor(ben, types.annual), { allowance: 2 });
+});
