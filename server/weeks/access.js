@@ -1,6 +1,6 @@
 import { weekRange } from '@awaybook/rules/dates';
 import { assertNearToday } from '@awaybook/rules/limits';
-import { needsReviewer } from '../access/routing.js';
+import { reviewersOf } from '../access/routing.js';
 
 /** The Monday of a week that holds at least one date within reach. */
 export function mondayWithinReach(isoWeek, today) {
@@ -12,10 +12,14 @@ export function mondayWithinReach(isoWeek, today) {
 /** A deputy, and an approver who stands in for a missing second admin, see less of a week. */
 export const isMaskedFor = ({ isSelf, manages }) => !isSelf && !manages;
 
-/** Its reviewer may reopen an approved week, and its owner only where there was or is none. */
+/** Its reviewer may reopen an approved week, and its owner where it had none or nobody else can. */
 export async function mayReopen(ctx, standing, { reviewerId, status }) {
   if (standing.isSelf) {
-    return (status === 'approved' && !reviewerId) || !(await needsReviewer(ctx, ctx.member.id));
+    if (status === 'approved' && !reviewerId) return true;
+    // Everyone but an admin has the admins to turn to.
+    if (ctx.member.role !== 'admin') return false;
+    const reviewers = await reviewersOf(ctx, ctx.member.id, { confidential: false });
+    return !reviewers.some(({ id, manages }) => manages || id === reviewerId);
   }
   const decidedIt = reviewerId === ctx.member.id;
   return standing.manages || (decidedIt && standing.mayDecide({ confidential: false }));

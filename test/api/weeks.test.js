@@ -161,3 +161,17 @@ describe('the list of weeks', () => {
     assert.equal(second.nextCursor, null);
   });
 });
+
+it('the only admin reopens their own week once the approver who decided it has left', async () => {
+  const { admin, join } = await createOrganization(server);
+  const lea = await join('Lea Lead', { role: 'approver' });
+  await join('Max Lead', { role: 'approver' });
+  await admin.post(`${WEEK}/submit`);
+  await lea.post(`${WEEK}/approve`, { memberId: admin.id });
+  const reopen = () => admin.try.post(`${WEEK}/reopen`, { comment: 'Friday is missing' });
+  assertRefused(await reopen(), 403);
+
+  await admin.patch(`/members/${lea.id}`, { active: false });
+  assert.equal((await reopen()).body.status, 'draft');
+  assert.equal((await admin.post(`${WEEK}/submit`)).status, 'submitted');
+});
