@@ -3,8 +3,12 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import { callServer } from './callServer';
 import { readOrRecall } from './lastKnown';
 
-function baseQuery(request, { dispatch, signal }, { keepOffline } = {}) {
-  const config = { signal, ...(typeof request === 'string' ? { url: request } : request) };
+function baseQuery(request, { dispatch, signal, type }, { keepOffline } = {}) {
+  const config = {
+    signal,
+    isQuery: type === 'query',
+    ...(typeof request === 'string' ? { url: request } : request),
+  };
   return dispatch(keepOffline ? readOrRecall(config) : callServer(config));
 }
 

@@ -3,7 +3,7 @@ import { selectAccountId, selectToken, signInRefused } from '../store/session/sl
 
 /** Calls the server as whoever is signed in, and notes what the answer says of the connection. */
 export const callServer =
-  (config, formerToken) =>
+  ({ isQuery, ...config }, formerToken) =>
   async (dispatch, getState, { http }) => {
     const token = formerToken ?? selectToken(getState());
     const accountId = selectAccountId(getState());
@@ -18,9 +18,12 @@ export const callServer =
     });
     if (config.signal?.aborted) return result;
 
-    const offline = Boolean(result.error?.offline);
-    if (offline !== selectOffline(getState())) {
-      dispatch(offline ? connectionLost() : connectionFound());
+    if (!selectOffline(getState())) {
+      if (result.error?.offline) dispatch(connectionLost());
+    } else if (!result.error?.offline && !isQuery) {
+      // This repeats every query. If a query could cause it, one that works and one that does not
+      // would set each other off without a pause.
+      dispatch(connectionFound());
     }
     const sameSignIn =
       accountId && accountId === selectAccountId(getState()) && token === selectToken(getState());

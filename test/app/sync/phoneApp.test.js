@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { apiClient } from '../../../dev/apiClient';
 import { changeEntry } from '../../support/hours';
 import { createOrganization } from '../../support/people';
@@ -66,4 +67,28 @@ test('10. Offline entry', async () => {
   await waitFor(async () =>
     expect(await entriesOnServer(ada)).toMatchObject([{ date: '2027-01-15', hours: 8 }]),
   );
+});
+
+test('a read that keeps failing beside others that work is repeated only after a pause', async () => {
+  const asked = [];
+  const timesAsked = url => asked.filter(other => other === url).length;
+  const httpAdapter = config => {
+    asked.push(config.url);
+    return config.url === '/leave-types' ? lost(config) : delivered(config);
+  };
+  renderApp(standInPhone({ serverUrl: server.url, token: ada.token, httpAdapter }));
+
+  await waitFor(() => expect(timesAsked('/health')).toBeGreaterThanOrEqual(2));
+  expect(timesAsked('/leave-types')).toBeLessThanOrEqual(timesAsked('/health') + 1);
+});
+
+test('a link opens its screen while the app is running', async () => {
+  renderApp(standInPhone({ serverUrl: server.url, token: ada.token }));
+  await screen.findByText('No entries yet');
+
+  const [, follow] = Linking.addEventListener.mock.lastCall;
+  act(() => follow({ url: 'awaybook://timesheet?week=2027-W01' }));
+  expect(await screen.findByText('4 – 10 Jan')).toBeOnTheScreen();
+  act(() => follow({ url: 'awaybook://account' }));
+  expect(await screen.findByText(ada.email)).toBeOnTheScreen();
 });
