@@ -55,7 +55,7 @@ export function SheetFrame({ label, size = 'medium', tall, onClose, overlay, chi
 
 const useStyles = makeStyles(({ colors, radius, shadow }) => ({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  fromTop: { justifyContent: 'flex-start' },
+  fromTop: { justifyContent: 'flex-start', paddingHorizontal: 24 },
   outside: { position: 'absolute', inset: 0, cursor: 'auto' },
   panel: {
     zIndex: 1,

@@ -57,7 +57,7 @@ function LiveRegion({ isVisible, props }) {
 const config = { notice: toast => <LiveRegion {...toast} /> };
 
 export function ToastHost({ position }) {
-  const { wide } = useLayout();
+  const { sideNavigation } = useLayout();
   const insets = useSafeAreaInsets();
   useEffect(resumeToast, []);
   return (
@@ -66,7 +66,7 @@ export function ToastHost({ position }) {
       type="notice"
       position={position}
       topOffset={insets.top + 8}
-      bottomOffset={wide ? 32 : ABOVE_BARS + insets.bottom}
+      bottomOffset={sideNavigation ? 32 : ABOVE_BARS + insets.bottom}
     />
   );
 }
