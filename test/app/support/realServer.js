@@ -2,7 +2,10 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { apiClient } from '../../../dev/apiClient.js';
 
-/** Runs `startTestServer(options)` as a process of its own. It works with test/support/people. */
+/**
+ * Runs `startTestServer(options)` as a process of its own, filled with the sample bakery if `sample`
+ * is among them. It works with test/support/people.
+ */
 export async function startRealServer(options = {}) {
   const child = fork('test/app/support/serverMain.js', [JSON.stringify(options)], { execArgv: [] });
   const exited = once(child, 'exit');

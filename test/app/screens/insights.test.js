@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openBakery } from '../support/bakery';
-import { setPhoneClock } from './support/clock';
-import { startRealServer } from './support/realServer';
-import { renderApp } from './support/renderApp';
-import { standInPhone } from './support/standInPhone';
+import { openBakery } from '../../support/bakery';
+import { setPhoneClock } from '../support/clock';
+import { startRealServer } from '../support/realServer';
+import { renderApp } from '../support/renderApp';
+import { standInPhone } from '../support/standInPhone';
 
 let server;
 let admin;
