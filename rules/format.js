@@ -1,6 +1,6 @@
 // How dates and amounts read on screens, in the inbox and in e-mails.
 import { format } from 'date-fns/format';
-import { toHundredths } from './amounts.js';
+import { toHundredths, toMinutes } from './amounts.js';
 import { dayOf, monthOf, weekRange, yearOf } from './dates.js';
 
 /** A local Date for libraries that need one. Midday is clear of every clock change. */
@@ -37,7 +37,17 @@ export const formatCount = (amount, one, many = `${one}s`) =>
   `${formatNumber(amount)} ${Math.abs(amount) === 1 ? one : many}`;
 
 export const formatDays = days => formatCount(days, 'day');
-export const formatHours = hours => `${formatNumber(hours)} h`;
+
+/** Hours as payroll multiplies them: "8.73 h". */
+export const formatDecimalHours = hours => `${formatNumber(hours)} h`;
+
+/** "8 h" and "9.5 h", but "8 h 20 min", since many would read 8.33 h as 33 minutes. */
+export function formatHours(hours) {
+  const minutes = toMinutes(Math.abs(hours));
+  if (minutes % 30 === 0) return formatDecimalHours(Math.round(hours * 2) / 2);
+  const whole = minutes < 60 ? '' : `${Math.floor(minutes / 60)} h `;
+  return `${hours < 0 ? '−' : ''}${whole}${minutes % 60} min`;
+}
 
 /** `unit` is a balance's: days or hours. */
 export const formatAmount = (amount, unit) => (unit === 'hours' ? formatHours : formatDays)(amount);

@@ -4,6 +4,9 @@ import { wallMinuteAt } from './times.js';
 // Longer than a twelve-hour shift with its breaks.
 const LONGEST_BELIEVED_MINUTES = 13 * 60;
 
+/** A longer shift most likely had a break in it. */
+export const LONGEST_WITHOUT_BREAK = 6 * 60;
+
 export const minutesOnClock = (clock, now) =>
   wallMinuteAt(now.date, now.time) - wallMinuteAt(clock.date, clock.start);
 

@@ -2,11 +2,11 @@
 import { sumOf } from '../amounts.js';
 import { addDays, weekdayOf } from '../dates.js';
 import { groupBy } from '../lists.js';
+import { LONGEST_WITHOUT_BREAK } from './clock.js';
 import { inStartOrder, isRunning, measureEntry, refusalOfEntry } from './entries.js';
 import { DAY_MINUTES, minuteOfDay, timeOf } from './times.js';
 
 const FIRST_START = '09:00';
-const LONGEST_WITHOUT_BREAK = 6 * 60;
 const BREAK_MINUTES = 30;
 
 const timesOf = shifts => shifts.map(({ start, end, breakMinutes }) => [start, end, breakMinutes]);
@@ -21,10 +21,24 @@ function commonest(items, keyOf) {
 
 const commonestDays = days => commonest(days, shifts => timesOf(shifts).join());
 
+// People type times in fives. Any other came from the clock, and is nobody's habit to the minute.
+function tidyTime(time) {
+  const minute = minuteOfDay(time);
+  return minute % 5 === 0 ? time : timeOf(Math.round(minute / 15) * 15);
+}
+
+/** 21:57 to 06:02 is learnt as 22:00 to 06:00. Times that repeat exactly are meant as they are. */
+function tidyShift(entry, entries) {
+  const alike = entries.filter(({ start, end }) => start === entry.start && end === entry.end);
+  const tidied = { ...entry, start: tidyTime(entry.start), end: tidyTime(entry.end) };
+  return alike.length > 1 || refusalOfEntry(tidied, []) ? entry : tidied;
+}
+
 /** Finished entries, grouped by date, with the latest date first. */
 function daysWorked(entries) {
   const finished = inStartOrder(entries).filter(entry => !isRunning(entry));
-  return [...groupBy(finished, entry => entry.date).values()].reverse();
+  const shifts = finished.map(entry => tidyShift(entry, finished));
+  return [...groupBy(shifts, entry => entry.date).values()].reverse();
 }
 
 /** A habit on that weekday comes first, then the commonest of the days meant to be as long. */
@@ -82,12 +96,19 @@ export function usualDayOn(date, week, recentEntries) {
   }));
 }
 
+/** Whether a night shift dated today has not yet begun, while last night's is still to be logged. */
+export function mayMeanLastNight({ date, start }, now, knownEntries) {
+  const yesterday = addDays(now.date, -1);
+  const isLogged = knownEntries.some(entry => entry.date === yesterday && entry.endsNextDay);
+  return date === now.date && now.time < start && !isLogged;
+}
+
 /** The date of a new entry: today's, or yesterday's for someone who has just come off a night. */
 export function suggestDate(now, knownEntries) {
-  const yesterday = addDays(now.date, -1);
   const last = commonestDays(daysWorked(knownEntries))[0]?.at(-1);
-  const isLogged = knownEntries.some(entry => entry.date === yesterday && entry.endsNextDay);
-  return last?.endsNextDay && now.time < last.start && !isLogged ? yesterday : now.date;
+  const isOffNight =
+    last?.endsNextDay && mayMeanLastNight({ ...last, date: now.date }, now, knownEntries);
+  return isOffNight ? addDays(now.date, -1) : now.date;
 }
 
 /** What a new entry opens with: the first usual shift that is still free, or else no times. */

@@ -12,6 +12,12 @@ const STEPS = {
 
 export const isLocked = status => status === 'submitted' || status === 'approved';
 
+/** Whether a week has hours, and no running clock or empty working day to wait for. */
+export const isWorkedThrough = ({ days, entries }, today) =>
+  entries.length > 0 &&
+  !entries.some(isRunning) &&
+  days.every(day => day.date < today || day.workedMinutes > 0 || !day.targetMinutes);
+
 export function assertUnlocked(status) {
   if (isLocked(status)) throw weekLocked(status);
 }

@@ -5,12 +5,6 @@ export const LOCATION_NAMES = { office: 'Office', home: 'Home' };
 
 export const formatMinutes = minutes => formatHours(toHours(minutes));
 
-/** "8 h 50 min", for where 8.83 h could be misread. */
-export function formatDuration(minutes) {
-  const hours = Math.floor(minutes / 60);
-  return hours ? `${hours} h ${minutes % 60} min` : `${minutes} min`;
-}
-
 /** "08:00 – 16:30", "22:00 – 06:00 next day" or, while the clock runs, "Since 08:00". */
 export const formatTimes = ({ start, end, endsNextDay }) =>
   end ? `${start} – ${end}${endsNextDay ? ' next day' : ''}` : `Since ${start}`;

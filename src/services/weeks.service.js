@@ -10,6 +10,7 @@ const weekStep = (build, step) =>
 export const {
   useGetWeekQuery,
   useGetWeeksInfiniteQuery,
+  useGetLatestWeeksQuery,
   useGetRecentEntriesQuery,
   useSubmitWeekMutation,
   useWithdrawWeekMutation,
@@ -24,6 +25,11 @@ export const {
       extraOptions: { keepOffline: true },
     }),
     getWeeks: build.infiniteQuery({ ...pagedQuery('/weeks'), providesTags: ['weeks'] }),
+    getLatestWeeks: build.query({
+      query: () => '/weeks',
+      providesTags: ['weeks'],
+      extraOptions: { keepOffline: true },
+    }),
     getRecentEntries: build.query({
       query: ({ memberId }) => ({ url: '/entries/recent', params: { memberId } }),
       providesTags: ['weeks'],

@@ -3,9 +3,12 @@ import { describe, it } from 'node:test';
 import { minutesOnClock, stopClock, wasLeftRunning } from '@awaybook/rules/hours/clock';
 import { measureEntry, refusalOfEntry } from '@awaybook/rules/hours/entries';
 import { withOvertime } from '@awaybook/rules/hours/overtime';
+import { tallyWeek } from '@awaybook/rules/hours/tally';
+import { isWorkedThrough } from '@awaybook/rules/hours/weekStates';
+import { formatMinutes } from '@awaybook/rules/hours/words';
 import fc from 'fast-check';
 import { minutesIn } from '../../server/entries/zoneMinutes.js';
-import { shift } from './hoursFixtures.js';
+import { plannedWeek, shift } from './hoursFixtures.js';
 
 const MONDAY = '2027-01-11';
 const hoursOf = (entry, minuteAt) => measureEntry(entry, minuteAt).minutes / 60;
@@ -124,5 +127,42 @@ describe('the clock', () => {
   it('counts as left running after 13 hours', () => {
     assert.equal(wasLeftRunning(clock, { date: '2027-01-12', time: '11:00' }), false);
     assert.equal(wasLeftRunning(clock, { date: '2027-01-12', time: '11:01' }), true);
+  });
+});
+
+describe('time in words', () => {
+  it('is decimal only for whole and half hours', () => {
+    assert.deepEqual([0, 30, 480, 570, -90, 20, 524, -75].map(formatMinutes), [
+      '0 h',
+      '0.5 h',
+      '8 h',
+      '9.5 h',
+      '−1.5 h',
+      '20 min',
+      '8 h 44 min',
+      '−1 h 15 min',
+    ]);
+  });
+
+  it('loses no minute on its way through two decimals', () => {
+    for (let minute = 1; minute < 60; minute++) {
+      if (minute !== 30) assert.equal(formatMinutes(2400 + minute), `40 h ${minute} min`);
+    }
+  });
+});
+
+describe('a week is worked through', () => {
+  const on = (today, ...entries) => isWorkedThrough(tallyWeek(plannedWeek(), entries), today);
+  const monday = shift(MONDAY, '08:00', '16:00');
+
+  it('once its last working day is logged or over', () => {
+    assert.equal(on('2027-01-15', monday), false);
+    assert.equal(on('2027-01-15', shift('2027-01-15', '08:00', '16:00')), true);
+    assert.equal(on('2027-01-16', monday), true);
+  });
+
+  it('but not with no hours, or while the clock runs', () => {
+    assert.equal(on('2027-01-16'), false);
+    assert.equal(on('2027-01-16', monday, shift('2027-01-15', '22:00', null)), false);
   });
 });

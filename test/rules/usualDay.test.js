@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import { eachDate } from '@awaybook/rules/dates';
 import {
   fillEmptyDays,
+  mayMeanLastNight,
   suggestDate,
   suggestEntry,
   usualDayOn,
@@ -27,6 +28,25 @@ describe('the usual day', () => {
   it('is the commonest recent day, which one odd day does not change', () => {
     const recent = [...EARLY, shift('2027-01-08', '04:00', '16:00')];
     assert.deepEqual(usualFriday(recent), ['04:00 – 12:30']);
+  });
+
+  it('sees the habit in clocked times, which are never the same twice', () => {
+    const clocked = [
+      shift('2027-01-11', '21:57', '06:02'),
+      shift('2027-01-12', '22:04', '05:58'),
+      shift('2027-01-13', '21:58', '07:41'),
+    ];
+    assert.deepEqual(usualFriday(clocked), ['22:00 – 06:00 next day']);
+  });
+
+  it('keeps typed times, and clocked ones that rounding would carry over midnight', () => {
+    assert.deepEqual(usualFriday(lastWeek('08:10', '16:40')), ['08:10 – 16:40']);
+    assert.deepEqual(usualFriday(lastWeek('23:58', '06:00')), ['23:58 – 06:00 next day']);
+    assert.deepEqual(usualFriday(lastWeek('16:00', '23:57')), ['16:00 – 23:57']);
+  });
+
+  it('keeps odd times that repeat exactly', () => {
+    assert.deepEqual(usualFriday(lastWeek('09:00', '17:12')), ['09:00 – 17:12']);
   });
 
   it('follows a habit on that weekday', () => {
@@ -90,5 +110,18 @@ describe('filling a week', () => {
   it('skips a day that the night shift before it reaches into', () => {
     const added = fillEmptyDays(plannedWeek(), [...EARLY, shift('2027-01-10', '22:00', '06:00')]);
     assert.equal(added[0].date, '2027-01-12');
+  });
+});
+
+describe('a night shift typed in under today’s date', () => {
+  const tonight = shift(FRIDAY, '22:00', '06:00');
+  const doubtedAt = (time, known = []) => mayMeanLastNight(tonight, { date: FRIDAY, time }, known);
+
+  it('may be last night’s until it begins', () => {
+    assert.deepEqual([doubtedAt('06:10'), doubtedAt('22:00')], [true, false]);
+  });
+
+  it('is not last night’s when that one is logged', () => {
+    assert.equal(doubtedAt('06:10', [shift('2027-01-14', '22:00', '06:00')]), false);
   });
 });

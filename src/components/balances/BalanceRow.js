@@ -43,7 +43,7 @@ export function BalanceRow({ balance, onPress }) {
       <View style={styles.body}>
         <Stack row gap="sm">
           <Dot color={balance.color} />
-          <Text variant="strong" lines={2} style={styles.name}>
+          <Text variant="strong" style={styles.name}>
             {balanceName(balance)}
           </Text>
           <Text variant="heading" tone={balance.remaining < 0 ? 'danger' : undefined}>

@@ -54,16 +54,16 @@ function WhatCell({ row }) {
 }
 
 const COLUMNS = [
-  { key: 'when', title: 'Date', width: 190 },
+  { key: 'when', title: 'Date', width: 112 },
   { key: 'title', title: 'What', render: row => <WhatCell row={row} /> },
   {
     key: 'change',
     title: 'Change',
-    width: 110,
+    width: 116,
     align: 'right',
     render: row => <Change row={row} />,
   },
-  { key: 'total', title: 'Balance', width: 100, align: 'right' },
+  { key: 'total', title: 'Balance', width: 108, align: 'right' },
 ];
 
 /** The dated lines of a balance, each with the running total. Rows come from useStatementRows. */

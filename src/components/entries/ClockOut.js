@@ -1,7 +1,12 @@
 import { formatDate } from '@awaybook/rules/format';
-import { minutesOnClock, stopClock, wasLeftRunning } from '@awaybook/rules/hours/clock';
+import {
+  LONGEST_WITHOUT_BREAK,
+  minutesOnClock,
+  stopClock,
+  wasLeftRunning,
+} from '@awaybook/rules/hours/clock';
 import { measureEntry, refusalOfEntry } from '@awaybook/rules/hours/entries';
-import { formatDuration } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/words';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
@@ -15,13 +20,20 @@ import { showToast } from '../ui/toast';
 import { UNSENT_TAG } from '../weeks/EntryLine';
 
 const formatElapsed = minutes =>
-  minutes < 1 ? 'Just started' : `${formatDuration(minutes)} so far`;
+  minutes < 1 ? 'Just started' : `${formatMinutes(minutes)} so far`;
 
-export function ClockOut({ clock, known }) {
+export function ClockOut({ clock, known, onBreakMissing }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const now = useDeviceNow();
   const edit = end => navigation.navigate('LogHours', { id: clock.id, date: clock.date, end });
+
+  function followUp(minutes) {
+    if (minutes > LONGEST_WITHOUT_BREAK && !clock.breakMinutes) return onBreakMissing(clock.id);
+    showToast(`${formatMinutes(minutes)} logged`, {
+      action: { label: clock.breakMinutes ? 'Edit' : 'Add a break', onPress: () => edit() },
+    });
+  }
 
   const [clockOut] = useAction(async () => {
     // What is shown may lag behind, as just after the phone has woken.
@@ -34,9 +46,7 @@ export function ClockOut({ clock, known }) {
       edit(values.end);
     } else {
       await dispatch(saveEntry({ values, entry: clock }));
-      showToast(`Clocked out after ${formatDuration(measureEntry(values).minutes)}`, {
-        action: { label: clock.breakMinutes ? 'Edit' : 'Add a break', onPress: () => edit() },
-      });
+      followUp(measureEntry(values).minutes);
     }
   });
 

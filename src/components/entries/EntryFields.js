@@ -5,19 +5,19 @@ import { useMe } from '../../hooks/useMe';
 import { DateField } from '../form/DateField';
 import { NumberField } from '../form/NumberField';
 import { SegmentedField } from '../form/SegmentedField';
-import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { TimeField } from '../form/TimeField';
 import { Callout } from '../ui/Callout';
 import { Columns } from '../ui/Columns';
 import { DayMarks } from '../weeks/DayMarks';
 import { EntryFigures } from './EntryFigures';
+import { NightFields } from './NightFields';
 
 const TYPING_PAUSE_MS = 400;
 const LOCATIONS = Object.entries(LOCATION_NAMES).map(([value, label]) => ({ value, label }));
 
 /** Takes what useEntryForm gives. */
-export function EntryFields({ form, day, problem, tally, offersNextDay, mayKeepRunning }) {
+export function EntryFields({ form, day, problem, tally, others, offersNextDay, mayKeepRunning }) {
   const { from, to } = reachFrom(useMe().today);
   // A half-typed time is often wrong, so what it brings up waits for a pause in the typing.
   const showsSwitch = useDebounced(offersNextDay, TYPING_PAUSE_MS);
@@ -32,13 +32,7 @@ export function EntryFields({ form, day, problem, tally, offersNextDay, mayKeepR
         <TimeField name="start" label="Start" />
         <TimeField name="end" label="End" clearable={mayKeepRunning} />
       </Columns>
-      {showsSwitch && (
-        <SwitchField
-          name="endsNextDay"
-          label="Ends the next day"
-          hint="A night counts for the day it starts."
-        />
-      )}
+      {showsSwitch && <NightFields form={form} others={others} />}
       <Columns always>
         <NumberField name="breakMinutes" label="Break" unit="min" whole placeholder="0" />
         <SegmentedField name="location" label="Location" options={LOCATIONS} />

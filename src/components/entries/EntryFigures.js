@@ -1,4 +1,4 @@
-import { formatDuration, formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/words';
 import { View } from 'react-native';
 import { Figures } from '../ui/Figures';
 
@@ -9,11 +9,7 @@ export function EntryFigures({ day, tally }) {
     <View aria-live="polite">
       <Figures
         items={[
-          {
-            label: 'Hours',
-            value: typed && formatMinutes(typed.minutes),
-            note: typed?.minutes % 60 > 0 && formatDuration(typed.minutes),
-          },
+          { label: 'Hours', value: typed && formatMinutes(typed.minutes) },
           tally?.entries.length > 1 && {
             label: 'Day total',
             value: formatMinutes(tally.workedMinutes),

@@ -48,5 +48,5 @@ export function useEntryForm({ initialValues, entry, memberId, mayKeepRunning, o
   const problem = problemWith(typed);
   const day = week?.days.find(({ date }) => date === form.values.date);
   const tally = day && typed && !problem ? tallyWeek([day], [...others, typed]) : undefined;
-  return { form, day, problem, tally, offersNextDay: offersNextDay(form.values) };
+  return { form, day, problem, tally, others, offersNextDay: offersNextDay(form.values) };
 }

@@ -39,7 +39,7 @@ export function AwayToday() {
         {away.length === 0 && (
           <Row
             icon="users"
-            title={member.teamId ? 'No teammates are away' : 'No colleagues are away'}
+            title={member.teamId ? 'Nobody else in your team is away' : 'No colleagues are away'}
           />
         )}
         {away.slice(0, MOST_SHOWN).map(item => (

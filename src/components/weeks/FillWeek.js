@@ -12,6 +12,14 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { showToast } from '../ui/toast';
 
+function describeFill(days, { whose, hasHabit }) {
+  const times = distinct(days.map(shifts => shifts.map(formatTimes).join(' and ')));
+  if (times.length > 1) return `With ${whose} usual hours for each`;
+  return hasHabit
+    ? `With ${whose} usual day, ${times[0]}`
+    : `With ${times[0]}. For other times, log one day first.`;
+}
+
 /** Logs the usual day on each of the week's empty working days, with one press. */
 export function FillWeek({ week, known, memberId }) {
   const store = useStore();
@@ -32,14 +40,15 @@ export function FillWeek({ week, known, memberId }) {
   });
   if (days.length === 0) return null;
 
-  const times = distinct(days.map(shifts => shifts.map(formatTimes).join(' and ')));
-  const usual = `With ${memberId ? 'their' : 'your'} usual`;
   return (
     <Group>
       <Row
         left={<Icon name="zap" size={20} tone="accent" />}
         title={`Fill ${formatCount(days.length, 'empty day')}`}
-        subtitle={times.length === 1 ? `${usual} day, ${times[0]}` : `${usual} hours for each`}
+        subtitle={describeFill(days, {
+          whose: memberId ? 'their' : 'your',
+          hasHabit: known.length > 0,
+        })}
         chevron={false}
         onPress={fill}
       />

@@ -5,8 +5,9 @@ import { useDispatch } from 'react-redux';
 import { useMe } from '../../hooks/useMe';
 import { useGetTimeBankQuery } from '../../services/balances.service';
 import { OFFLINE_ERROR } from '../../services/http';
-import { useSubmitWeekMutation } from '../../services/weeks.service';
+import { useApproveWeekMutation, useSubmitWeekMutation } from '../../services/weeks.service';
 import { sendEntriesNow } from '../../store/queue/actions';
+import { CheckboxField } from '../form/CheckboxField';
 import { FormSheet } from '../form/FormSheet';
 import { useForm } from '../form/useForm';
 import { Callout } from '../ui/Callout';
@@ -36,15 +37,23 @@ export function SubmitWeekSheet({ week, memberId, onClose }) {
   const { today, needsReviewer } = useMe();
   const dispatch = useDispatch();
   const [submitWeek] = useSubmitWeekMutation();
+  const [approveWeek] = useApproveWeekMutation();
   const clockRuns = week.entries.some(isRunning);
 
   const form = useForm({
-    initialValues: {},
-    async onSubmit() {
+    // Whoever submits for somebody else can decide on the week, and would only send it to themselves.
+    initialValues: { approves: Boolean(memberId) },
+    async onSubmit({ approves }) {
       const { unsent, refused } = await dispatch(sendEntriesNow());
       if (unsent > 0) throw OFFLINE_ERROR;
       if (refused > 0) throw new Error(ENTRY_REFUSED);
-      const { status } = await submitWeek({ isoWeek: week.isoWeek, memberId }).unwrap();
+      const { isoWeek } = week;
+      const sent = await submitWeek({ isoWeek, memberId }).unwrap();
+      // Hours that arrived unseen in the meantime are left for the queue.
+      const { status } =
+        approves && sent.workedMinutes === week.workedMinutes
+          ? await approveWeek({ isoWeek, memberId, version: sent.version }).unwrap()
+          : sent;
       onClose();
       showToast(`Week ${status}`);
     },
@@ -55,7 +64,7 @@ export function SubmitWeekSheet({ week, memberId, onClose }) {
       title="Submit this week?"
       subtitle={formatWeek(week.isoWeek, today)}
       form={form}
-      submitLabel="Submit"
+      submitLabel={form.values.approves ? 'Submit and approve' : 'Submit'}
       submitDisabled={clockRuns}
       onClose={onClose}
     >
@@ -68,11 +77,19 @@ export function SubmitWeekSheet({ week, memberId, onClose }) {
       {!clockRuns && week.workedMinutes < week.targetMinutes && (
         <ShortWeekWarning week={week} memberId={memberId} />
       )}
-      <Text tone="soft">
-        {memberId || needsReviewer
-          ? 'This locks the week and sends it for approval. You can withdraw it until it is decided.'
-          : 'Nobody else can review it, so it is approved and locked at once. You can reopen it.'}
-      </Text>
+      {memberId ? (
+        <CheckboxField
+          name="approves"
+          label="Approve it too"
+          hint="Otherwise it waits under Approvals. Either way it is locked."
+        />
+      ) : (
+        <Text tone="soft">
+          {needsReviewer
+            ? 'This locks the week and sends it for approval. You can withdraw it until it is decided.'
+            : 'Nobody else can review it, so it is approved and locked at once. You can reopen it.'}
+        </Text>
+      )}
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { formatChange } from '@awaybook/rules/format';
-import { formatDuration, formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/words';
 import { Figures } from '../ui/Figures';
 import { useBankChange } from './useBankChange';
 
@@ -8,11 +8,7 @@ export function WeekFigures({ week, withBank = true }) {
   return (
     <Figures
       items={[
-        {
-          label: 'Worked',
-          value: formatMinutes(week.workedMinutes),
-          note: week.workedMinutes % 30 > 0 && formatDuration(week.workedMinutes),
-        },
+        { label: 'Worked', value: formatMinutes(week.workedMinutes) },
         { label: 'Target', value: week.assumed ? null : formatMinutes(week.targetMinutes) },
         { label: 'Overtime', value: formatMinutes(week.overtimeMinutes) },
         withBank &&

@@ -1,5 +1,6 @@
-import { isLocked } from '@awaybook/rules/hours/weekStates';
+import { isLocked, isWorkedThrough } from '@awaybook/rules/hours/weekStates';
 import { useNavigation } from '@react-navigation/native';
+import { useMe } from '../../hooks/useMe';
 import { useOffline } from '../../hooks/useOffline';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -10,6 +11,7 @@ export const hasMainButton = week => Boolean(week && (week.canDecide || !isLocke
 export function WeekMainButton({ week, onSubmit }) {
   const navigation = useNavigation();
   const offline = useOffline();
+  const { today } = useMe();
   if (week.canDecide) {
     const review = () => navigation.navigate('Approvals', { item: week.id });
     return <Button title="Approve or reject" onPress={review} />;
@@ -21,7 +23,12 @@ export function WeekMainButton({ week, onSubmit }) {
           Submitting needs a connection.
         </Text>
       )}
-      <Button title="Submit week" disabled={offline || week.assumed} onPress={onSubmit} />
+      <Button
+        title="Submit week"
+        variant={isWorkedThrough(week, today) ? 'primary' : 'secondary'}
+        disabled={offline || week.assumed}
+        onPress={onSubmit}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { isRunning } from '@awaybook/rules/hours/entries';
 import { formatMinutes } from '@awaybook/rules/hours/words';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
+import { Amount } from '../ui/Amount';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { UNSENT_TAG } from './EntryLine';
@@ -24,7 +25,7 @@ export function WeekProgress({ week }) {
     <View style={styles.progress}>
       <View style={styles.words}>
         <Text variant="display">
-          {formatMinutes(week.workedMinutes)}
+          <Amount>{formatMinutes(week.workedMinutes)}</Amount>
           {!week.assumed && (
             <Text tone="soft"> {unbroken(`of ${formatMinutes(week.targetMinutes)}`)}</Text>
           )}

@@ -7,6 +7,7 @@ import { QuickActions } from '../../components/home/QuickActions';
 import { SetupList } from '../../components/home/SetupList';
 import { WaitingApprovals } from '../../components/home/WaitingApprovals';
 import { WaitingRequests } from '../../components/home/WaitingRequests';
+import { WeeksToSubmit } from '../../components/home/WeeksToSubmit';
 import { WeekSummary } from '../../components/home/WeekSummary';
 import { InboxButton } from '../../components/inbox/InboxButton';
 import { AttentionCallout } from '../../components/sync/AttentionCallout';
@@ -26,14 +27,14 @@ function greetingAt(hour) {
 
 export default function HomeScreen() {
   const { member, today } = useMe();
-  const { wide, width } = useLayout();
+  const { wide, width, sideNavigation } = useLayout();
   const [firstName] = member.name.split(' ');
 
   return (
     <Page
       title={`${greetingAt(new Date().getHours())}, ${firstName}`}
       subtitle={formatAs(today, 'EEEE d MMMM')}
-      actions={!wide && <InboxButton />}
+      actions={!sideNavigation && <InboxButton />}
       onRefresh={useReadEverythingAgain()}
     >
       <QuickActions />
@@ -44,6 +45,7 @@ export default function HomeScreen() {
           <WaitingApprovals />
           <SetupList />
           <WeekSummary />
+          <WeeksToSubmit />
         </Stack>
         <Stack gap="xl">
           <BalanceList />

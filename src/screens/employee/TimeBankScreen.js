@@ -11,12 +11,8 @@ import { Group } from '../../components/ui/Group';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
 import { Row } from '../../components/ui/Row';
-import { Text } from '../../components/ui/Text';
 import { useMe } from '../../hooks/useMe';
 import { useGetTimeBankQuery } from '../../services/balances.service';
-
-// Three minutes are 0.05 hours; any other number of them has to be rounded.
-const isRounded = line => line.minutes % 3 !== 0;
 
 function Bank({ bank }) {
   const { today, organization, isAdmin } = useMe();
@@ -43,11 +39,6 @@ function Bank({ bank }) {
     <StatementLayout aside={aside}>
       <BalanceSum balance={bank} />
       <BankStatement bank={bank} />
-      {bank.statement.some(isRounded) && (
-        <Text variant="caption">
-          Time is added up in minutes, and rounded only to show it here.
-        </Text>
-      )}
       <UncountedWeeks bank={bank} />
     </StatementLayout>
   );
