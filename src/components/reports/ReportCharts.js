@@ -1,25 +1,27 @@
-import { formatAmount } from '@awaybook/rules/format';
 import { measuresOf } from '@awaybook/rules/reports/measures';
 import { useTheme } from '../../theme/useTheme';
 import { Columns } from '../ui/Columns';
 import { BarChart } from './BarChart';
+import { formatMeasure } from './formatMeasure';
 
 export function ReportCharts({ report: { leaveTypes, totals } }) {
   const { tones } = useTheme();
   const colors = {
     sickDays: tones.danger.dot,
-    homeDays: tones.neutral.dot,
+    homeDays: tones.success.dot,
     unapprovedHours: tones.warning.dot,
   };
 
+  // The first type stands for leave as such. Empty bars for the others would only lengthen the page.
+  const shownTypes = leaveTypes.filter(({ id }, index) => index === 0 || totals.leaveDays[id] > 0);
   const barsIn = unit =>
-    measuresOf(leaveTypes)
+    measuresOf(shownTypes)
       .filter(measure => measure.unit === unit)
       .map(measure => ({
         key: measure.key,
         label: measure.title,
         value: measure.of(totals),
-        text: formatAmount(measure.of(totals), unit),
+        text: formatMeasure(measure, totals),
         color: measure.color ?? colors[measure.key],
       }));
 
@@ -33,7 +35,7 @@ export function ReportCharts({ report: { leaveTypes, totals } }) {
       <BarChart
         title="Hours"
         bars={barsIn('hours')}
-        note="Hours worked include overtime, and hours in weeks that are not yet approved."
+        note="Worked includes the other two. Hours are decimal here: 0.25 h is 15 minutes."
       />
     </Columns>
   );

@@ -20,7 +20,7 @@ export function ReportFilters({ filters: { from, to, teamId }, rangeError, onCha
 
   return (
     <Stack row={wide} gap="md" align={wide ? 'flex-start' : 'stretch'}>
-      <Stack row gap="sm" style={wide && styles.filling}>
+      <Stack row wrap gap="sm" style={wide && styles.filling}>
         <Select
           compact
           label="Period"

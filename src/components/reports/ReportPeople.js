@@ -1,4 +1,4 @@
-import { formatAmount, formatHours, formatNumber } from '@awaybook/rules/format';
+import { formatDecimalHours, formatNumber } from '@awaybook/rules/format';
 import { measuresOf } from '@awaybook/rules/reports/measures';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { Stack } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
+import { formatMeasure } from './formatMeasure';
 
 const PAGE_SIZE = 25;
 const COLUMN_WIDTH = 84;
@@ -64,7 +65,7 @@ function PeopleList({ rows, measures, onOpen }) {
   const summaryOf = row =>
     measures
       .filter(measure => measure.key !== 'hours' && measure.of(row) > 0)
-      .map(measure => `${measure.title}: ${formatAmount(measure.of(row), measure.unit)}`)
+      .map(measure => `${measure.title}: ${formatMeasure(measure, row)}`)
       .join('\n');
   return (
     <Group>
@@ -73,7 +74,7 @@ function PeopleList({ rows, measures, onOpen }) {
           key={row.memberId}
           title={row.name}
           subtitle={summaryOf(row)}
-          value={formatHours(row.hours)}
+          value={formatDecimalHours(row.hours)}
           onPress={() => onOpen(row)}
         />
       ))}
@@ -104,7 +105,7 @@ export function ReportPeople({ report: { leaveTypes, rows } }) {
         measures={measuresOf(leaveTypes)}
         onOpen={({ memberId }) => navigation.navigate('Person', { memberId })}
       />
-      <Group note="Export CSV has these rows. Payroll CSV lists every entry with its week’s status." />
+      <Group note="Export CSV has these totals for each person. Payroll CSV lists every entry, with its times." />
     </Stack>
   );
 }

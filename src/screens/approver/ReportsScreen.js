@@ -4,6 +4,7 @@ import { periodsAround } from '../../components/reports/periods';
 import { ReportCharts } from '../../components/reports/ReportCharts';
 import { ReportFilters } from '../../components/reports/ReportFilters';
 import { ReportPeople } from '../../components/reports/ReportPeople';
+import { UnapprovedWarning } from '../../components/reports/UnapprovedWarning';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
@@ -20,6 +21,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
   const show = report =>
     report.rows.length > 0 ? (
       <>
+        <UnapprovedWarning hours={report.totals.unapprovedHours} to={to} />
         <ReportCharts report={report} />
         <ReportPeople key={report.rows.length} report={report} />
       </>
