@@ -1,21 +1,44 @@
 import { isApproved, isLive } from '@awaybook/rules/coverage';
+import { addDays } from '@awaybook/rules/dates';
 import { notAllowed } from '@awaybook/rules/errors/general';
 import { daysCountedOtherwise } from '@awaybook/rules/requests/counting';
 import { actionsOn, isWaiting } from '@awaybook/rules/requests/states';
 import { hasRole } from '@awaybook/rules/roles';
-import { reviewersOf, routing } from '../access/routing.js';
+import { currentMember, reviewersOf, routing } from '../access/routing.js';
 import { memberToSee, standingTowards } from '../access/standing.js';
 import { pageOf } from '../db/paging.js';
 import { sql } from '../db/sql.js';
 import { historyOf } from '../history/history.js';
 import { loadSurroundings, presentRequest, presentRequests } from './present.js';
-import { findRequest, pageOfRequests } from './queries.js';
+import { findRequest, inScope, pageOfRequests, requestsWhere } from './queries.js';
+
+// Sickness stops counting at its expected end, so it is asked about only for a while after that.
+const DAYS_ASKED_AFTER_END = 14;
+const MOST_UNATTENDED = 3;
 
 export async function listRequests(ctx, query) {
   const member = await memberToSee(ctx, query.memberId);
   const rows = await pageOfRequests(ctx, member.id, query);
   const { items, nextCursor } = pageOf(rows, query.limit, row => [row.startDate, row.id]);
   return { items: await presentRequests(ctx, items), nextCursor };
+}
+
+/**
+ * The longest open sickness among the caller's people who have no login. They cannot end it
+ * themselves, so it would count on until somebody noticed.
+ */
+export async function listUnattendedSickness(ctx) {
+  const rows = await requestsWhere(
+    ctx,
+    sql`${inScope(ctx, { from: addDays(ctx.today, -DAYS_ASKED_AFTER_END), to: ctx.today })}
+      and r.end_date is null and r.status = 'approved'
+      and (select m.user_id is null and ${currentMember('m', ctx.today)}
+        from members m where m.id = r.member_id)
+      and (with ${routing(ctx)} select true from usual
+        where member_id = r.member_id and reviewer_id = ${ctx.member.id} limit 1)
+      order by r.start_date, r.id limit ${MOST_UNATTENDED}`,
+  );
+  return { items: await presentRequests(ctx, rows) };
 }
 
 /** Whether the caller approves somebody, could name a deputy for their leave, and has not. */

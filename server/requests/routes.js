@@ -14,7 +14,7 @@ import { route } from '../http/route.js';
 import { createRequest, previewRequest } from './booking.js';
 import { cancelRequest, deleteRequest, withdrawCancellation } from './cancelling.js';
 import { approveRequest, rejectRequest } from './decisions.js';
-import { describeRequest, listRequests } from './reading.js';
+import { describeRequest, listRequests, listUnattendedSickness } from './reading.js';
 import { decideGiveBack, markRecovered, moveExpectedEnd } from './sickness.js';
 
 const step = (name, { summary, body, action }) =>
@@ -36,6 +36,11 @@ export const routes = [
     summary: 'List a person’s requests and sick records',
     query: z.object({ ...requestFilters, ...pageQuery([date(), id()]) }),
     handle: (ctx, { query }) => listRequests(ctx, query),
+  }),
+  route('GET /requests/unattended-sickness', {
+    summary: 'List the open sickness of the caller’s people who have no login',
+    caller: 'approver',
+    handle: listUnattendedSickness,
   }),
   route('POST /requests', {
     summary: 'Request leave or home days, or report sick',

@@ -19,6 +19,7 @@ const step = (name, seenOf = () => ({})) => ({
 export const {
   useGetRequestsInfiniteQuery,
   useGetCurrentRequestsQuery,
+  useGetUnattendedSicknessQuery,
   useGetBookingsQuery,
   useGetRequestQuery,
   usePreviewRequestQuery,
@@ -35,8 +36,12 @@ export const {
   endpoints: build => ({
     getRequests: build.infiniteQuery({ ...pagedQuery('/requests'), ...READING }),
     getCurrentRequests: build.query({
-      query: () => ({ url: '/requests', params: { current: true } }),
+      query: memberId => ({ url: '/requests', params: { memberId, current: true } }),
       ...READING,
+    }),
+    getUnattendedSickness: build.query({
+      query: () => '/requests/unattended-sickness',
+      providesTags: ['requests', 'members'],
     }),
     getBookings: build.query({
       query: ({ memberId, from, to }) => ({

@@ -84,3 +84,17 @@ test('a report made by mistake is taken back through a cancellation, and stops g
   assert.equal((await read({ id })).days, 1);
   await ask('2027-01-15');
 });
+
+test('open sickness of someone with no login is put to their approver until it ends', async () => {
+  const { admin, join, sickness, reportSick } = await createBakery(server);
+  const lead = await join('Lena Roth', { role: 'approver' });
+  const otto = await admin.post('/members', { name: 'Otto Weber', approverId: lead.id });
+  const { id } = await admin.post('/requests', sickness('2027-01-14', { memberId: otto.id }));
+  await reportSick('2027-01-15');
+  const namesFor = async person =>
+    (await person.get('/requests/unattended-sickness')).items.map(item => item.memberName);
+
+  assert.deepEqual([await namesFor(lead), await namesFor(admin)], [['Otto Weber'], []]);
+  await lead.post(`/requests/${id}/recover`, { endDate: '2027-01-14' });
+  assert.deepEqual(await namesFor(lead), []);
+});

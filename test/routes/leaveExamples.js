@@ -1,5 +1,5 @@
 import { addDays, yearOf } from '@awaybook/rules/dates';
-import { ADMIN, MANAGERS, OWNER_AND_MANAGERS, REVIEWERS } from './callers.js';
+import { ADMIN, APPROVERS, MANAGERS, OWNER_AND_MANAGERS, REVIEWERS } from './callers.js';
 
 export const aboutOwner = ({ memberId }) => ({ data: { memberId } });
 
@@ -29,6 +29,7 @@ export const leaveExamples = {
   ],
   'GET /time-bank': [OWNER_AND_MANAGERS, aboutOwner],
   'GET /requests': [OWNER_AND_MANAGERS, aboutOwner],
+  'GET /requests/unattended-sickness': [APPROVERS],
   'POST /requests/preview': [OWNER_AND_MANAGERS, stage => ({ data: stage.newRequest() })],
   'GET /requests/:id': [['owner', ...REVIEWERS], onWaitingRequest()],
   'POST /requests': [OWNER_AND_MANAGERS, stage => ({ data: stage.newRequest() })],

@@ -1,10 +1,21 @@
 import { isOpenSickness } from '@awaybook/rules/requests/states';
-import { useGetCurrentRequestsQuery } from '../../services/requests.service';
+import { useMe } from '../../hooks/useMe';
+import {
+  useGetCurrentRequestsQuery,
+  useGetUnattendedSicknessQuery,
+} from '../../services/requests.service';
 import { SicknessCard } from '../sickness/SicknessCard';
 
-export function OpenSickness() {
-  const requests = useGetCurrentRequestsQuery().data?.items ?? [];
-  return requests
+/** One's own open sickness and that of one's people with no login or, with `memberId`, theirs. */
+export function OpenSickness({ memberId }) {
+  const { isApprover, alone } = useMe();
+  const skip = Boolean(memberId) || !isApprover || alone;
+  const queries = [
+    useGetCurrentRequestsQuery(memberId),
+    useGetUnattendedSicknessQuery(undefined, { skip }),
+  ];
+  return queries
+    .flatMap(query => query.currentData?.items ?? [])
     .filter(isOpenSickness)
     .map(request => <SicknessCard key={request.id} request={request} />);
 }

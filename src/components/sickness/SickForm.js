@@ -28,8 +28,8 @@ function hintForLastDay(values, today) {
 
 function outcomeFor({ alone, needsReviewer }, forName) {
   if (alone) return 'It is saved at once.';
-  const told = forName ?? (needsReviewer && 'Your approver');
-  return `No approval is needed. ${told ? `${told} is told. ` : ''}Colleagues see only “Absent”.`;
+  const isTold = !forName && needsReviewer;
+  return `No approval is needed.${isTold ? ' Your approver is told.' : ''}`;
 }
 
 export function SickForm({ draft, defaults, types }) {
@@ -107,7 +107,7 @@ export function SickForm({ draft, defaults, types }) {
       <TextField
         name="reason"
         label="Note (optional)"
-        hint={!me.alone && 'The approver and the admins can read it. Colleagues cannot.'}
+        hint={!me.alone && 'For the approver and admins. Colleagues see only “Absent”.'}
       />
     </FormPage>
   );

@@ -18,28 +18,35 @@ const CHOICES = [
   { title: 'Mark recovered', Sheet: RecoverySheet },
 ];
 
-function wordsFor(request, today) {
-  const { expectedEndDate } = request;
+function wordsFor(request, { member, today }) {
+  const { expectedEndDate, memberName } = request;
+  const isOwn = request.memberId === member.id;
   if (expectedEndDate && expectedEndDate < today) {
     return {
-      title: 'Are you better?',
-      subtitle: `Your sick report ran until ${formatDate(expectedEndDate, today)}.`,
+      title: isOwn ? 'Are you better?' : `Is ${memberName} better?`,
+      subtitle: `${isOwn ? 'Your' : 'The'} sick report ran until ${formatDate(
+        expectedEndDate,
+        today,
+      )}.`,
     };
   }
-  return { title: 'You are reported sick', subtitle: describeDates(request, today) };
+  return {
+    title: `${isOwn ? 'You are' : `${memberName} is`} reported sick`,
+    subtitle: describeDates(request, today),
+  };
 }
 
-/** One's own open sickness, with the two ways on from it. */
+/** Open sickness, with the two ways on from it. */
 export function SicknessCard({ request }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const offline = useOffline();
-  const { today } = useMe();
+  const me = useMe();
   const [opened, setOpened] = useState(null);
   return (
     <Card>
       <Row
-        {...wordsFor(request, today)}
+        {...wordsFor(request, me)}
         left={<KindBadge kind="sick" color={request.color} />}
         onPress={() => navigation.navigate('Request', { id: request.id })}
       />

@@ -1,5 +1,6 @@
 import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { MemberBalances } from '../../components/balances/MemberBalances';
+import { OpenSickness } from '../../components/home/OpenSickness';
 import { QuickActions } from '../../components/home/QuickActions';
 import { MemberDetails } from '../../components/members/MemberDetails';
 import { MemberRequests } from '../../components/requests/MemberRequests';
@@ -24,9 +25,10 @@ function Records({ person: { id: memberId, current } }) {
       {current && memberId !== member.id && <QuickActions memberId={memberId} />}
       <Columns weights={[3, 2]}>
         <Stack gap="xl">
+          {current && <OpenSickness memberId={memberId} />}
+          <MemberWeeks memberId={memberId} />
           <MemberBalances memberId={memberId} />
           <MemberRequests memberId={memberId} />
-          <MemberWeeks memberId={memberId} />
         </Stack>
         <Stack gap="xl">
           <MemberDetails memberId={memberId} />
