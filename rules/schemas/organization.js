@@ -21,13 +21,13 @@ export const organizationSchema = z.object({
   dailyHours: z._default(dailyHours, 8),
 });
 
-/** `from` is the first day of a new work week. */
+/** `from` is the first day of a new work week. With null, the earliest one is corrected. */
 export const organizationChangesSchema = z.partial(
   z.object({
     ...identity,
     workDays,
     dailyHours,
-    from: date('Pick the first day of this work week.'),
+    from: z.nullable(date('Pick the first day of this work week.')),
     leaveYearStartMonth: wholeNumber(1, 12, 'Choose a month.'),
     timeBankFrom: z.nullable(date()),
   }),

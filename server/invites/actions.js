@@ -54,10 +54,12 @@ export async function invite(ctx, { email, role, ...details }) {
   if (member && !isCurrent(member, ctx.today)) throw hasLeft(member.name, 'email');
   if (member?.userId) throw alreadySignsIn(member.name);
 
-  if (details.name) await addMember(ctx, { ...details, email, role });
-  else if (Object.values(details).some(Boolean)) throw invalidField('name', 'Enter their name.');
+  if (!details.name && Object.values(details).some(Boolean)) {
+    throw invalidField('name', 'Enter their name.');
+  }
+  const invited = details.name ? await addMember(ctx, { ...details, email, role }) : member;
   const [sent] = await inviteMany(ctx, [{ email, role: role ?? member?.role ?? 'employee' }]);
-  return sent;
+  return { ...sent, memberId: invited?.id ?? null, name: invited?.name ?? null };
 }
 
 export async function inviteEveryone(ctx) {

@@ -26,7 +26,8 @@ export const storeWorkWeek = ({ db, org }, { from, workDays, dailyMinutes }) =>
 const recountFrom = (ctx, from) => recountRequests(ctx, { from, cause: 'the work week changed' });
 
 /** What is left out stays as it is on that date. Gives the requests that were recounted. */
-export async function changeWorkWeek(ctx, { from = ctx.today, workDays, dailyHours }) {
+export async function changeWorkWeek(ctx, { from: asked = ctx.today, workDays, dailyHours }) {
+  const from = asked ?? BEGINNING;
   const before = workWeekOn({ workWeeks: await loadWorkWeeks(ctx) }, from);
   const after = {
     ...before,

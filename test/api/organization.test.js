@@ -67,6 +67,15 @@ test('a new work week applies from its date, recounts leave, and can be taken ba
   );
 });
 
+test('a mistaken first work week can be corrected for all dates', async () => {
+  const { admin, book, read } = await createBakery(server, { workDays: [1, 2, 3, 4, 5, 6, 7] });
+  const leave = await book('2027-01-04', '2027-01-10');
+
+  const changed = await admin.patch('/organization', { workDays: [2, 3, 4, 5, 6], from: null });
+  assert.equal(changed.workWeeks.length, 1);
+  assert.deepEqual([leave.days, (await read(leave)).days], [7, 5]);
+});
+
 test('new daily hours apply from today by default, and earlier days keep their target', async () => {
   const { admin } = await createOrganization(server);
   assert.equal((await admin.patch('/organization', { dailyHours: 8 })).workWeeks.length, 1);

@@ -1,20 +1,21 @@
 import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { useDismissSetupMutation, useGetSetupQuery } from '../../services/organization.service';
 import { HolidayReminder } from '../holidays/HolidayReminder';
+import { YearlyAllowanceSheet } from '../leaveTypes/YearlyAllowanceSheet';
 import { Group } from '../ui/Group';
 import { Row } from '../ui/Row';
 
-const stepsFor = leaveTypeId => [
+const STEPS = [
   {
     key: 'allowance',
     icon: 'sun',
     title: 'Set the yearly allowance',
     subtitle: 'How many days of leave people get',
-    to: ['LeaveTypes', { edit: leaveTypeId }],
   },
   {
     key: 'holidays',
@@ -27,7 +28,7 @@ const stepsFor = leaveTypeId => [
     key: 'members',
     icon: 'user-plus',
     title: 'Invite your people',
-    subtitle: 'Or add them without a login',
+    subtitle: 'Not needed if you work alone',
     to: ['Members'],
   },
   {
@@ -44,26 +45,34 @@ export function SetupList() {
   const navigation = useNavigation();
   const { isAdmin } = useMe();
   const setup = useGetSetupQuery(undefined, { skip: !isAdmin }).currentData;
-  const leaveTypes = useGetLeaveTypesQuery(undefined, { skip: !setup || setup.done.allowance }).data
-    ?.items;
+  const leaveType = useGetLeaveTypesQuery().data?.items.find(
+    type => hasAllowance(type) && !type.archived,
+  );
+  const [asksAllowance, setAsksAllowance] = useState(false);
   const [sendDismiss] = useDismissSetupMutation();
   const [dismiss] = useAction(() => sendDismiss().unwrap(), {
     done: 'Hidden. It is all under Settings.',
   });
   if (!setup) return null;
 
-  const steps = setup.dismissed
-    ? []
-    : stepsFor(leaveTypes?.find(hasAllowance)?.id).filter(({ key }) => !setup.done[key]);
+  const done = { ...setup.done, allowance: setup.done.allowance || !leaveType };
+  const steps = setup.dismissed ? [] : STEPS.filter(({ key }) => !done[key]);
   const calendars = steps.some(({ key }) => key === 'holidays') ? [] : setup.calendarsToFill;
   return (
     <>
       {steps.length > 0 && (
         <Group title="Finish setting up" action={{ label: 'Hide this list', onPress: dismiss }}>
           {steps.map(({ key, to, ...row }) => (
-            <Row key={key} {...row} onPress={() => navigation.navigate(...to)} />
+            <Row
+              key={key}
+              {...row}
+              onPress={() => (to ? navigation.navigate(...to) : setAsksAllowance(true))}
+            />
           ))}
         </Group>
+      )}
+      {asksAllowance && (
+        <YearlyAllowanceSheet type={leaveType} onClose={() => setAsksAllowance(false)} />
       )}
       {calendars.length > 0 && (
         <Group title="Holidays">

@@ -1,13 +1,17 @@
 import { namedInviteSchema } from '@awaybook/rules/schemas/invites';
 import { memberSchema } from '@awaybook/rules/schemas/members';
+import { daysOfWorkWeek, describePattern } from '@awaybook/rules/workPatterns';
+import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { useInviteMutation } from '../../services/invites.service';
 import { useSaveMemberMutation } from '../../services/members.service';
 import { FoldAway } from '../form/FoldAway';
 import { FormSheet } from '../form/FormSheet';
+import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { useForm } from '../form/useForm';
 import { Text } from '../ui/Text';
+import { FirstPatternSheets } from '../workPatterns/FirstPatternSheets';
 import { PLACEMENT_FIELDS, PlacementFields } from './PlacementFields';
 import { RoleField } from './RoleField';
 
@@ -16,6 +20,7 @@ export function NewMemberSheet({ invites, onAdded, onClose }) {
   const { organization } = useMe();
   const [invite] = useInviteMutation();
   const [add] = useSaveMemberMutation();
+  const [added, setAdded] = useState(null);
   const form = useForm({
     schema: invites ? namedInviteSchema : memberSchema,
     initialValues: {
@@ -26,10 +31,22 @@ export function NewMemberSheet({ invites, onAdded, onClose }) {
       approverId: null,
       holidayCalendarId: organization.defaultCalendarId,
       startDate: null,
+      hasOwnDays: false,
     },
-    onSubmit: member => (invites ? invite : add)(member).unwrap().then(onAdded),
+    onSubmit: (member, { hasOwnDays }) =>
+      (invites ? invite : add)(member)
+        .unwrap()
+        .then(hasOwnDays ? setAdded : onAdded),
   });
 
+  if (added) {
+    const memberId = invites ? added.memberId : added.id;
+    return (
+      <FirstPatternSheets memberId={memberId} name={added.name} onClose={() => onAdded(added)} />
+    );
+  }
+
+  const usualDays = describePattern(daysOfWorkWeek(organization));
   return (
     <FormSheet
       title={invites ? 'Invite someone' : 'Add someone without a login'}
@@ -46,6 +63,13 @@ export function NewMemberSheet({ invites, onAdded, onClose }) {
       <TextField name="name" label="Name" kind="name" autoComplete="off" />
       {invites && <TextField name="email" label="E-mail" kind="email" autoComplete="off" />}
       {invites && <RoleField role={form.values.role} />}
+      <SwitchField
+        name="hasOwnDays"
+        label="Part-time, or other days"
+        hint={
+          form.values.hasOwnDays ? 'You pick their days and hours next.' : `Otherwise ${usualDays}`
+        }
+      />
       <FoldAway title="More details" names={PLACEMENT_FIELDS}>
         <PlacementFields teamId={form.values.teamId} />
       </FoldAway>

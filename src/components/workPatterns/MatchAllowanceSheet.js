@@ -54,8 +54,7 @@ export function MatchAllowanceSheet({ memberId, offers, onClose }) {
         </Group>
       ))}
       <Text variant="caption">
-        Each part of a year counts with its own pattern, rounded up to half a day. Someone who joins
-        or leaves during a year gets their share of these.
+        Rounded up to half a day. Someone who joins or leaves during a year gets their share.
       </Text>
     </Sheet>
   );

@@ -1,26 +1,17 @@
 import { leaveYearOf, leaveYearRange } from '@awaybook/rules/balances/leaveYears';
-import { countDates } from '@awaybook/rules/dates';
 import { formatDate } from '@awaybook/rules/format';
 import { workPatternSchema } from '@awaybook/rules/schemas/workPatterns';
 import { daysOfWorkWeek, describePattern } from '@awaybook/rules/workPatterns';
 import { useMe } from '../../hooks/useMe';
 import { useSetWorkPatternMutation } from '../../services/workPatterns.service';
-import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
-import { SegmentedField } from '../form/SegmentedField';
 import { SwitchField } from '../form/SwitchField';
 import { useForm } from '../form/useForm';
 import { WeekdaysField } from '../form/WeekdaysField';
 import { useCheckedChange } from '../organization/useCheckedChange';
 import { Stack } from '../ui/Stack';
+import { AppliesFields, isBeingSetUp } from './AppliesFields';
 import { DayFields } from './DayFields';
-
-const SETTING_UP_DAYS = 30;
-
-const STARTS = [
-  { value: true, label: 'All along' },
-  { value: false, label: 'From a date' },
-];
 
 /**
  * `days` are those worked now. A first pattern for someone just added is seldom a change: they have
@@ -35,7 +26,7 @@ export function WorkPatternSheet({ member, days: present, isFirst, onSaved, onCl
   const form = useForm({
     schema: workPatternSchema,
     initialValues: {
-      allAlong: isFirst && countDates(member.addedOn, today) <= SETTING_UP_DAYS,
+      allAlong: isFirst && isBeingSetUp(member.addedOn, today),
       from: today,
       returns: false,
       weekdays: present.map(day => day.weekday),
@@ -50,7 +41,7 @@ export function WorkPatternSheet({ member, days: present, isFirst, onSaved, onCl
       if (saved) onSaved(saved);
     },
   });
-  const { days, returns, allAlong } = form.values;
+  const { days, returns } = form.values;
 
   function keepDays(workDays) {
     const usual = daysOfWorkWeek({ workDays, dailyHours: organization.dailyHours });
@@ -69,20 +60,11 @@ export function WorkPatternSheet({ member, days: present, isFirst, onSaved, onCl
       submitLabel="Save"
       onClose={onClose}
     >
-      {isFirst && (
-        <SegmentedField
-          name="allAlong"
-          label="Applies"
-          options={STARTS}
-          hint={
-            allAlong &&
-            `They have always worked these days. Counted from ${formatDate(outset, today)}.`
-          }
-        />
-      )}
-      {!allAlong && (
-        <DateField name="from" label="From" hint="Earlier days stay as they were counted." />
-      )}
+      <AppliesFields
+        form={form}
+        offersAllAlong={isFirst}
+        allAlongHint={`These days count from ${formatDate(outset, today)}.`}
+      />
       {!isFirst && (
         <SwitchField
           name="returns"

@@ -1,12 +1,13 @@
 import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
 import { describeDates } from '@awaybook/rules/requests/wording';
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { useLayout } from '../../../hooks/useLayout';
 import { useMe } from '../../../hooks/useMe';
 import { DraftKeeper } from '../../drafts/DraftKeeper';
 import { TextField } from '../../form/TextField';
+import { YearlyAllowanceSheet } from '../../leaveTypes/YearlyAllowanceSheet';
 import { TeamOutlook } from '../../staffing/TeamOutlook';
 import { Callout } from '../../ui/Callout';
 import { Columns } from '../../ui/Columns';
@@ -29,7 +30,7 @@ function titleOf({ replaced, forName }) {
 }
 
 /** Adds to a balance that is too low what only the form knows about the way out. */
-function withAdvice(obstacle, { type, holdsBoth, isAdmin, navigation }) {
+function withAdvice(obstacle, { type, holdsBoth, isAdmin, onSetAllowance }) {
   if (obstacle?.code !== 'over_balance') return obstacle;
   if (holdsBoth) {
     const message =
@@ -40,17 +41,14 @@ function withAdvice(obstacle, { type, holdsBoth, isAdmin, navigation }) {
   if (!isAdmin || !type || !hasAllowance(type) || type.yearlyAllowanceDays > 0) return obstacle;
   return {
     ...obstacle,
-    message: `${type.name} has no yearly allowance yet, so its balance cannot cover this.`,
-    action: {
-      label: 'Set the allowance',
-      onPress: () => navigation.navigate('LeaveTypes', { edit: type.id }),
-    },
+    message: `${type.name} has no yearly allowance yet.`,
+    action: { label: 'Set the allowance', onPress: onSetAllowance },
   };
 }
 
 /** `replaced` is the approved request whose dates are being changed, if any. */
 export function LeaveForm({ draft, defaults, types, replaced, onSent }) {
-  const navigation = useNavigation();
+  const [asksAllowance, setAsksAllowance] = useState(false);
   const { wide } = useLayout();
   const { height } = useWindowDimensions();
   const keyboardShown = useKeyboardShown();
@@ -65,7 +63,12 @@ export function LeaveForm({ draft, defaults, types, replaced, onSent }) {
   const type = types.find(({ id }) => id === values.leaveTypeId);
   const isAtOnce = Boolean(forName) || !me.needsReviewer || type?.requiresApproval === false;
   const holdsBoth = preview?.onceApproved?.years.every(year => year.remaining >= 0);
-  const advice = withAdvice(obstacle, { type, holdsBoth, isAdmin: me.isAdmin, navigation });
+  const advice = withAdvice(obstacle, {
+    type,
+    holdsBoth,
+    isAdmin: me.isAdmin,
+    onSetAllowance: () => setAsksAllowance(true),
+  });
   const pinsCost = !wide && height >= HEIGHT_FOR_PINNED_COST;
   const cost = <Cost preview={preview} isCounting={isCounting} values={values} />;
 
@@ -107,6 +110,9 @@ export function LeaveForm({ draft, defaults, types, replaced, onSent }) {
           <TeamOutlook outlook={preview?.outlook} />
         </Stack>
       </Columns>
+      {asksAllowance && (
+        <YearlyAllowanceSheet type={type} onClose={() => setAsksAllowance(false)} />
+      )}
     </FormPage>
   );
 }

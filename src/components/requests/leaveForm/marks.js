@@ -6,7 +6,7 @@ export const nameOfBooking = ({ leaveTypeName, status }) =>
   status === 'pending' ? `${leaveTypeName} (waiting)` : leaveTypeName;
 
 export function HolidayMark({ size = 11, color }) {
-  return <Icon name="star" size={size} tone="warning" color={color} />;
+  return <Icon name="flag" size={size} tone="warning" color={color} />;
 }
 
 /** A bar in the type's colour, hollow while the request waits. */
