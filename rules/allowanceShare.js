@@ -1,7 +1,7 @@
 // The allowance that matches a work pattern: four days of five earn four fifths. It is only ever
 // offered to an admin, since contracts differ.
 import { sumOf } from './amounts.js';
-import { grantFor } from './balances/allowance.js';
+import { fullAllowanceOf } from './balances/allowance.js';
 import { hasAllowance } from './balances/leaveTypes.js';
 import { leaveYearOf, leaveYearRange } from './balances/leaveYears.js';
 import { policyFor } from './balances/policies.js';
@@ -24,7 +24,7 @@ const upToHalfDay = days => Math.ceil(days * 2 - 1e-6) / 2 + 0;
 
 function matchYear(ledger, scheduleBefore, type, year) {
   const range = leaveYearRange(year, ledger.startMonth);
-  const { fullDays: daysBefore, personal } = grantFor(ledger, type, year, range);
+  const { fullDays: daysBefore, personal } = fullAllowanceOf(ledger.allowances, type, year);
   const usual = policyFor(type, year).yearlyAllowanceDays;
   const shareBefore = shareOfFullTime(scheduleBefore, range);
   const share = shareOfFullTime(ledger.schedule, range);
@@ -34,6 +34,18 @@ function matchYear(ledger, scheduleBefore, type, year) {
   const isSpecial = personal && daysBefore !== upToHalfDay(usual * shareBefore);
   const fullTime = isSpecial ? daysBefore / shareBefore : usual;
   return { year, daysBefore, days: upToHalfDay(fullTime * share) };
+}
+
+/**
+ * A first pattern may only write down the days that a personal allowance was given for: it reaches
+ * back to before the member was added, or the allowance is its share already.
+ */
+function allowsForPattern(ledger, type, from) {
+  const year = leaveYearOf(later(from, ledger.member.addedOn), ledger.startMonth);
+  const { fullDays, personal } = fullAllowanceOf(ledger.allowances, type, year);
+  const share = shareOfFullTime(ledger.schedule, leaveYearRange(year + 1, ledger.startMonth));
+  const matching = upToHalfDay(policyFor(type, year).yearlyAllowanceDays * share);
+  return personal && (from < ledger.member.addedOn || fullDays === matching);
 }
 
 /** Each allowance runs on from its year, so a year that is like the one before is left out. */
@@ -52,6 +64,7 @@ export function matchingAllowances(ledger, scheduleBefore, from) {
 
   return ledger.types
     .filter(type => hasAllowance(type) && type.kind === 'leave' && !type.archived)
+    .filter(type => scheduleBefore.patterns.length > 0 || !allowsForPattern(ledger, type, from))
     .map(type => ({
       leaveTypeId: type.id,
       name: type.name,
