@@ -2,16 +2,24 @@
 import { compareBalances } from '../balances/balance.js';
 import { usesTimeBank } from '../balances/leaveTypes.js';
 import { leaveYearOf } from '../balances/leaveYears.js';
-import { firstBankMonday, timeBankOf } from '../balances/timeBank.js';
+import { bankHoursWith, firstBankMonday, timeBankOf } from '../balances/timeBank.js';
 import { lastDateOf } from '../coverage.js';
 
-function changeOfBank(ledgers) {
-  const [before, remaining] = ledgers.map(ledger => timeBankOf(ledger).remaining);
-  return { name: 'Time bank', unit: 'hours', year: null, before, remaining };
-}
+const changeOfBank = (leaveTypeId, [before, remaining]) => ({
+  leaveTypeId,
+  name: 'Time bank',
+  unit: 'hours',
+  year: null,
+  before,
+  remaining,
+});
 
-function changesOfType(ledgers, type, years) {
-  if (usesTimeBank(type)) return [{ leaveTypeId: type.id, ...changeOfBank(ledgers) }];
+function changesOfType(ledger, bothRecords, type, years) {
+  if (usesTimeBank(type)) {
+    const hours = bothRecords.map(records => bankHoursWith(ledger, records));
+    return [changeOfBank(type.id, hours)];
+  }
+  const ledgers = bothRecords.map(records => ({ ...ledger, records }));
   const [before, after] = compareBalances(ledgers, type, Math.min(...years), Math.max(...years));
   return after.map(({ leaveTypeId, unit, year, remaining }, index) => ({
     leaveTypeId,
@@ -44,7 +52,7 @@ function recordsAround(records, kind, request) {
  */
 export function changesByRequest(ledger, kind, request) {
   const { records, today, startMonth } = ledger;
-  const ledgers = recordsAround(records, kind, request).map(each => ({ ...ledger, records: each }));
+  const bothRecords = recordsAround(records, kind, request);
   const years = [request, ...records.filter(({ id }) => id === request.replacesId)]
     .flatMap(record => [record.startDate, lastDateOf(record, today)])
     .map(date => leaveYearOf(date, startMonth));
@@ -53,7 +61,7 @@ export function changesByRequest(ledger, kind, request) {
   const isOwn = id => id === request.leaveTypeId;
   return ledger.types
     .filter(type => type.deductsBalance && (isOwn(type.id) || request.kind === 'sick'))
-    .flatMap(type => changesOfType(ledgers, type, years))
+    .flatMap(type => changesOfType(ledger, bothRecords, type, years))
     .filter(line => isOwn(line.leaveTypeId) || line.before !== line.remaining);
 }
 
@@ -61,5 +69,6 @@ export function changesByRequest(ledger, kind, request) {
 export function changesByWeek(ledger, { monday, workedMinutes, targetMinutes }) {
   if (!ledger?.timeBankFrom || monday < firstBankMonday(ledger.timeBankFrom)) return [];
   const weeks = [...ledger.weeks, { monday, workedMinutes, targetMinutes, status: 'approved' }];
-  return [{ leaveTypeId: null, ...changeOfBank([ledger, { ...ledger, weeks }]) }];
+  const hours = [ledger, { ...ledger, weeks }].map(each => timeBankOf(each).remaining);
+  return [changeOfBank(null, hours)];
 }

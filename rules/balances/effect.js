@@ -8,7 +8,7 @@ import { firstShortfall } from './accrual.js';
 import { compareBalances } from './balance.js';
 import { usesTimeBank } from './leaveTypes.js';
 import { leaveYearName, leaveYearOf } from './leaveYears.js';
-import { firstBankMonday, timeBankOf } from './timeBank.js';
+import { bankHoursWith, firstBankMonday } from './timeBank.js';
 
 const overdraws = (before, after) => after < 0 && after < before;
 
@@ -19,9 +19,9 @@ function ledgersAround(ledger, record) {
   return [others, [...kept, record]].map(records => ({ ...ledger, records }));
 }
 
-function effectOnBank(ledgers, record, years) {
-  const [before, remaining] = ledgers.map(ledger => timeBankOf(ledger).remaining);
-  const { timeBankFrom, today } = ledgers[0];
+function effectOnBank(ledger, ledgers, record, years) {
+  const [before, remaining] = ledgers.map(({ records }) => bankHoursWith(ledger, records));
+  const { timeBankFrom, today } = ledger;
   const since = firstBankMonday(timeBankFrom);
   let refusal = null;
   if (!since || record.startDate < since) refusal = refusals.bankNotStarted(since, today);
@@ -82,7 +82,7 @@ function effectByYear(ledger, type, record, years) {
   }
   const ledgers = ledgersAround(ledger, record);
   return usesTimeBank(type)
-    ? effectOnBank(ledgers, record, years)
+    ? effectOnBank(ledger, ledgers, record, years)
     : effectOnAllowance(ledgers, type, record, years);
 }
 

@@ -5,6 +5,8 @@
 import { sumOf, toHours, toMinutes } from '../amounts.js';
 import { countedDays } from '../coverage.js';
 import { addDays, earlier, eachDate, isoWeekOf, later, mondayOf } from '../dates.js';
+import { planDays, targetOfDays } from '../hours/targets.js';
+import { indexById } from '../lists.js';
 import { HALVES, workingMinutesOn } from '../schedule.js';
 import { bookingsOf } from './bookings.js';
 import { usesTimeBank } from './leaveTypes.js';
@@ -50,6 +52,23 @@ export function timeBankOf(ledger) {
       balance: toHours(line.balance),
     })),
   };
+}
+
+/**
+ * The hours that the bank would hold with other records. Those also move the targets of the
+ * ledger's `weeksAtStake`, the approved weeks in which they differ: [{ monday, workedByDate }].
+ */
+export function bankHoursWith(ledger, records) {
+  const { schedule, today, weeksAtStake = [] } = ledger;
+  const types = indexById(ledger.types);
+  const corrections = weeksAtStake.map(({ monday, workedByDate }) => {
+    const when = { from: monday, to: addDays(monday, 6), today };
+    const [now, then] = [ledger.records, records].map(each =>
+      targetOfDays(planDays({ schedule, records: each, types }, when), workedByDate),
+    );
+    return { monday, status: 'approved', workedMinutes: 0, targetMinutes: then - now };
+  });
+  return timeBankOf({ ...ledger, records, weeks: [...ledger.weeks, ...corrections] }).remaining;
 }
 
 /** The submitted weeks, and the hours that each will bring once it is approved. */

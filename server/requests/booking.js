@@ -1,6 +1,7 @@
 // New requests and sick reports: what one would do, and making it.
 import { randomUUID } from 'node:crypto';
 import { effectOf } from '@awaybook/rules/balances/effect';
+import { usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
 import { notFound } from '@awaybook/rules/errors/general';
 import { idInUse } from '@awaybook/rules/errors/requests';
 import { checkRequest, isRepeatOf } from '@awaybook/rules/requests/check';
@@ -11,6 +12,7 @@ import { memberToActFor, memberToSee } from '../access/standing.js';
 import { loadLedger } from '../balances/ledgers.js';
 import { recordHistory } from '../history/history.js';
 import { teamOutlook } from '../staffing/outlook.js';
+import { bankedWeeksUnder } from '../weeks/queries.js';
 import { followUp } from './followUp.js';
 import { tellManagers, tellOwner, tellReviewers } from './notices.js';
 import { presentRequest, presentSaved } from './present.js';
@@ -38,6 +40,8 @@ async function assess(ctx, member, input) {
     days,
     status: skipsReview ? 'approved' : 'pending',
   };
+  const lieu = usesTimeBank(type) ? [{ ...request, replaces: replaced }] : [];
+  ledger.weeksAtStake = (await bankedWeeksUnder(ctx, lieu)).get(member.id);
   const { refusal, ...effect } = effectOf(ledger, request);
   return { ledger, type, request, effect, skipsReview, problem: overlap ?? refusal };
 }

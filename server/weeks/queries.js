@@ -1,5 +1,6 @@
-import { mondayOf } from '@awaybook/rules/dates';
+import { later, mondayOf } from '@awaybook/rules/dates';
 import { isLocked } from '@awaybook/rules/hours/weekStates';
+import { groupBy } from '@awaybook/rules/lists';
 import { json, sql, when } from '../db/sql.js';
 
 /** A week `w`, as presentWeeks takes it. */
@@ -52,24 +53,48 @@ export function writeStatus({ db, now }, week, { status, reviewerId = null, comm
     where w.id = ${week.id} returning ${WEEK_COLUMNS}`);
 }
 
-/** The approved weeks that touch a range, each with its stored target and its minutes by date. */
-export function approvedWeeks({ db, org }, { memberIds, from, to }) {
+const WORKED_BY_DATE = sql`
+  (select json_object_agg(date, minutes) from (
+    select date, sum(minutes) as minutes from entries where week_id = w.id group by date
+  ) days) as worked_by_date`;
+
+/** The locked weeks that touch a range, each with its stored target and its minutes by date. */
+export function lockedWeeks({ db, org }, { memberIds, from, to }) {
   const members = memberIds ?? sql`array(select id from members where org_id = ${org.id})`;
   return db.all(sql`
-    select ${WEEK_COLUMNS}, w.target_minutes,
-      (select json_object_agg(date, minutes) from (
-        select date, sum(minutes) as minutes from entries where week_id = w.id group by date
-      ) days) as worked_by_date
-    from weeks w
-    where w.member_id = any(${members}) and w.status = 'approved'
+    select ${WEEK_COLUMNS}, w.target_minutes, ${WORKED_BY_DATE} from weeks w
+    where w.member_id = any(${members}) and w.status in ('submitted', 'approved')
       ${when(from, sql`and w.monday >= ${from && mondayOf(from)}`)}
       ${when(to, sql`and w.monday <= ${to}`)}
     order by w.monday`);
 }
 
+/** A week that still waits gets a new version, since its reviewer has not seen this target. */
 export const writeTargets = ({ db }, weeks) =>
   db.run(sql`
-    update weeks w set target_minutes = changed.minutes
+    update weeks w
+    set target_minutes = changed.minutes, version = version + (status = 'submitted')::integer
     from jsonb_to_recordset(${json(weeks.map(({ id, target }) => ({ id, minutes: target })))})
       as changed (id uuid, minutes integer)
     where w.id = changed.id`);
+
+/**
+ * The time bank's approved weeks that these requests, or the dates that they replace, lie in, by
+ * member id. They are a ledger's `weeksAtStake`.
+ */
+export async function bankedWeeksUnder({ db, org }, requests) {
+  if (requests.length === 0 || !org.timeBankFrom) return new Map();
+  const spans = requests.flatMap(request =>
+    [request, request.replaces].filter(Boolean).map(({ startDate, endDate }) => ({
+      member: request.memberId,
+      first: mondayOf(later(startDate, org.timeBankFrom)),
+      last: endDate,
+    })),
+  );
+  const weeks = await db.all(sql`
+    select distinct on (w.id) w.member_id, w.monday, ${WORKED_BY_DATE}
+    from jsonb_to_recordset(${json(spans)}) as span (member uuid, first date, last date), lateral (
+      select id, member_id, monday from weeks where member_id = span.member
+        and monday between span.first and span.last and status = 'approved' offset 0) w`);
+  return groupBy(weeks, week => week.memberId);
+}

@@ -67,6 +67,21 @@ describe('the target of an approved week', () => {
     assert.equal(await bankOf(ben), 0);
   });
 
+  it('reaches a former approver without its hours, and their successor with them', async () => {
+    const { admin, join } = await createOrganization(server);
+    const lea = await join('Lea Lead', { role: 'approver' });
+    const { id: memberId } = await admin.post('/members', { name: 'Dora', approverId: lea.id });
+    await lea.post('/weeks/2027-W02/submit', { memberId });
+    await lea.post('/weeks/2027-W02/approve', { memberId });
+    await admin.patch(`/members/${memberId}`, { approverId: null });
+    await admin.post('/holidays', { date: '2027-01-14', name: 'Founders’ Day' });
+
+    const detailFor = async person =>
+      (await person.get('/notices')).items.find(({ text }) => /target/.test(text)).detail;
+    assert.equal(await detailFor(lea), 'You need do nothing.');
+    assert.equal(await detailFor(admin), 'It went from 40 h to 32 h.');
+  });
+
   it('is told in one notice when many change at once', async () => {
     const { admin } = await approvedShortWeek();
     for (const name of ['Cleo Rye', 'Dan Spelt', 'Eve Oat']) {
