@@ -29,6 +29,12 @@ export const tooManyRows = () =>
 export const tooManyColumns = () =>
   tooLarge('This file has too many columns. Copy those about people into a new file.');
 
+export const farCell = address =>
+  tooLarge(`A sheet reaches as far as cell ${address}. Copy the people into a new file.`);
+
+export const tooMuchToRead = () =>
+  tooLarge('This file holds too much to read. Copy the people into a new file.');
+
 export const unpacksTooLarge = () =>
   tooLarge(
     `Unpacked, this file is over ${

@@ -29,6 +29,8 @@ export const holidayBatchSchema = z.object({
 export const holidayFilterSchema = z.object({
   calendarId: z.optional(id()),
   year: z.optional(numberInQuery(year)),
+  from: z.optional(date()),
+  to: z.optional(date()),
 });
 
 export const suggestionsSchema = z.object({

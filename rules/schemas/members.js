@@ -19,7 +19,7 @@ export const memberChangesSchema = z.partial(memberSchema);
 const TICK_PEOPLE = 'Tick at least one person.';
 
 export const moveMembersSchema = z.extend(
-  z.pick(memberSchema, { teamId: true, holidayCalendarId: true }),
+  z.pick(memberSchema, { teamId: true, approverId: true, holidayCalendarId: true }),
   {
     memberIds: z
       .array(id(), TICK_PEOPLE)

@@ -4,7 +4,7 @@ import { assertNearToday } from '@awaybook/rules/limits';
 import { assignments, json, sql } from '../db/sql.js';
 import { announceToEveryone } from '../live/announce.js';
 import { recountRequests } from '../requests/recount.js';
-import { findCalendar, moversTo } from './calendars.js';
+import { findCalendar, moversTo, setCountry } from './calendars.js';
 import { findHoliday } from './queries.js';
 
 async function recountOn(ctx, calendarId, dates) {
@@ -54,11 +54,7 @@ export async function addHoliday(ctx, { calendarId, ...holiday }) {
 /** Dates that are holidays already stay as they are. */
 export async function addHolidays(ctx, { calendarId, country, region, holidays }) {
   const calendar = await findCalendar(ctx, calendarId);
-  if (country) {
-    await ctx.db.run(sql`
-      update holiday_calendars set country = ${country}, region = ${region}
-      where id = ${calendar.id}`);
-  }
+  if (country) await setCountry(ctx, calendar.id, { country, region });
   return addTo(ctx, calendar, holidays);
 }
 

@@ -1,4 +1,4 @@
-import { byId, date, id } from '@awaybook/rules/schemas/fields';
+import { byId, date, id, switchInQuery } from '@awaybook/rules/schemas/fields';
 import {
   calendarChangesSchema,
   calendarSchema,
@@ -22,7 +22,8 @@ const recounting = { ...asAdmin, dryRun: true };
 export const routes = [
   route('GET /holiday-calendars', {
     summary: 'The holiday calendars, the default first',
-    handle: async ctx => wholeList(await listCalendars(ctx)),
+    query: z.object({ withSizes: z.optional(switchInQuery()) }),
+    handle: async (ctx, { query }) => wholeList(await listCalendars(ctx, query)),
   }),
   route('POST /holiday-calendars', {
     ...asAdmin,

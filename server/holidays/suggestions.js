@@ -29,6 +29,12 @@ async function readCountries() {
 let knownCountries;
 const countries = () => (knownCountries ??= readCountries());
 
+export async function findCountry(code) {
+  const country = (await countries()).find(each => each.code === code);
+  if (!country) throw unknownCountry();
+  return country;
+}
+
 /** Countries with their regions, and the `likely` one for a time zone, or null. */
 export async function listCountries(timeZone) {
   const all = await countries();
@@ -66,8 +72,7 @@ export async function suggestHolidays({ today }, { country, region, year }) {
   if (Math.abs(year - yearOf(today)) > LIMITS.yearsFromToday) {
     throw invalidField('year', `Pick a year within ${LIMITS.yearsFromToday} years of this one.`);
   }
-  const known = (await countries()).find(({ code }) => code === country);
-  if (!known) throw unknownCountry();
+  const known = await findCountry(country);
   const state = known.regions.find(({ code }) => code.toUpperCase() === region)?.code;
   if (region && !state) throw unknownRegion();
 

@@ -12,12 +12,15 @@ export const dryRunQuery = z.object({
   ),
 });
 
+// A body that was passed over for its label would make a PATCH succeed and change nothing.
+const anyContentType = () => true;
+
 /** Makes the function that reads and validates a route's input: { params, query, body, dryRun }. */
 export function inputReader(route) {
   const receiveBody = promisify(
     route.uploadBytes
-      ? express.raw({ limit: route.uploadBytes, type: () => true })
-      : express.json({ limit: LIMITS.jsonBytes }),
+      ? express.raw({ limit: route.uploadBytes, type: anyContentType })
+      : express.json({ limit: LIMITS.jsonBytes, type: anyContentType }),
   );
 
   function bodyOf({ body }) {

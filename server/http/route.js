@@ -6,6 +6,7 @@
  *   params, query, body   zod schemas
  *   uploadBytes   takes the body as a file of at most this size, in place of JSON
  *   limits        rate limits: [{ name, points, minutes, by: (ctx, input) => key, failuresOnly }]
+ *   prepare       (ctx, input) => the `body` for `handle`: slow work, done before any lock is taken
  *   transaction   on for every method but GET; the answer follows the commit
  *   exclusive     the write has the organization to itself
  *   dryRun        offers ?dryRun=true, which does everything and then rolls it back

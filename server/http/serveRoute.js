@@ -53,6 +53,7 @@ export function serveRoute(route, services) {
 
     const ctx = { ...services, ...caller, now, ip: req.ip };
     const input = await readInput(req, res);
+    if (route.prepare) input.body = await route.prepare(ctx, input);
     const answer = await withinLimits(ctx, input, () =>
       route.transaction ? actInTransaction(route, ctx, input, token) : route.handle(ctx, input),
     );

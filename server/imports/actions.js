@@ -1,59 +1,43 @@
 import { rowsHaveProblems } from '@awaybook/rules/errors/imports';
-import { distinct } from '@awaybook/rules/lists';
 import { ROLE_NAMES } from '@awaybook/rules/roles';
+import { chosenLeaveYear } from '../balances/years.js';
+import { listCalendars } from '../holidays/calendars.js';
 import { Download } from '../http/route.js';
 import { typesWithPolicies } from '../leaveTypes/queries.js';
-import { saveMembers } from '../members/save.js';
 import { csvHeader, csvRows } from '../reports/csv.js';
-import { addTeams } from '../teams/actions.js';
-import { planBalances, saveBalances } from './balances.js';
-import { assignColumns } from './columns.js';
+import { planBalances, typesLackingAllowance } from './balances.js';
+import { planCalendars } from './calendars.js';
 import { fieldsFor } from './fields.js';
-import { changesMember, planMembers } from './planMembers.js';
-import { presentColumns, presentPeople } from './preview.js';
-import { readPeople } from './rows.js';
-import { readTable } from './table.js';
+import { planMembers } from './planMembers.js';
+import { presentPeople } from './preview.js';
+import { readSpreadsheet } from './reader.js';
+import { newAmong, savePeople } from './savePeople.js';
 
-const loadFields = async ctx => fieldsFor(await typesWithPolicies(ctx), ctx.org);
+async function loadFields(ctx) {
+  const [types, calendars] = await Promise.all([typesWithPolicies(ctx), listCalendars(ctx)]);
+  const { timeBankFrom } = ctx.org;
+  return fieldsFor({ types, calendars, year: chosenLeaveYear(ctx), timeBankFrom });
+}
 
-async function savePeople(ctx, people, newTeams) {
-  const addedTeams = await addTeams(
-    ctx,
-    newTeams.map(name => ({ name })),
-  );
-  const teamIds = new Map(addedTeams.map(({ id, name }) => [name, id]));
-  const toMember = ({ after, team }) => ({
-    ...after,
-    // Saying that someone is active would bring back a leaver.
-    active: undefined,
-    teamId: team && (team.id ?? teamIds.get(team.name)),
-  });
-  const { recounted } = await saveMembers(ctx, {
-    added: people.filter(person => !person.before).map(toMember),
-    changed: people.filter(person => person.before && changesMember(person)).map(toMember),
-  });
-  await saveBalances(ctx, people);
-  return recounted;
+export async function readUpload(ctx, bytes, { dateOrder, columns: choices }) {
+  const fields = await loadFields(ctx);
+  return readSpreadsheet({ bytes, fields, choices, dateOrder, today: ctx.today });
 }
 
 /** Saves all of a spreadsheet's people or none, and tells how each column and row was read. */
-export async function importMembers(ctx, bytes, { dateOrder, columns: choices, dryRun }) {
-  const fields = await loadFields(ctx);
-  const table = await readTable(bytes, fields);
-  const columns = assignColumns(table.headings, fields, choices);
-  const { people, ...reading } = readPeople(table, columns, { today: ctx.today, dateOrder });
+export async function importMembers(ctx, { people, ...reading }, { dryRun }) {
   await planMembers(ctx, people);
-  await planBalances(ctx, people, fields);
+  planCalendars(people, await listCalendars(ctx));
+  await planBalances(ctx, people, await loadFields(ctx));
 
-  const newTeams = distinct(people.flatMap(({ team }) => (team && !team.id ? team.name : [])));
   const preview = {
-    ...presentColumns(table, columns, fields),
     ...reading,
-    newTeams,
+    newTeams: newAmong(people, 'team').map(team => team.name),
+    newCalendars: newAmong(people, 'calendar').map(calendar => calendar.name),
+    lackingAllowance: typesLackingAllowance(people),
     ...presentPeople(people),
   };
-  if (preview.counts.problem === 0)
-    return { ...preview, recounted: await savePeople(ctx, people, newTeams) };
+  if (preview.counts.problem === 0) return { ...preview, recounted: await savePeople(ctx, people) };
   if (dryRun) return { ...preview, recounted: [] };
   throw rowsHaveProblems(preview);
 }

@@ -6,7 +6,7 @@ import { usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
 import { policyFor } from '@awaybook/rules/balances/policies';
 import { timeBankOf } from '@awaybook/rules/balances/timeBank';
 import { formatAmount } from '@awaybook/rules/format';
-import { groupBy } from '@awaybook/rules/lists';
+import { distinct, groupBy } from '@awaybook/rules/lists';
 import { loadLedgers } from '../balances/ledgers.js';
 import { balanceNotice } from '../balances/notices.js';
 import { saveAdjustments, saveAllowances } from '../balances/store.js';
@@ -41,20 +41,29 @@ export async function planBalances(ctx, people, fields) {
     const given = what =>
       fields.filter(({ key, sets }) => sets === what && values[key] !== undefined);
     const isOpened = ({ type }) => openings.get(after.id)?.some(row => row.leaveTypeId === type.id);
-    person.allowances = allowanceChanges(
-      person,
-      given('allowance'),
-      allowances.get(after.id) ?? [],
-      year,
-    );
+    const own = allowances.get(after.id) ?? [];
+    const isGranted = type =>
+      usesTimeBank(type) ||
+      given('allowance').some(field => field.type === type) ||
+      fullAllowanceOf(own, type, year).fullDays > 0;
+
+    person.allowances = allowanceChanges(person, given('allowance'), own, year);
     person.openings = given('opening')
       .filter(field => !isOpened(field))
-      .map(({ key, type }) => ({ type, left: values[key] }));
+      .map(({ key, type }) => ({ type, left: values[key], granted: isGranted(type) }));
     for (const { label } of given('opening').filter(isOpened)) {
       notes.push(`“${label}” was imported before, and is not applied again.`);
     }
   }
 }
+
+/** The types with days left but no allowance. One set afterwards would come on top of those days. */
+export const typesLackingAllowance = people =>
+  distinct(
+    people.flatMap(({ openings }) =>
+      openings.flatMap(({ granted, type }) => (granted ? [] : type)),
+    ),
+  ).map(({ id, name }) => ({ id, name }));
 
 function openingAdjustment(ledger, { type, left }, year) {
   const { remaining, unit } = usesTimeBank(type)

@@ -4,6 +4,7 @@ import { usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
 import { notANumber, notARole } from '@awaybook/rules/errors/imports';
 import { allowanceDays } from '@awaybook/rules/schemas/balances';
 import { amount } from '@awaybook/rules/schemas/fields';
+import { calendarSchema } from '@awaybook/rules/schemas/holidays';
 import { memberSchema, teamSchema } from '@awaybook/rules/schemas/members';
 import { parseOrRefuse } from '@awaybook/rules/schemas/parse';
 import { wordsOf } from './words.js';
@@ -13,6 +14,8 @@ export const isBlank = text => !text || /^([-–—]+|#?n\/a|null|none)$/i.test(
 export const readName = text => parseOrRefuse(memberSchema.shape.name, text);
 
 export const readTeam = text => parseOrRefuse(teamSchema.shape.name, text);
+
+export const readCalendar = text => parseOrRefuse(calendarSchema.shape.name, text);
 
 /** An address as a mail program copies it has a name or "mailto:" around it. */
 export const bareAddress = text => text.replace(/^[^<]*<|>$|^mailto:/gi, '').toLowerCase();
@@ -34,9 +37,13 @@ const ROLE_WORDS = {
   admin: ['admin', 'administrator', 'owner'],
 };
 
-export function readRole(text) {
+export function roleCalled(text) {
   const word = wordsOf(text).join('');
-  const role = Object.keys(ROLE_WORDS).find(each => ROLE_WORDS[each].includes(word));
+  return Object.keys(ROLE_WORDS).find(role => ROLE_WORDS[role].includes(word));
+}
+
+export function readRole(text) {
+  const role = roleCalled(text);
   if (!role) throw notARole(text);
   return role;
 }

@@ -1,4 +1,7 @@
 // Finds the row of headings, and settles what each column holds.
+import { distinct } from '@awaybook/rules/lists';
+import { isBlank } from './cells.js';
+import { isDoubtful } from './doubts.js';
 import { wordsOf } from './words.js';
 
 /** How many rows may stand above the headings, as a title or notes. */
@@ -7,10 +10,10 @@ export const ROWS_TO_SEARCH = 50;
 export const MOST_COLUMNS = 500;
 
 const LONGEST_HEADING = 200;
-const FILLERS = new Set(['days', 'in', 'optional', 'required', 'dd', 'mm', 'yy', 'yyyy']);
+const FILLERS = new Set('days tage in current optional required dd mm yy yyyy'.split(' '));
 
 const keyOf = heading =>
-  wordsOf(heading.slice(0, LONGEST_HEADING))
+  wordsOf(heading.slice(0, LONGEST_HEADING).replace(/(?<=.)#/, ' number'))
     .filter(word => !FILLERS.has(word))
     .join('');
 
@@ -39,17 +42,30 @@ export function bestHeaded(readings, readHeading) {
   return best.score > 0 ? best : null;
 }
 
+/** What a column seems to hold, going by its heading and then by its cells. */
+function guessAt({ headings, rows }, index, readHeading) {
+  const claim = readHeading(headings[index]);
+  if (!claim) return {};
+  const cells = rows
+    .map(row => row.cells[index])
+    .filter(cell => !isBlank(cell) && cell !== headings[index]);
+  if (!isDoubtful(claim, cells)) return claim;
+  return { namesPlaces: claim.field.key === 'holidayCalendar' && distinct(cells).length > 1 };
+}
+
 /**
- * [{ index, heading, field }], with no field for a column that is ignored. `choices` is the
- * admin's own, as in "2=team,5=ignored", and no field is read from two columns.
+ * [{ index, heading, field }], with no field for a column that is ignored; one that `namesPlaces`
+ * could be read as holiday calendars. `choices` is the admin's own, as in "2=team,5=ignored", and
+ * no field is read from two columns.
  */
-export function assignColumns(headings, fields, choices = '') {
+export function assignColumns(table, fields, choices = '') {
+  const { headings } = table;
   const readHeading = headingReader(fields);
   const chosen = new Map(choices.split(',').map(choice => choice.split('=')));
-  const claims = headings.map((heading, index) =>
+  const claims = headings.map((_, index) =>
     chosen.has(String(index))
       ? { field: fields.find(({ key }) => key === chosen.get(String(index))), rank: -1 }
-      : { ...readHeading(heading) },
+      : guessAt(table, index, readHeading),
   );
   const winnerOf = field =>
     claims.filter(claim => claim.field === field).sort((a, b) => a.rank - b.rank)[0];
@@ -57,5 +73,24 @@ export function assignColumns(headings, fields, choices = '') {
     index,
     heading: headings[index].slice(0, LONGEST_HEADING),
     field: claim.field && winnerOf(claim.field) === claim ? claim.field : null,
+    namesPlaces: claim.namesPlaces,
   }));
 }
+
+const EXAMPLE_LENGTH = 60;
+
+/** How each column was read, and the `fields` that it could be read as instead. */
+export const presentColumns = ({ rows }, columns, fields) => ({
+  fields: fields.map(({ key, label, sets }) => ({ key, label, sets })),
+  columns: columns
+    .map(({ index, heading, field, namesPlaces }) => ({
+      index,
+      heading,
+      field: field?.key ?? null,
+      ignored: !field,
+      ...(namesPlaces && { namesPlaces }),
+      example:
+        rows.find(({ cells }) => cells[index])?.cells[index].slice(0, EXAMPLE_LENGTH) ?? null,
+    }))
+    .filter(({ heading, example }) => heading || example),
+});

@@ -2,6 +2,7 @@
 // columns fit one field, the heading listed first wins.
 import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
 import { bankTypeOf } from '@awaybook/rules/balances/overview';
+import { calendarsBySpelling } from './calendars.js';
 
 const field = (key, label, others, more) => ({
   key,
@@ -15,7 +16,8 @@ const PERSON_FIELDS = [
     'name',
     'Name',
     `full name, employee name, employee full name, staff name, member name, display name,
-    legal name, name and surname, employee, staff member, team member, member, person, staff,
+    legal name, name and surname, first name last name, last name first name, surname first name,
+    employee, staff member, team member, member, person, staff,
     worker, mitarbeiter, nom, nombre, naam`,
   ),
   field(
@@ -49,16 +51,27 @@ const PERSON_FIELDS = [
     'Approver',
     `approver e-mail, manager e-mail, manager’s e-mail, manager e-mail address, line manager e-mail,
     supervisor e-mail, approver name, leave approver, manager, manager name, line manager,
-    reporting manager, supervisor, reports to, reporting to, team lead, vorgesetzter, responsable`,
+    reporting manager, supervisor, reports to, reporting to, team lead, supervisor name,
+     line manager name, vorgesetzter, führungskraft, responsable`,
   ),
   field(
     'startDate',
     'Start date',
     `employment start date, employment start, hire date, date of hire, date hired, hired,
     date of joining, joining date, join date, date joined, joined, starting date, date started,
-    started, start, first working day, eintrittsdatum, eintritt, startdatum, date d’embauche`,
+    started, start, first working day, eintrittsdatum, eintritt, anstellungsdatum, startdatum,
+     date d’embauche`,
   ),
 ];
+
+const calendarField = calendars =>
+  field(
+    'holidayCalendar',
+    'Holiday calendar',
+    `public holiday calendar, public holidays, feiertagskalender, work country, country, work location,
+     location, office, site, region, land, standort`,
+    { calendars: calendarsBySpelling(calendars) },
+  );
 
 // Other tools have one allowance, and call it by one of these names.
 const MAIN_TYPE_NAMES = [
@@ -69,6 +82,9 @@ const MAIN_TYPE_NAMES = [
   'holidays',
   'vacation',
   'pto',
+  'paid time off',
+  'time off',
+  'paid vacation',
   'urlaub',
   '',
 ];
@@ -76,7 +92,15 @@ const MAIN_TYPE_NAMES = [
 const withEachName = (names, patterns) =>
   names.flatMap(name => patterns.map(pattern => pattern.replace('_', () => name)));
 
-const ALLOWANCE = ['_', '_ allowance', '_ entitlement', '_ a year', '_ per year'];
+const ALLOWANCE = [
+  '_',
+  '_ allowance',
+  '_ entitlement',
+  '_ a year',
+  '_ per year',
+  '_ annual allowance',
+  '_sanspruch',
+];
 const LEFT = [
   '_ left',
   '_ remaining',
@@ -84,6 +108,10 @@ const LEFT = [
   '_ available',
   'remaining _',
   '_ remaining balance',
+  '_ available balance',
+  'remaining _ allowance',
+  '_ allowance remaining',
+  'rest_',
 ];
 
 const leftField = (type, label, headings) => ({
@@ -94,17 +122,22 @@ const leftField = (type, label, headings) => ({
   sets: 'opening',
 });
 
-function fieldsOfType(type, index) {
-  const names = index === 0 ? [type.name, ...MAIN_TYPE_NAMES] : [type.name];
+/** A heading may name the present leave year. One that names another year is not about today. */
+function fieldsOfType(type, isMain, year) {
+  const names = isMain ? [type.name, ...MAIN_TYPE_NAMES] : [type.name];
+  const headings = patterns =>
+    withEachName(withEachName(names, patterns), ['_', `_ ${year}`, `${year} _`]).filter(
+      heading => heading.trim() !== String(year),
+    );
   return [
     {
       key: `allowance:${type.id}`,
       label: type.name,
-      headings: withEachName(names, ALLOWANCE),
+      headings: headings(ALLOWANCE),
       type,
       sets: 'allowance',
     },
-    leftField(type, `${type.name} left`, withEachName(names, LEFT)),
+    leftField(type, `${type.name} left`, headings(LEFT)),
   ];
 }
 
@@ -118,8 +151,11 @@ function bankField(types) {
 }
 
 /** [{ key, label, headings }]. Those about a balance also have its `type`, and what each `sets`. */
-export const fieldsFor = (types, { timeBankFrom }) => [
+export const fieldsFor = ({ types, calendars, year, timeBankFrom }) => [
   ...PERSON_FIELDS,
-  ...types.filter(type => hasAllowance(type) && !type.archived).flatMap(fieldsOfType),
+  calendarField(calendars),
+  ...types
+    .filter(type => hasAllowance(type) && !type.archived)
+    .flatMap((type, index) => fieldsOfType(type, index === 0, year)),
   ...(timeBankFrom ? [bankField(types)] : []),
 ];

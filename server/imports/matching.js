@@ -9,12 +9,10 @@ import { groupBy } from '@awaybook/rules/lists';
 import { isCurrent } from '@awaybook/rules/roles';
 import { bareAddress } from './cells.js';
 import { addProblem } from './rows.js';
-import { wordsOf } from './words.js';
+import { spellingOf, wordsOf } from './words.js';
 
 const byAddress = members =>
   new Map(members.filter(({ email }) => email).map(member => [member.email, member]));
-
-const spellingOf = name => wordsOf(name).join(' ');
 
 function matchByAddress(people, members) {
   const holders = byAddress(members);

@@ -1,7 +1,7 @@
 // What the rows would make of the members, checked row by row under the rules of any other edit.
 import { randomUUID } from 'node:crypto';
 import { lastAdmin } from '@awaybook/rules/errors/members';
-import { indexById } from '@awaybook/rules/lists';
+import { groupBy, indexById } from '@awaybook/rules/lists';
 import { assertCanApprove, NEW_MEMBER, reviseMember } from '@awaybook/rules/members';
 import { isCurrent } from '@awaybook/rules/roles';
 import { hasOtherAdmin } from '../members/lastAdmin.js';
@@ -47,6 +47,18 @@ function assignApprovers(people, members, today) {
   }
 }
 
+/** A new team is led by the one member whom all its others name, so nobody's approver changes. */
+function findLeads(people) {
+  const inNewTeams = people.filter(({ team }) => team && !team.id);
+  for (const [team, members] of groupBy(inNewTeams, person => person.team)) {
+    const reports = groupBy(members, ({ after }) => after.approverId);
+    const lead = members.find(({ after }) => reports.get(after.id)?.length === members.length - 1);
+    if (!lead) continue;
+    team.leadId = lead.after.id;
+    lead.notes.push('Leads the team.');
+  }
+}
+
 async function checkAdminStays(ctx, people) {
   const demoted = people.filter(
     ({ before, after }) => before?.role === 'admin' && after.role !== 'admin',
@@ -64,9 +76,12 @@ async function checkAdminStays(ctx, people) {
 
 const IMPORTED_FIELDS = ['name', 'email', 'role', 'approverId', 'startDate'];
 
-export const changesMember = ({ before, after, team }) =>
+const isMove = (place, presentId) => Boolean(place && (!place.id || place.id !== presentId));
+
+export const changesMember = ({ before, after, team, calendar }) =>
   IMPORTED_FIELDS.some(field => before[field] !== after[field]) ||
-  Boolean(team && (!team.id || team.id !== before.teamId));
+  isMove(team, before.teamId) ||
+  isMove(calendar, before.holidayCalendarId);
 
 /**
  * Gives each person the member `before` (if any) and `after`, their `approver`, and their `team`,
@@ -86,5 +101,6 @@ export async function planMembers(ctx, people) {
     revise(person, ctx.today);
   }
   assignApprovers(people, members, ctx.today);
+  findLeads(people);
   await checkAdminStays(ctx, people);
 }

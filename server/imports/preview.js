@@ -1,23 +1,6 @@
 import { changesBalances } from './balances.js';
 import { changesMember } from './planMembers.js';
 
-const EXAMPLE_LENGTH = 60;
-
-/** How each column was read, and the `fields` that it could be read as instead. */
-export const presentColumns = ({ rows }, columns, fields) => ({
-  fields: fields.map(({ key, label, sets }) => ({ key, label, sets })),
-  columns: columns
-    .map(({ index, heading, field }) => ({
-      index,
-      heading,
-      field: field?.key ?? null,
-      ignored: !field,
-      example:
-        rows.find(({ cells }) => cells[index])?.cells[index].slice(0, EXAMPLE_LENGTH) ?? null,
-    }))
-    .filter(({ heading, example }) => heading || example),
-});
-
 function outcomeOf(person) {
   const { problems, before } = person;
   if (problems.length > 0) return 'problem';
@@ -31,6 +14,7 @@ const presentPerson = person => ({
   ...person.values,
   role: person.after.role,
   team: person.team?.name,
+  holidayCalendar: person.calendar?.name,
   approver: person.approver?.name,
   problems: person.problems,
   notes: person.notes,

@@ -1,9 +1,12 @@
 import { distinct, groupBy } from '@awaybook/rules/lists';
 import { MEMBER_COLUMNS } from '../access/caller.js';
 import { sql } from '../db/sql.js';
+import { followedCalendar } from '../members/queries.js';
 
 export const everyMember = ({ db, org }) =>
-  db.all(sql`select ${MEMBER_COLUMNS} from members m where m.org_id = ${org.id}`);
+  db.all(sql`
+    select ${MEMBER_COLUMNS}, ${followedCalendar(org)} as holiday_calendar_id
+    from members m where m.org_id = ${org.id}`);
 
 /**
  * Map(name as written → { id, name }), with no id for a new team. Spellings that differ only in

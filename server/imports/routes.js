@@ -1,7 +1,7 @@
 import { LIMITS } from '@awaybook/rules/limits';
 import { importQuery } from '@awaybook/rules/schemas/imports';
 import { route } from '../http/route.js';
-import { importMembers, importTemplate } from './actions.js';
+import { importMembers, importTemplate, readUpload } from './actions.js';
 
 export const routes = [
   route('POST /members/import', {
@@ -11,7 +11,8 @@ export const routes = [
     uploadBytes: LIMITS.importBytes,
     query: importQuery,
     dryRun: true,
-    handle: (ctx, { body, query, dryRun }) => importMembers(ctx, body, { ...query, dryRun }),
+    prepare: (ctx, { body, query }) => readUpload(ctx, body, query),
+    handle: (ctx, { body, dryRun }) => importMembers(ctx, body, { dryRun }),
   }),
   route('GET /members/import/template', {
     summary: 'A CSV file with the headings that the import reads',

@@ -1,9 +1,9 @@
 // Reads the rows under the headings as people: { row, values, problems, notes }.
-import { extraCells, nobodyListed, noNameColumn } from '@awaybook/rules/errors/imports';
+import { extraCells, nobodyListed } from '@awaybook/rules/errors/imports';
 import { Refusal } from '@awaybook/rules/errors/Refusal';
-import { isBlank, readAmount, readEmail, readName, readRole, readTeam } from './cells.js';
+import { isBlank, readAmount, readCalendar, readEmail, readRole, readTeam } from './cells.js';
 import { dateColumn } from './dates.js';
-import { wordsOf } from './words.js';
+import { nameReader } from './names.js';
 
 export function addProblem(person, { code, message, fields }, field) {
   person.problems.push({ field: field ?? Object.keys(fields ?? {})[0] ?? null, code, message });
@@ -20,16 +20,6 @@ export function attempt(person, field, step) {
   }
 }
 
-const NAME_FIELDS = ['name', 'firstName', 'lastName'];
-
-/** Beside a column of first names, "Name" often holds only the surname. */
-function fullNameOf({ name = '', firstName = '', lastName = '' }) {
-  if (firstName && lastName) return name || `${firstName} ${lastName}`;
-  const words = wordsOf(name);
-  const unlessInName = part => (wordsOf(part).every(word => words.includes(word)) ? '' : part);
-  return [unlessInName(firstName), name, unlessInName(lastName)].join(' ');
-}
-
 const TOTALS = /^((grand |sub)?totals?|sum|summe|gesamt|average|count)\b[^\p{L}]*$/iu;
 const REMARK = /^[#*]|: |^(exported|generated|printed|page \d|end of )|^\d+ \p{L}+$/iu;
 
@@ -41,7 +31,11 @@ function isNobody({ cells }, headings) {
   if (filled.length <= 1 && REMARK.test(filled[0])) return true;
   if (filled.some(cell => cell.includes('@'))) return false;
   if (filled.every(cell => UNIT_OR_RULE.test(cell))) return true;
-  return TOTALS.test(filled[0]) || cells.every((cell, index) => cell === headings[index]);
+  // Sum and Count are surnames too, but then more than figures follow.
+  const isTotal =
+    TOTALS.test(filled[0]) &&
+    filled.slice(1).every(cell => /\d/.test(cell) || UNIT_OR_RULE.test(cell));
+  return isTotal || cells.every((cell, index) => cell === headings[index]);
 }
 
 function readPerson({ row, cells }, columns, readers) {
@@ -50,10 +44,7 @@ function readPerson({ row, cells }, columns, readers) {
 
   const used = columns.filter(({ field }) => field);
   const texts = Object.fromEntries(used.map(({ field, index }) => [field.key, cells[index]]));
-  person.values.name = attempt(person, 'name', () => {
-    if (!NAME_FIELDS.some(key => key in texts)) throw noNameColumn();
-    return readName(fullNameOf(texts));
-  });
+  person.values.name = attempt(person, 'name', () => readers.fullName(texts));
   for (const { field } of used) {
     const read = field.type ? readAmount : readers[field.key];
     const text = texts[field.key];
@@ -76,11 +67,13 @@ export function readPeople({ headings, rows }, columns, options) {
     options,
   );
   const readers = {
+    fullName: nameReader(columns, listed),
     email: readEmail,
     team: readTeam,
     role: readRole,
     approver: text => text,
     startDate: dates.read,
+    holidayCalendar: readCalendar,
   };
   return {
     people: listed.map(row => readPerson(row, columns, readers)),

@@ -12,7 +12,6 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { bestHeaded, headingReader, MOST_COLUMNS } from './columns.js';
-import { isWorkbook, readWorkbook } from './workbook.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const OPENING_CHARACTERS = 50_000;
@@ -63,9 +62,13 @@ function readCsv(bytes, readHeading) {
   return { ...best, rows: filledRows(data) };
 }
 
+const isWorkbook = bytes => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+
 async function readBestSheet(bytes, readHeading) {
   try {
     if (!isWorkbook(bytes)) return readCsv(bytes, readHeading);
+    // Loading its libraries takes longer than reading most CSV files.
+    const { readWorkbook } = await import('./workbook.js');
     const sheets = await readWorkbook(bytes);
     return bestHeaded(
       sheets.map(lines => ({ rows: filledRows(lines) })),

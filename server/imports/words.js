@@ -5,3 +5,5 @@ export const wordsOf = text =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .match(/[\p{L}\p{M}]+|\p{N}+/gu) ?? [];
+
+export const spellingOf = text => wordsOf(text).join(' ');

@@ -23,6 +23,13 @@ export async function addTeams(ctx, teams) {
   return added;
 }
 
+/** Takes [{ id, leadId }], already checked. */
+export const setLeads = ({ db }, teams) =>
+  db.run(sql`
+    update teams t set lead_id = given."leadId"
+    from jsonb_to_recordset(${json(teams)}) as given (id uuid, "leadId" uuid)
+    where t.id = given.id`);
+
 export async function addTeam(ctx, team) {
   await assertMayApprove(ctx, [team.leadId], 'leadId');
   await assertNameFree(ctx, team.name);

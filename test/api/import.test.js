@@ -174,7 +174,7 @@ test('the template is read back whole, and changes nothing', async () => {
   const { columns, counts } = await preview(await admin.get('/members/import/template'));
   assert.deepEqual(
     columns.filter(({ ignored }) => !ignored).map(({ heading }) => heading),
-    [...STAFF[0].split(','), 'Annual leave', 'Annual leave left'],
+    [...STAFF[0].split(','), 'Holiday calendar', 'Annual leave', 'Annual leave left'],
   );
   assertHas(counts, { added: 0, unchanged: 1 });
 });
