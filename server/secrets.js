@@ -31,10 +31,15 @@ export function createVault(secretKey) {
         .map(part => part.toString('base64url'))
         .join('.');
     },
+    /** Null for what was sealed under another SECRET_KEY. */
     open(sealed) {
       const [nonce, encrypted, tag] = sealed.split('.').map(part => Buffer.from(part, 'base64url'));
       const decipher = createDecipheriv('aes-256-gcm', key, nonce).setAuthTag(tag);
-      return Buffer.concat([decipher.update(encrypted), decipher.final()]).toString('utf8');
+      try {
+        return Buffer.concat([decipher.update(encrypted), decipher.final()]).toString('utf8');
+      } catch {
+        return null;
+      }
     },
   };
 }

@@ -15,6 +15,15 @@ const environment = z.object({
   TRUST_PROXY: z._default(z.string(), '0'),
 });
 
+/**
+ * Express reads a number as a count of proxies, and text as their addresses. Its own `true` would
+ * let any caller name their address, so here that means one proxy.
+ */
+function proxiesToTrust(given) {
+  if (given === 'true' || given === 'false') return Number(given === 'true');
+  return /^\d+$/.test(given) ? Number(given) : given;
+}
+
 export class SettingsError extends Error {}
 
 /** Reads the settings from environment variables, naming every one that is missing or wrong. */
@@ -35,7 +44,6 @@ export function readSettings(variables) {
     port: Number(env.PORT),
     host: env.HOST,
     supportUrl: env.SUPPORT_URL ?? null,
-    // Express reads a number as a count of proxies, and text as their addresses.
-    trustProxy: /^\d+$/.test(env.TRUST_PROXY) ? Number(env.TRUST_PROXY) : env.TRUST_PROXY,
+    trustProxy: proxiesToTrust(env.TRUST_PROXY),
   };
 }

@@ -2,6 +2,7 @@ import { lastAdminStays } from '@awaybook/rules/errors/account';
 import { confirmPassword } from '../auth/users.js';
 import { sql } from '../db/sql.js';
 import { announceTo, announceToEveryone } from '../live/announce.js';
+import { settleUnreviewed } from '../members/followUp.js';
 import { hasOtherAdmin } from '../members/lastAdmin.js';
 import { deleteOrganization, isSoleMember } from '../organizations/deletion.js';
 
@@ -25,6 +26,7 @@ export async function deleteAccount(ctx, { password }) {
   } else if (member) {
     // Nothing may wait for a reviewer who can no longer sign in.
     await db.run(sql`update members set role = 'employee' where id = ${member.id}`);
+    await settleUnreviewed(ctx);
     await announceToEveryone(ctx, ['me', 'members', 'approvals']);
   }
   await db.run(sql`delete from users where id = ${user.id}`);

@@ -5,6 +5,7 @@ import {
   passwordSchema,
 } from '@awaybook/rules/schemas/account';
 import { PROOF_LIMITS } from '../auth/limits.js';
+import { wholeList } from '../db/paging.js';
 import { route } from '../http/route.js';
 import { changeEmail, changePassword, editAccount, signOutOtherDevices } from './actions.js';
 import { deleteAccount, previewDeletion } from './deletion.js';
@@ -62,6 +63,6 @@ export const routes = [
   }),
   route('GET /admins', {
     summary: 'The admins whom the caller can ask for help',
-    handle: async ctx => ({ items: await otherAdmins(ctx), nextCursor: null }),
+    handle: async ctx => wholeList(await otherAdmins(ctx)),
   }),
 ];

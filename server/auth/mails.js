@@ -2,8 +2,9 @@
 import { CHALLENGE_MINUTES } from '@awaybook/rules/twoFactor';
 import { linkTo, queueMail } from '../mail/queue.js';
 
+// Behind thousands of invitations, a code would expire in the queue.
 const mail = (ctx, to, subject, ...paragraphs) =>
-  queueMail(ctx, [{ to, subject, text: paragraphs.join('\n\n') }]);
+  queueMail(ctx, [{ to, subject, text: paragraphs.join('\n\n') }], { urgent: true });
 
 export const mailResetLink = (ctx, to, token) =>
   mail(

@@ -5,12 +5,13 @@ import { pageOf } from '../db/paging.js';
 import { sql, when } from '../db/sql.js';
 import { linkTo } from '../mail/queue.js';
 
+/** After a change of SECRET_KEY a mailed code still works, but `code` and `link` are null. */
 export function presentInvite(ctx, { codeHash, sealedCode, ...invite }) {
   const code = ctx.vault.open(sealedCode);
   return {
     ...invite,
     code,
-    link: linkTo(ctx, `/join?${new URLSearchParams({ code, email: invite.email })}`),
+    link: code && linkTo(ctx, `/join?${new URLSearchParams({ code, email: invite.email })}`),
     expiresOn: dateIn(ctx.org.timeZone, invite.expiresAt),
     expired: invite.expiresAt <= ctx.now,
   };

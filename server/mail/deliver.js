@@ -1,6 +1,8 @@
 /** Sends one queued e-mail. Throwing leaves it in the queue, to be tried again later. */
 export async function deliverMail({ vault, settings, log }, mailer, { sealed }) {
-  const { to, subject, text } = JSON.parse(vault.open(sealed));
+  const message = vault.open(sealed);
+  if (!message) throw new Error('This e-mail was queued under another SECRET_KEY.');
+  const { to, subject, text } = JSON.parse(message);
   try {
     await mailer.sendMail({ from: settings.mailFrom, to, subject, text });
   } catch (err) {

@@ -42,15 +42,20 @@ export async function notify(ctx, notices) {
 }
 
 /**
- * The same notice to each of those whose queue shows the member's items of this sort. An inbox
- * outlasts the wait, so one who only stands in gets no `detail`, and no link but to the queue.
+ * The same notice to each of those whose queue shows the member's items of this sort. One who only
+ * stands in hears of nothing but the queue and, since an inbox outlasts the wait, gets no `detail`.
  */
 export async function notifyReviewers(ctx, memberId, { confidential = false, ...notice }) {
   const reviewers = await reviewersOf(ctx, memberId, { confidential });
-  const path = notice.path.startsWith('/approvals') ? notice.path : '/calendar';
-  const bare = { ...notice, detail: null, path };
+  const isAboutQueue = notice.path.startsWith('/approvals');
   await notify(
     ctx,
-    reviewers.map(({ id, manages }) => ({ ...(manages ? notice : bare), memberId: id })),
+    reviewers
+      .filter(({ manages }) => manages || isAboutQueue)
+      .map(({ id, manages }) => ({
+        ...notice,
+        memberId: id,
+        detail: manages ? notice.detail : null,
+      })),
   );
 }

@@ -9,9 +9,11 @@ export function newAuthenticator(email) {
 }
 
 /** The step of a right and unused code, or null. The phone's clock may be one step out. */
-export function stepOfCode({ vault, now }, { sealedKey, lastStep }, code) {
-  if (!CODE_SHAPE.test(code)) return null;
-  const totp = new TOTP({ secret: vault.open(sealedKey) });
+export function stepOfCode({ vault, now, log }, { sealedKey, lastStep }, code) {
+  const secret = vault.open(sealedKey);
+  if (!secret) log.warn('an authenticator key was sealed under another SECRET_KEY');
+  if (!secret || !CODE_SHAPE.test(code)) return null;
+  const totp = new TOTP({ secret });
   const timestamp = now.getTime();
   const drift = totp.validate({ token: code, timestamp, window: 1 });
   if (drift === null) return null;

@@ -1,16 +1,14 @@
 import { BACKUP_CODE_COUNT, BACKUP_CODE_LENGTH } from '@awaybook/rules/twoFactor';
-import { hash, verify } from '@node-rs/argon2';
+import { hash, verify } from '../auth/slowHash.js';
 import { randomCode } from '../secrets.js';
 
-// Codes this short need a slow, salted hash. Each takes 19 MB, so they are done one at a time.
+// Codes this short need a slow, salted hash.
 
 export async function newBackupCodes() {
   const backupCodes = Array.from({ length: BACKUP_CODE_COUNT }, () =>
     randomCode(BACKUP_CODE_LENGTH),
   );
-  const backupCodeHashes = [];
-  for (const code of backupCodes) backupCodeHashes.push(await hash(code));
-  return { backupCodes, backupCodeHashes };
+  return { backupCodes, backupCodeHashes: await Promise.all(backupCodes.map(hash)) };
 }
 
 /** The hashes that are left once this code is spent, or null if it is none of them. */

@@ -92,3 +92,11 @@ test('of two admins who delete their accounts at once, one stays', async () => {
   const answers = await Promise.all([admin, cleo].map(deleteAccount));
   assert.deepEqual(answers.map(({ status }) => status).sort(), [204, 422]);
 });
+
+test('what the only admin was waiting for takes effect when the last approver goes', async () => {
+  const { admin, types, join } = await createOrganization(server, { allowance: 20 });
+  const lena = await join('Lena Lead', { role: 'approver' });
+  const { id, status } = await workAndBook(admin, types);
+  await deleteAccount(lena);
+  assert.deepEqual([status, (await admin.get(`/requests/${id}`)).status], ['pending', 'approved']);
+});

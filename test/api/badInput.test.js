@@ -60,6 +60,16 @@ const badValue = fc.oneof(
   ),
 );
 
+const stepsInward = fc.array(fc.nat(11), { maxLength: 2 });
+
+/** Each of `steps` picks a part of a list or an object, and the part reached is replaced. */
+function replaceWithin(whole, [step, ...steps], value) {
+  const keys = typeof whole === 'object' ? Object.keys(whole ?? {}) : [];
+  if (step === undefined || keys.length === 0) return value;
+  const key = keys[step % keys.length];
+  return Object.assign(structuredClone(whole), { [key]: replaceWithin(whole[key], steps, value) });
+}
+
 /** Makes functions that take a call and give it back with a value spoilt. */
 function spoilersOf(route) {
   const spoil = (values, change) =>
@@ -68,8 +78,10 @@ function spoilersOf(route) {
         toString: () => fc.stringify(change({}, value)).slice(0, 200),
       }),
     );
+  // A PUT to an unknown id is a good call, and makes a record that nothing would tidy.
+  const spoilsPath = text => text !== '' && !(route.method === 'PUT' && text === NO_SUCH_ID);
   const inPath = fieldsOf(route.params).map(field =>
-    spoil(badText.filter(Boolean), (call, value) => ({ ...call, [field]: value })),
+    spoil(badText.filter(spoilsPath), (call, value) => ({ ...call, [field]: value })),
   );
   if (route.uploadBytes) {
     const bytes = fc.oneof(
@@ -80,9 +92,9 @@ function spoilersOf(route) {
     return [spoil(bytes, (call, value) => ({ ...call, data: Buffer.from(value) }))];
   }
   const inData = fieldsOf(route.body ?? route.query).map(field =>
-    spoil(route.body ? badValue : badText, (call, value) => ({
+    spoil(fc.tuple(route.body ? badValue : badText, stepsInward), (call, [value, steps]) => ({
       ...call,
-      data: { ...call.data, [field]: value },
+      data: { ...call.data, [field]: replaceWithin(call.data?.[field], steps, value) },
     })),
   );
   return [...inPath, ...inData];

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiClient } from '../../dev/apiClient.js';
+import { readSettings } from '../../server/settings.js';
 import { assertRefused, serverForThisFile } from '../support/api.js';
 import { createOrganization, signUp } from '../support/people.js';
 
@@ -47,6 +48,13 @@ test('unreadable, oversized and misaddressed calls get a message fit to show', a
   assertRefused(await admin.try.get('/nothing-here'), 404);
 });
 
+test('a body is read or refused, and never passed over for its content type', async () => {
+  const { admin } = await createOrganization(server);
+  const asText = apiClient(server.url, admin.token, { 'content-type': 'text/plain' });
+  assert.equal((await asText.patch('/organization', { name: 'Mill' })).name, 'Mill');
+  assertRefused(await asText.try.patch('/organization', Buffer.from('name=Mill')), 400);
+});
+
 test('bad input names each field at fault', async () => {
   const { status, body } = await server.anonymous.try.post('/auth/sign-up', {
     name: ' ',
@@ -60,4 +68,16 @@ test('answers carry a strict script policy and are never cached', async () => {
   const { headers } = await server.anonymous.try.get('/health');
   assert.match(headers.get('content-security-policy'), /script-src 'self';/);
   assert.equal(headers.get('cache-control'), 'no-store');
+});
+
+test('TRUST_PROXY counts or names proxies, and never trusts everyone', () => {
+  const required = {
+    DATABASE_URL: server.database.url,
+    PUBLIC_URL: server.url,
+    SMTP_URL: 'smtp://mail.example.com',
+    MAIL_FROM: 'awaybook@example.com',
+    SECRET_KEY: 'k'.repeat(32),
+  };
+  const read = TRUST_PROXY => readSettings({ ...required, TRUST_PROXY }).trustProxy;
+  assert.deepEqual(['', 'false', 'true', '2', 'loopback'].map(read), [0, 0, 1, 2, 'loopback']);
 });

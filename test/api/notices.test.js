@@ -61,11 +61,14 @@ test('sickness is mailed to the approver as an absence, and is no business of a 
   assert.deepEqual(await linksIn(omar), ['deputy /deputies']);
 });
 
-test('the approvers hear that the only admin is absent, but not why', async () => {
+test('of the only admin, approvers hear what waits for them, and nothing of sickness', async () => {
   const { admin, lena, types, ask } = await createTeam(server);
   await ask(admin, '2027-01-15', '2027-01-15', { leaveTypeId: types.sick });
-  const [{ detail, path }] = await inboxOf(lena);
-  assert.deepEqual([detail, path], [null, '/calendar']);
+  const { id } = await ask(admin, '2027-06-14', '2027-06-18');
+  assert.deepEqual(
+    (await inboxOf(lena)).map(({ detail, path }) => [detail, path]),
+    [[null, `/approvals?item=${id}`]],
+  );
 });
 
 test('people hear of what is recorded on their behalf, and of recounts', async () => {

@@ -27,7 +27,9 @@ test('an address ignores letter case and stray spaces, and has one account', asy
 
 test('a short or common password is refused at its field', async () => {
   assert.match((await trySignUp({ password: 'rye loa' })).body.error.fields.password, /at least 8/);
-  assert.match((await trySignUp({ password: 'Password1' })).body.error.fields.password, /common/);
+  for (const password of ['Password1', '00000000', '12341234', '87654321', 'Abcdefgh']) {
+    assert.match((await trySignUp({ password })).body.error.fields.password, /common/);
+  }
 });
 
 test('a wrong password and an unknown address get the same answer', async () => {

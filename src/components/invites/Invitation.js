@@ -21,6 +21,13 @@ const REVOKE_QUESTION = {
   danger: true,
 };
 
+function explain({ expired, code }) {
+  if (expired)
+    return 'This invitation was not used in time. Send it again to give them a new code.';
+  if (!code) return 'It has been sent by e-mail. Send it again to get a code that you can copy.';
+  return 'It has been sent by e-mail. You can also copy it into a message of your own. It works once, and only for this address.';
+}
+
 export function Invitation({ invite, onRevoked }) {
   const { member, organization } = useMe();
   const confirm = useConfirm();
@@ -32,24 +39,18 @@ export function Invitation({ invite, onRevoked }) {
   const [revoke, revoking] = useAction(() => sendRevoke(invite).unwrap().then(onRevoked), {
     done: 'Invitation revoked',
   });
-  const text = invitationText(invite, {
-    senderName: member.name,
-    organizationName: organization.name,
-  });
+  const canBeCopied = !invite.expired && invite.code !== null;
+  const names = { senderName: member.name, organizationName: organization.name };
 
   return (
     <>
-      <Text tone="soft">
-        {invite.expired
-          ? 'This invitation was not used in time. Send it again to give them a new code.'
-          : 'It has been sent by e-mail. You can also copy it into a message of your own. It works once, and only for this address.'}
-      </Text>
+      <Text tone="soft">{explain(invite)}</Text>
       <Group>
         <Facts
           items={[
             { label: 'E-mail', value: invite.email },
             { label: 'Role', value: ROLE_NAMES[invite.role] },
-            !invite.expired && {
+            canBeCopied && {
               label: 'Code',
               value: <CodeText>{formatInviteCode(invite.code)}</CodeText>,
             },
@@ -58,8 +59,12 @@ export function Invitation({ invite, onRevoked }) {
         />
       </Group>
       <Stack gap="md">
-        {!invite.expired && (
-          <CopyButton title="Copy invitation" text={text} done="Invitation copied" />
+        {canBeCopied && (
+          <CopyButton
+            title="Copy invitation"
+            text={invitationText(invite, names)}
+            done="Invitation copied"
+          />
         )}
         <Columns always>
           <Button variant="secondary" title="Send again" busy={resending} onPress={resend} />
