@@ -1,7 +1,7 @@
 import { notFound } from '@awaybook/rules/errors/general';
 import { calendarInUse, calendarNameTaken } from '@awaybook/rules/errors/holidays';
 import { currentMember } from '../access/routing.js';
-import { assignments, sql, when } from '../db/sql.js';
+import { assignments, json, sql, when } from '../db/sql.js';
 import { announceToEveryone } from '../live/announce.js';
 import { followedCalendar } from '../members/queries.js';
 import { findCountry } from './suggestions.js';
@@ -45,19 +45,21 @@ async function assertNameFree({ db, org }, name, ownId) {
   if (holder && holder.id !== ownId) throw calendarNameTaken();
 }
 
-/** Takes [{ name }], already checked, and gives [{ id, name }]. */
+/** Takes [{ name, replacesId? }], already checked, and gives [{ id, name }]. */
 export async function addCalendars(ctx, calendars) {
   const added = await ctx.db.all(sql`
-    insert into holiday_calendars (org_id, name)
-    select ${ctx.org.id}, unnest(${calendars.map(calendar => calendar.name)}::text[])
+    insert into holiday_calendars (id, org_id, name)
+    select coalesce("replacesId", gen_random_uuid()), ${ctx.org.id}, name
+    from jsonb_to_recordset(${json(calendars)}) as calendar ("replacesId" uuid, name text)
+    on conflict (id) do update set name = excluded.name
     returning id, name`);
   await announceToEveryone(ctx, ['holidays']);
   return added;
 }
 
-export async function addCalendar(ctx, calendar) {
-  await assertNameFree(ctx, calendar.name);
-  const [{ id }] = await addCalendars(ctx, [calendar]);
+export async function addCalendar(ctx, { name }) {
+  await assertNameFree(ctx, name);
+  const [{ id }] = await addCalendars(ctx, [{ name }]);
   return findCalendar(ctx, id);
 }
 

@@ -6,8 +6,8 @@ import { Download } from '../http/route.js';
 import { typesWithPolicies } from '../leaveTypes/queries.js';
 import { csvHeader, csvRows } from '../reports/csv.js';
 import { planBalances, typesLackingAllowance } from './balances.js';
-import { planCalendars } from './calendars.js';
 import { fieldsFor } from './fields.js';
+import { planCalendars } from './planCalendars.js';
 import { planMembers } from './planMembers.js';
 import { presentPeople } from './preview.js';
 import { readSpreadsheet } from './reader.js';
@@ -27,7 +27,7 @@ export async function readUpload(ctx, bytes, { dateOrder, columns: choices }) {
 /** Saves all of a spreadsheet's people or none, and tells how each column and row was read. */
 export async function importMembers(ctx, { people, ...reading }, { dryRun }) {
   await planMembers(ctx, people);
-  planCalendars(people, await listCalendars(ctx));
+  await planCalendars(ctx, people);
   await planBalances(ctx, people, await loadFields(ctx));
 
   const preview = {

@@ -2,7 +2,7 @@
 // columns fit one field, the heading listed first wins.
 import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
 import { bankTypeOf } from '@awaybook/rules/balances/overview';
-import { calendarsBySpelling } from './calendars.js';
+import { calendarsBySpelling } from './calendarNames.js';
 
 const field = (key, label, others, more) => ({
   key,

@@ -58,15 +58,14 @@ const nameKey = name => wordsOf(name).sort().join(' ');
 export function approverFinder(members, today) {
   const holders = byAddress(members);
   const named = groupBy(
-    members.filter(({ name }) => name),
+    members.filter(({ name }) => name).sort((a, b) => isCurrent(b, today) - isCurrent(a, today)),
     ({ name }) => nameKey(name),
   );
   return text => {
     const holder = holders.get(bareAddress(text));
-    const all = holder ? [holder] : named.get(nameKey(text)) ?? [];
-    const [current, rival] = all.filter(member => isCurrent(member, today));
-    if (all.length === 0) throw approverUnknown(text);
-    if (rival) throw approverUnclear(text);
-    return current ?? all[0];
+    const [first, rival] = holder ? [holder] : named.get(nameKey(text)) ?? [];
+    if (!first) throw approverUnknown(text);
+    if (rival && isCurrent(rival, today)) throw approverUnclear(text);
+    return first;
   };
 }

@@ -24,7 +24,7 @@ function promoteNamedApprovers(people) {
   for (const { after, values, notes } of people) {
     if (named.has(after) && after.role === 'employee' && !values.role) {
       after.role = 'approver';
-      notes.push('Gets the approver role.');
+      notes.push('Becomes an approver.');
     }
   }
 }

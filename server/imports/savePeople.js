@@ -9,12 +9,8 @@ import { changesMember } from './planMembers.js';
 export const newAmong = (people, place) =>
   distinct(people.map(person => person[place])).filter(each => each && !each.id);
 
-/** Adds them, and gives the function that finds the id of a new or an existing one. */
-async function addNew(ctx, add, places) {
-  const added = await add(
-    ctx,
-    places.map(({ name }) => ({ name })),
-  );
+/** Makes the function that gives the id of an existing team or calendar, or of one of these. */
+function idFinder(added) {
   const ids = new Map(added.map(({ id, name }) => [name, id]));
   return place => place && (place.id ?? ids.get(place.name));
 }
@@ -22,8 +18,14 @@ async function addNew(ctx, add, places) {
 /** Saves what was planned for each person, and gives the requests that this recounted. */
 export async function savePeople(ctx, people) {
   const newTeams = newAmong(people, 'team');
-  const idOfTeam = await addNew(ctx, addTeams, newTeams);
-  const idOfCalendar = await addNew(ctx, addCalendars, newAmong(people, 'calendar'));
+  // A lead may be among those still to be added, so leads follow the members.
+  const idOfTeam = idFinder(
+    await addTeams(
+      ctx,
+      newTeams.map(({ name }) => ({ name })),
+    ),
+  );
+  const idOfCalendar = idFinder(await addCalendars(ctx, newAmong(people, 'calendar')));
   const toMember = ({ after, team, calendar }) => ({
     ...after,
     // Saying that someone is active would bring back a leaver.

@@ -48,16 +48,23 @@ test('a heading may name this leave year but not another, and Mr Sum is no total
 const TWO_COUNTRIES = ['Name,Country', 'Cy Rye,UK', 'Di Spelt,Deutschland', 'Ed Oat,uk'];
 
 test('countries become holiday calendars only when the admin says so, and only once', async () => {
-  const { preview, bringIn, member } = await movingFirm();
+  const { admin, preview, bringIn, member } = await movingFirm();
   assertHas((await preview(...TWO_COUNTRIES)).columns[1], { ignored: true, namesPlaces: true });
 
   const saved = await bringIn(TWO_COUNTRIES, '?columns=1=holidayCalendar');
   assert.deepEqual(saved.newCalendars, ['UK', 'Deutschland']);
-  assertHas(await member('Ed Oat'), { holidayCalendar: 'UK' });
+  const { items } = await admin.get('/holiday-calendars');
+  assert.deepEqual(
+    items.map(({ name, isDefault }) => [name, isDefault]),
+    [
+      ['UK', true],
+      ['Deutschland', false],
+    ],
+  );
   assertHas((await bringIn(TWO_COUNTRIES)).counts, { unchanged: 3 });
 
-  await bringIn(['Name,Team', 'Ed Oat,Shop']);
-  assertHas(await member('Ed Oat'), { team: 'Shop', holidayCalendar: 'UK' });
+  await bringIn(['Name,Team', 'Di Spelt,Shop']);
+  assertHas(await member('Di Spelt'), { team: 'Shop', holidayCalendar: 'Deutschland' });
 });
 
 test('a country finds the calendar that holds its holidays, whatever that is called', async () => {

@@ -1,4 +1,4 @@
-// The column that says whose holidays each person gets.
+// The names by which a file may call a holiday calendar.
 import { groupBy } from '@awaybook/rules/lists';
 import { spellingOf } from './words.js';
 
@@ -19,15 +19,4 @@ export function calendarsBySpelling(calendars) {
   return new Map(
     [...ofCountries, ...own].map(([text, { id, name }]) => [spellingOf(text), { id, name }]),
   );
-}
-
-/** Gives each person the `calendar` that their row names, which has no id where it is new. */
-export function planCalendars(people, calendars) {
-  const named = calendarsBySpelling(calendars);
-  for (const person of people.filter(({ values }) => values.holidayCalendar)) {
-    const name = person.values.holidayCalendar;
-    const spelling = spellingOf(name);
-    if (!named.has(spelling)) named.set(spelling, { name });
-    person.calendar = named.get(spelling);
-  }
 }
