@@ -34,3 +34,8 @@ body {
   outline: 2px solid #6366f1;
   outline-offset: 2px;
 }
+
+/* A title takes the focus only to mark the start of its screen. */
+h1:focus {
+  outline: none;
+}

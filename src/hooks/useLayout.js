@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const WIDE_FROM = 900;
+// A tablet keeps the tabs, which leaves its screens as much room as those of a small desktop.
+const WIDE_FROM = 720;
+const SIDE_NAVIGATION_FROM = 900;
 
 export function useLayout() {
   const { width } = useWindowDimensions();
-  return { width, wide: width >= WIDE_FROM };
+  return { width, wide: width >= WIDE_FROM, sideNavigation: width >= SIDE_NAVIGATION_FROM };
 }

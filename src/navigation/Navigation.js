@@ -15,7 +15,7 @@ const DOCUMENT_TITLE = {
 
 /** Navigation for one person at one stage. `onMove` is told where they are, or are heading. */
 function StageNavigation({ stage, startAt, onMove }) {
-  const { linkPrefixes } = usePlatform();
+  const { linkPrefixes, focusScreen } = usePlatform();
   const { dark, colors } = useTheme();
   const container = useRef();
   const [initialState] = useState(() => startAt && stateAt(startAt, stage));
@@ -33,9 +33,10 @@ function StageNavigation({ stage, startAt, onMove }) {
     [dark, colors],
   );
 
-  function reportPlace() {
+  function arrive() {
     const state = container.current.getRootState();
     onMove(stage === 'signedOut' ? findFocusedRoute(state).params?.next : addressOf(state));
+    focusScreen?.();
   }
 
   return (
@@ -45,8 +46,8 @@ function StageNavigation({ stage, startAt, onMove }) {
       linking={linking}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
-      onReady={reportPlace}
-      onStateChange={reportPlace}
+      onReady={arrive}
+      onStateChange={arrive}
     >
       <StackNavigator stage={stage} />
     </NavigationContainer>

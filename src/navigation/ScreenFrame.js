@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { CrashGuard } from '../components/shell/CrashGuard';
 import { DeadEnd } from '../components/shell/DeadEnd';
 import { useMe } from '../hooks/useMe';
+import HomeScreen from '../screens/employee/HomeScreen';
 import { lazyScreen } from './lazyScreen';
 import { routeNamed, ROUTES } from './routes';
 
@@ -11,7 +12,7 @@ import { routeNamed, ROUTES } from './routes';
 const SCREENS_KEPT = 4;
 
 export const SCREENS = Object.fromEntries(
-  ROUTES.map(({ name, screen, load }) => [name, screen ?? lazyScreen(load)]),
+  ROUTES.map(({ name, load }) => [name, name === 'Home' ? HomeScreen : lazyScreen(load)]),
 );
 
 /** How many screens cover this one. A form only lies over it. */

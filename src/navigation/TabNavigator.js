@@ -29,7 +29,7 @@ function optionsFor({ name, label, icon }, count) {
 export function TabNavigator() {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { wide } = useLayout();
+  const { sideNavigation } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const waiting = useBadgeCounts();
   const counts = { ...waiting, More: waiting.Approvals };
@@ -37,12 +37,14 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      tabBar={wide ? noTabBar : undefined}
+      tabBar={sideNavigation ? noTabBar : undefined}
       screenLayout={inScreenFrame}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.inkFaint,
+        // Five larger labels would be cut short on a small phone.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
         tabBarLabelStyle: styles.label,

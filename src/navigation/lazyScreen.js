@@ -11,7 +11,7 @@ export function lazyScreen(load) {
     useEffect(() => {
       load().then(
         module => setOutcome((loaded = module)),
-        error => setOutcome({ failure: error }),
+        error => setOutcome({ failure: Object.assign(error, { notLoaded: true }) }),
       );
     }, []);
 

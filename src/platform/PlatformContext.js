@@ -16,6 +16,7 @@ import { createContext, useContext } from 'react';
  * @property {(file: {name: string, mimeType: string, text: string}) => Promise} saveFile
  * @property {(options: {accept: string}) => Promise<?File>} [pickFile] Only in the browser.
  * @property {() => void} [reload] Only in the browser.
+ * @property {() => void} [focusScreen] Only in the browser; phones do it by themselves.
  * @property {Function} EmbeddedPage
  * @property {Function} SheetModal
  * @property {Function} DatePicker

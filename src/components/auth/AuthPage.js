@@ -12,8 +12,8 @@ import { BrandPanel } from './BrandPanel';
 /** The frame of the screens that come before Home. */
 export function AuthPage({ title, intro, footer, children }) {
   const styles = useStyles();
-  const { wide } = useLayout();
-  const besideNavigation = Boolean(useMe().member) && wide;
+  const { wide, sideNavigation } = useLayout();
+  const besideNavigation = Boolean(useMe().member) && sideNavigation;
 
   return (
     <SafeAreaView style={styles.page}>
@@ -32,7 +32,7 @@ export function AuthPage({ title, intro, footer, children }) {
           <View style={styles.footer}>{footer}</View>
         </Scroller>
       </KeyboardAvoidingView>
-      {wide && !besideNavigation && <BrandPanel />}
+      {sideNavigation && !besideNavigation && <BrandPanel />}
     </SafeAreaView>
   );
 }

@@ -13,7 +13,7 @@ function Weekdays({ label, value, onChange, disabled }) {
   const toggle = day =>
     onChange(WEEKDAYS.filter(other => value.includes(other) !== (other === day)));
   return (
-    <Stack row gap="xs" role="group" aria-label={label}>
+    <Stack row gap={3} role="group" aria-label={label}>
       {WEEKDAYS.map(day => {
         const on = value.includes(day);
         return (

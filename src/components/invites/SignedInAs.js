@@ -1,20 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/useMe';
-import { SignOutButton } from '../session/SignOutButton';
+import { useSignOut } from '../session/useSignOut';
 import { Link } from '../ui/Link';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** The ways out for someone who has no navigation yet. */
 export function SignedInAs() {
+  const [signOut] = useSignOut();
   return (
     <Stack gap={0} align="center" style={styles.full}>
-      <Text variant="small" align="center">
+      <Text variant="small" align="center" style={styles.full}>
         Signed in as {useMe().user.email}
       </Text>
-      <Stack row gap="sm">
+      <Stack row gap="xl">
         <Link title="Account" screen="Account" />
-        <SignOutButton icon={null} />
+        <Link title="Sign out" onPress={signOut} />
       </Stack>
     </Stack>
   );

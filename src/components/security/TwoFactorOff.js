@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useBeginTwoFactorMutation } from '../../services/twoFactor.service';
 import { ConfirmPasswordSheet } from '../account/ConfirmPasswordSheet';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 
 export function TwoFactorOff({ onSetup }) {
   const [asking, setAsking] = useState(false);
   const [begin] = useBeginTwoFactorMutation();
   return (
-    <Card>
+    <>
       <EmptyState
         icon="shield"
         title="Two-factor sign-in is off"
@@ -26,6 +25,6 @@ export function TwoFactorOff({ onSetup }) {
           onClose={() => setAsking(false)}
         />
       )}
-    </Card>
+    </>
   );
 }

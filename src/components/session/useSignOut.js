@@ -11,7 +11,7 @@ function warningFor(state) {
   const drafts = selectDrafts(state).length;
   return [
     unsent > 0 &&
-      `You have ${formatCount(unsent, 'entry', 'entries')} not sent yet, which nobody will see ` +
+      `You have ${formatCount(unsent, 'entry', 'entries')} not synced yet, which nobody will see ` +
         'until you sign in on this device again.',
     drafts > 0 && `${formatCount(drafts, 'draft')} will be deleted.`,
   ]

@@ -10,7 +10,7 @@ import { SideNavigation } from './SideNavigation';
 
 /** What stays around the screens. `state` is the stack's. */
 export function AppFrame({ state, children }) {
-  const { wide } = useLayout();
+  const { sideNavigation } = useLayout();
   const { member } = useMe();
   const offline = useOffline();
   useOfflineSupplies();
@@ -18,7 +18,7 @@ export function AppFrame({ state, children }) {
 
   return (
     <View style={styles.frame}>
-      {wide && member && <SideNavigation state={state} />}
+      {sideNavigation && member && <SideNavigation state={state} />}
       {/* Screens measure the keyboard from their own top edge, which the banner pushes down. */}
       <KeyboardAvoidingView role="main" behavior="padding" enabled={offline} style={styles.main}>
         <View aria-live="polite">{offline && <OfflineBanner />}</View>

@@ -5,16 +5,23 @@ import { makeStyles } from '../../theme/makeStyles';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
-function Crashed({ onRetry, onLeave }) {
+const FAULT = {
+  icon: 'alert-triangle',
+  title: 'Something went wrong',
+  message: 'Everything that you saved is safe.',
+};
+const NOT_LOADED = {
+  icon: 'wifi-off',
+  title: 'This could not be loaded',
+  message: 'Check your connection. Everything that you saved is safe.',
+};
+
+function Crashed({ notLoaded, onRetry, onLeave }) {
   // In a browser only a reload fetches a screen again that failed to arrive.
   const { reload = onRetry } = usePlatform();
   return (
     <View role="alert" style={useStyles().crashed}>
-      <EmptyState
-        icon="alert-triangle"
-        title="Something went wrong"
-        message="Everything that you saved is safe."
-      >
+      <EmptyState {...(notLoaded ? NOT_LOADED : FAULT)}>
         <Button title="Try again" onPress={reload} />
         {onLeave && <Button title="Go back" variant="quiet" onPress={onLeave} />}
       </EmptyState>
@@ -26,15 +33,16 @@ function Crashed({ onRetry, onLeave }) {
 export class CrashGuard extends Component {
   state = { crashed: false };
 
-  static getDerivedStateFromError() {
-    return { crashed: true };
+  static getDerivedStateFromError(error) {
+    return { crashed: true, notLoaded: error?.notLoaded };
   }
 
   retry = () => this.setState({ crashed: false });
 
   render() {
     const { children, onLeave } = this.props;
-    return this.state.crashed ? <Crashed onRetry={this.retry} onLeave={onLeave} /> : children;
+    if (!this.state.crashed) return children;
+    return <Crashed notLoaded={this.state.notLoaded} onRetry={this.retry} onLeave={onLeave} />;
   }
 }
 

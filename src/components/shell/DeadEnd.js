@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
 
@@ -12,9 +11,7 @@ export function DeadEnd({ heading, ...explanation }) {
     : { label: 'Go back', onPress: navigation.goBack };
   return (
     <Page title={heading} width="narrow">
-      <Card>
-        <EmptyState {...explanation} action={wayOut} />
-      </Card>
+      <EmptyState {...explanation} action={wayOut} />
     </Page>
   );
 }

@@ -1,10 +1,15 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
+import { BareGround } from './BareGround';
 
 /** The white ground under groups, tables and figures. */
 export function Card({ padded, style, ...props }) {
   const styles = useStyles();
-  return <View {...props} style={[styles.card, padded && styles.padded, style]} />;
+  return (
+    <BareGround value={false}>
+      <View {...props} style={[styles.card, padded && styles.padded, style]} />
+    </BareGround>
+  );
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({

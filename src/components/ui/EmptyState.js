@@ -1,13 +1,17 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
+import { BareGround } from './BareGround';
 import { Button } from './Button';
+import { Card } from './Card';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 
 export function EmptyState({ icon = 'inbox', title, message, action, children }) {
   const styles = useStyles();
+  const Ground = useContext(BareGround) ? Card : View;
   return (
-    <View style={styles.empty}>
+    <Ground style={styles.empty}>
       <View style={styles.disc}>
         <IconDisc icon={icon} size={48} />
       </View>
@@ -27,7 +31,7 @@ export function EmptyState({ icon = 'inbox', title, message, action, children })
           {children}
         </View>
       ) : null}
-    </View>
+    </Ground>
   );
 }
 

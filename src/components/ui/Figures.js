@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
+import { Amount } from './Amount';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -22,7 +23,7 @@ export function Figures({ items }) {
             style={[styles.figure, !wide && onPhone]}
           >
             <Text variant="figure" tone={tone} align="center">
-              {value ?? '–'}
+              <Amount>{value ?? '–'}</Amount>
             </Text>
             <Text variant="small" align="center">
               {label}

@@ -17,8 +17,14 @@ import { SheetHeader } from './SheetHeader';
 
 function FullScreen({ visible, title, subtitle, onClose, notice, footer, children }) {
   const styles = useStyles();
+
+  // Keys pressed in a sheet over the form arrive here too, and are that sheet's to handle.
+  function closeOnEscape({ key, target, currentTarget }) {
+    if (key === 'Escape' && currentTarget.contains(target)) onClose();
+  }
+
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView onKeyUp={closeOnEscape} style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <SheetHeader level={1} title={title} subtitle={subtitle} onClose={onClose} />
         <Scroller contentContainerStyle={styles.body}>{children}</Scroller>

@@ -28,5 +28,5 @@ const useStyles = makeStyles(({ radius }) => ({
     outlineOffset: -2,
   },
   disabled: { opacity: 0.35 },
-  count: { position: 'absolute', top: 2, right: 0 },
+  count: { position: 'absolute', top: 0, left: TARGET / 2 + 2 },
 }));

@@ -58,17 +58,19 @@ export function MonthGrid({ month, onMonthChange, renderDay, lines }) {
           onNext={step(1)}
         />
       )}
-      <GridContext value={{ month, renderDay, lines }}>
-        <Calendar
-          key={month}
-          current={first}
-          firstDay={1}
-          theme={CALENDAR_THEME}
-          customHeader={WeekdayNames}
-          dayComponent={Day}
-          style={lines ? styles.hidingFirstLine : undefined}
-        />
-      </GridContext>
+      <View dataSet={{ month }}>
+        <GridContext value={{ month, renderDay, lines }}>
+          <Calendar
+            key={month}
+            current={first}
+            firstDay={1}
+            theme={CALENDAR_THEME}
+            customHeader={WeekdayNames}
+            dayComponent={Day}
+            style={lines ? styles.hidingFirstLine : undefined}
+          />
+        </GridContext>
+      </View>
     </View>
   );
 }

@@ -1,6 +1,8 @@
+import { useLayoutEffect } from 'react';
 import { openQuestion } from '../../hooks/useConfirm';
 import { createLayers } from '../../utils/createLayers';
 import { ConfirmSheet } from './ConfirmSheet';
+import { dropOldNews } from './toast';
 import { ToastHost } from './ToastHost';
 
 // A modal covers whatever the app's root draws, and iOS opens a modal only from the top one.
@@ -19,4 +21,7 @@ function Hosts({ toastAt }) {
 
 export const Overlays = () => modals.useIsEmpty() && <Hosts toastAt="bottom" />;
 
-export const ModalOverlays = () => modals.useIsTop() && <Hosts toastAt="top" />;
+export function ModalOverlays() {
+  useLayoutEffect(dropOldNews, []);
+  return modals.useIsTop() && <Hosts toastAt="top" />;
+}

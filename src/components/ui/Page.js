@@ -2,9 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
+import { BareGround } from './BareGround';
 import { ButtonBar } from './ButtonBar';
 import { PageHeader } from './PageHeader';
 import { Scroller } from './Scroller';
@@ -25,25 +27,30 @@ export function Page({
 }) {
   const styles = useStyles();
   const { space } = useTheme();
-  const { wide } = useLayout();
+  const { wide, sideNavigation } = useLayout();
   const insets = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined && !wide;
-  const homeBar = aboveTabs ? 0 : insets.bottom;
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined && !sideNavigation;
+  const homeBar = useKeyboardShown() || aboveTabs ? 0 : insets.bottom;
   const [scrolled, setScrolled] = useState(false);
   const pinned = Boolean(footer) && !wide;
 
-  const gutter = wide ? space.xxl : Math.max(space.lg, insets.left, insets.right);
-  const column = [
-    styles.column,
-    { maxWidth: WIDTHS[width] + 2 * gutter, paddingHorizontal: gutter },
-  ];
+  const gutter = Math.max(wide ? space.xxl : space.lg, insets.left, insets.right);
+  const column = [styles.column, { maxWidth: WIDTHS.wide + 2 * gutter, paddingHorizontal: gutter }];
+  // A narrow page starts at the same edge as a wide one.
+  const measure = sideNavigation && { maxWidth: WIDTHS[width] };
   const end = (scroll || wide ? space.xl : 0) + (pinned ? 0 : homeBar);
   const body = [column, { paddingTop: space.xs, paddingBottom: end }];
+
+  const content = (
+    <View style={[measure, scroll ? styles.sections : styles.filling]}>
+      <BareGround value>{children}</BareGround>
+    </View>
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <View style={[column, wide ? styles.wideHeader : styles.header]}>
-        <PageHeader title={title} subtitle={subtitle} back={back}>
+        <PageHeader title={title} subtitle={subtitle} back={back} style={measure}>
           {actions}
           {wide && footer}
         </PageHeader>
@@ -54,12 +61,12 @@ export function Page({
           onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
           scrollEventThrottle={100}
           style={[styles.scroller, scrolled && styles.scrolled]}
-          contentContainerStyle={[body, styles.sections]}
+          contentContainerStyle={body}
         >
-          {children}
+          {content}
         </Scroller>
       ) : (
-        <View style={[body, styles.filling]}>{children}</View>
+        <View style={[body, styles.filling]}>{content}</View>
       )}
       {pinned && <ButtonBar style={{ paddingBottom: space.md + homeBar }}>{footer}</ButtonBar>}
     </KeyboardAvoidingView>
@@ -69,7 +76,7 @@ export function Page({
 const useStyles = makeStyles(({ colors, space }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { width: '100%', alignSelf: 'center' },
-  header: { paddingTop: space.md, paddingBottom: space.sm },
+  header: { paddingTop: space.sm, paddingBottom: space.sm },
   wideHeader: { paddingTop: space.xl, paddingBottom: space.lg },
   scroller: { borderTopWidth: 1, borderColor: 'transparent' },
   scrolled: { borderColor: colors.line },

@@ -11,23 +11,24 @@ import { Text } from './Text';
 function BackButton({ onPress }) {
   const styles = useStyles();
   const goBack = useGoBack();
-  const { wide } = useLayout();
+  const { sideNavigation } = useLayout();
   const route = useRoute();
   // The side navigation already leads to and from these.
-  if (wide && !onPress && isDestination(route.name)) return null;
+  if (sideNavigation && !onPress && isDestination(route.name)) return null;
   return (
     <IconButton icon="arrow-left" label="Back" onPress={onPress ?? goBack} style={styles.back} />
   );
 }
 
-export function PageHeader({ title, subtitle, back, children }) {
+export function PageHeader({ title, subtitle, back, style, children }) {
   const styles = useStyles();
   const { wide } = useLayout();
+  const variant = back && !wide ? 'title' : 'display';
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, style]}>
       {back ? <BackButton onPress={back === true ? undefined : back} /> : null}
-      <View style={styles.words}>
-        <Text variant={back && !wide ? 'title' : 'display'} heading={1} lines={2}>
+      <View style={[styles.words, styles[variant]]}>
+        <Text variant={variant} heading={1} lines={2}>
           {title}
         </Text>
         {subtitle ? (
@@ -36,13 +37,17 @@ export function PageHeader({ title, subtitle, back, children }) {
           </Text>
         ) : null}
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  header: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+const useStyles = makeStyles(({ space, text }) => ({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   words: { flex: 1 },
+  // The title is level with the buttons, so that it stays put between screens.
+  title: { paddingTop: (TARGET - text.title.lineHeight) / 2 },
+  display: { paddingTop: (TARGET - text.display.lineHeight) / 2 },
+  actions: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
 }));

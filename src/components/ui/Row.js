@@ -29,18 +29,20 @@ export function Row({
   const content = (
     <>
       {left ?? (icon ? <Icon name={icon} size={20} tone={tone} /> : null)}
-      <View style={styles.words}>
-        <Text variant="strong" tone={tone} lines={titleLines || undefined}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="small">{subtitle}</Text> : null}
-        {children}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="strong" tone={tone} lines={titleLines || undefined}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+          {children}
+        </View>
+        {value || value === 0 ? (
+          <Text tone="soft" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value || value === 0 ? (
-        <Text tone="soft" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {right}
       {chevron ? <Icon name="chevron-right" tone="faint" style={styles.chevron} /> : null}
     </>
@@ -83,8 +85,16 @@ const useStyles = makeStyles(({ colors, space }) => ({
   },
   afterControl: { paddingLeft: space.xs },
   beforeControl: { paddingRight: space.sm },
-  words: { flex: 1, gap: 2 },
-  value: { maxWidth: '50%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  // A value too long to stand beside the title drops under it.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  words: { flexGrow: 1, flexBasis: '45%', gap: 2 },
+  value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
   chevron: { marginHorizontal: -space.xs },
   leading: { justifyContent: 'center', paddingLeft: space.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm },

@@ -3,14 +3,15 @@ import { Chip } from './Chip';
 import { OptionSheet } from './OptionSheet';
 import { PickerButton } from './PickerButton';
 
-/** `compact` draws it as a chip, for filters. */
+/** `compact` draws it as a chip, for filters, whose `text` may shorten the chosen label. */
 export function Select({
   label,
   options,
   value,
   onChange,
-  placeholder = 'Choose',
   compact,
+  placeholder = compact ? label : 'Choose',
+  text,
   ...props
 }) {
   const [open, setOpen] = useState(false);
@@ -27,7 +28,7 @@ export function Select({
       {compact ? (
         <Chip
           {...opener}
-          label={shown}
+          label={text ?? shown}
           aria-label={`${label}: ${shown}`}
           trailingIcon="chevron-down"
         />

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
+import { BareGround } from './BareGround';
 import { ButtonBar } from './ButtonBar';
 import { ModalOverlays } from './Overlays';
 import { Scroller } from './Scroller';
@@ -36,11 +37,13 @@ export function Sheet({
       overlay={<ModalOverlays />}
     >
       <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
-      {scroll ? (
-        <Scroller contentContainerStyle={body}>{children}</Scroller>
-      ) : (
-        <View style={[styles.filling, body]}>{children}</View>
-      )}
+      <BareGround value={false}>
+        {scroll ? (
+          <Scroller contentContainerStyle={body}>{children}</Scroller>
+        ) : (
+          <View style={[styles.filling, body]}>{children}</View>
+        )}
+      </BareGround>
       {footer ? <ButtonBar notice={notice}>{footer}</ButtonBar> : null}
     </SheetFrame>
   );

@@ -10,7 +10,7 @@ import { shellRoutes } from './shell';
 /**
  * Every screen, as `{name, path, title, load, access?, form?}`. A `form` opens over the screen
  * beneath it. `access` is a key of STAGES_BY_ACCESS, and 'member' where it is left out. Home, which
- * nearly every visit needs, comes with the app as a `screen`.
+ * nearly every visit needs, comes with the app and so has no `load`.
  */
 export const ROUTES = [
   ...shellRoutes,

@@ -1,12 +1,5 @@
-import HomeScreen from '../../screens/employee/HomeScreen';
-
 export const shellRoutes = [
-  {
-    name: 'Home',
-    path: '',
-    title: 'Home',
-    screen: HomeScreen,
-  },
+  { name: 'Home', path: '', title: 'Home' },
   {
     name: 'More',
     path: 'more',

@@ -10,10 +10,12 @@ import { MonthGrid } from '../../components/ui/MonthGrid';
 import { Select } from '../../components/ui/Select';
 import { Sheet } from '../../components/ui/Sheet';
 import { Stack } from '../../components/ui/Stack';
+import { useLayout } from '../../hooks/useLayout';
 import { parseDate } from '../../utils/typedValues';
 
 const YEARS_AHEAD = 10;
 const YEARS_BACK = 49;
+const WHOLE_MONTH_FROM_WIDTH = 380;
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => ({
   value: index + 1,
@@ -33,6 +35,8 @@ export default function DateSheet({ title, value, today, min, max, onPick, onClo
   const [shown, setShown] = useState(value);
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
+  const month = monthName(monthOf(shown));
+  const cramped = useLayout().width < WHOLE_MONTH_FROM_WIDTH;
   const allowed = date => !(min && date < min) && !(max && date > max);
   const typedDate = parseDate(typed);
 
@@ -68,8 +72,9 @@ export default function DateSheet({ title, value, today, min, max, onPick, onClo
               compact
               label="Month"
               options={MONTHS}
+              text={cramped ? month.slice(0, 3) : month}
               value={monthOf(shown)}
-              onChange={month => setShown(dateOf(yearOf(shown), month, 1))}
+              onChange={picked => setShown(dateOf(yearOf(shown), picked, 1))}
             />
             <View>
               <Select

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { createLayers } from '../../utils/createLayers';
@@ -11,6 +11,16 @@ function useFocusReturn() {
   useEffect(() => () => queueMicrotask(() => opener.focus({ preventScroll: true })), [opener]);
 }
 
+/** A dialog that opens on an empty text field is ready for typing. A sheet leaves the keyboard down. */
+function useTypingStart(wanted) {
+  const stage = useRef();
+  useEffect(() => {
+    const first = stage.current.querySelector('form :is(input, textarea, [tabindex="0"])');
+    if (wanted && first?.matches('input, textarea') && !first.value) first.focus();
+  }, [wanted]);
+  return stage;
+}
+
 /**
  * The layer that sheets and confirmations open in. It keeps the focus inside and closes on
  * Escape. The phone's react-native-modal would log an error here each time it opened.
@@ -20,10 +30,14 @@ export function SheetModal({ label, centred, onClose, children }) {
   const isTop = sheets.useIsTop();
   const moves = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
   useFocusReturn();
+  const stage = useTypingStart(centred);
   return (
     <Modal transparent aria-label={label} aria-hidden={!isTop} onRequestClose={onClose}>
       <View style={styles.scrim}>
-        <View style={[styles.stage, moves && (centred ? styles.settling : styles.rising)]}>
+        <View
+          ref={stage}
+          style={[styles.stage, moves && (centred ? styles.settling : styles.rising)]}
+        >
           {children}
         </View>
       </View>

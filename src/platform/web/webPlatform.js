@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { DatePicker } from './DatePicker';
 import { EmbeddedPage } from './EmbeddedPage';
 import { pickFile, saveFile } from './files';
+import { createScreenFocus } from './screenFocus';
 import { SheetModal } from './SheetModal';
 import { tabs } from './tabs';
 import { TimePicker } from './TimePicker';
@@ -23,6 +24,7 @@ export const webPlatform = {
   linkPrefixes: [],
   copyText: text => navigator.clipboard.writeText(text),
   reload: () => window.location.reload(),
+  focusScreen: createScreenFocus(),
   saveFile,
   pickFile,
   EmbeddedPage,

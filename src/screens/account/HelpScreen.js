@@ -1,16 +1,11 @@
 import { AdminContacts } from '../../components/help/AdminContacts';
 import { SupportPage } from '../../components/help/SupportPage';
-import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Page } from '../../components/ui/Page';
 import { useMe } from '../../hooks/useMe';
 import { useOffline } from '../../hooks/useOffline';
 
-const Advice = props => (
-  <Card>
-    <EmptyState icon="life-buoy" {...props} />
-  </Card>
-);
+const Advice = props => <EmptyState icon="life-buoy" {...props} />;
 
 function Help({ me: { supportUrl, user, member } }) {
   const offline = useOffline();
@@ -28,7 +23,7 @@ function Help({ me: { supportUrl, user, member } }) {
     return (
       <Advice
         title="Ask your employer"
-        message={`To join them in Awaybook, ask them to send an invite to ${user.email}.`}
+        message={`To join them in Awaybook, ask them to send an invitation to ${user.email}.`}
       />
     );
   }

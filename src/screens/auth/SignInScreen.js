@@ -44,7 +44,7 @@ export default function SignInScreen({ navigation, route }) {
     >
       {expired && (
         <Callout>
-          You have been signed out. Anything not sent yet will be here when you’re back.
+          You have been signed out. Anything not synced yet will be here when you are back.
         </Callout>
       )}
       <Form form={form}>
