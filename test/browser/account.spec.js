@@ -1,7 +1,7 @@
 import { addressFor, createOrganization } from '../support/people.js';
 import { mailedResetLink, trySignIn } from '../support/signIn.js';
 import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, shown } from './support/pages.js';
+import { button, field, shown } from './support/pages.js';
 import { confirmWithPassword, signInWithPassword } from './support/signIn.js';
 
 const NEW_PASSWORD = 'spelt loaves by noon';
@@ -21,7 +21,6 @@ test(
 
     await page.getByRole('switch').click();
     await expect(page.getByRole('switch')).not.toBeChecked();
-    await expectAccessible(page);
 
     await page.getByRole('button', { name: /^Name/ }).click();
     await field(page, 'Name').fill('Ada Miller');

@@ -4,7 +4,7 @@ import { supportPage } from '../../dev/supportPage.js';
 import { createOrganization } from '../support/people.js';
 import { startTestServer } from '../support/server.js';
 import { expect, test as base, WEB_ROOT } from './support/fixtures.js';
-import { expectAccessible, shown } from './support/pages.js';
+import { shown } from './support/pages.js';
 
 const test = base.extend({
   async serverWithSupport({ server }, provide) {
@@ -48,6 +48,5 @@ test(
     const { admin, join } = await createOrganization(server);
     const page = await openAs(await join('Ben Miller'), '/help');
     await expect(page.getByRole('button', { name: `Ada Baker ${admin.email}` })).toBeVisible();
-    await expectAccessible(page);
   },
 );

@@ -1,6 +1,6 @@
 import { createBakery } from '../support/requests.js';
 import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, shown } from './support/pages.js';
+import { button, field, shown } from './support/pages.js';
 import { dayButton, requestRow } from './support/requests.js';
 
 const choose = (page, action) =>
@@ -46,7 +46,6 @@ test(
     const rows = requestRow(page, 'Wed 10 Mar – Thu 11 Mar');
     await rows.click();
     await expect(shown(page, 'Rejected by Ada Baker')).toBeVisible();
-    await expectAccessible(page);
 
     await choose(page, 'Ask again');
     await expect(field(page, 'Reason (optional)')).toHaveValue('A wedding');

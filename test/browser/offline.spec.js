@@ -101,7 +101,7 @@ test(
     await expect(shown(first, 'Second tab')).toBeVisible();
 
     await button(first, 'Sign out').click();
-    await expect(first.getByRole('dialog')).toContainText('You have 2 entries not sent yet');
+    await expect(first.getByRole('dialog')).toContainText('You have 2 entries not synced yet');
     await button(first, 'Sign out anyway').click();
     await expect(second).toHaveURL('/sign-in');
     await first.close();

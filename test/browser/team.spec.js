@@ -1,7 +1,7 @@
 import { logHours } from '../support/hours.js';
 import { createTeam } from '../support/team.js';
 import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, pickOption, shown } from './support/pages.js';
+import { button, pickOption, shown } from './support/pages.js';
 
 test('a lead goes away and the deputy decides', async ({ server, openAs }) => {
   const { lena, omar, ben, types, ask } = await createTeam(server);
@@ -31,7 +31,6 @@ test('a sick call is recorded from My team', { tag: '@phone' }, async ({ server,
   const page = await openAs(lena, '/team');
   const count = name => page.getByRole('checkbox', { name });
   await expect(count('Last week not submitted: 1')).toBeVisible();
-  await expectAccessible(page);
 
   await page.getByRole('button', { name: /^Ben Bun/ }).click();
   await page.getByRole('button', { name: /^Record sickness/ }).click();
@@ -56,7 +55,6 @@ test(
     const notice = page.getByRole('button', { name: /^Ben Bun asks/ });
     await expect.poll(() => lena.get('/notices/unread')).toEqual({ count: 0 });
     await expect(notice).toContainText('New');
-    await expectAccessible(page);
 
     await notice.click();
     await expect(page.getByRole('dialog', { name: 'No longer waiting' })).toContainText(

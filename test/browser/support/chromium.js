@@ -11,9 +11,21 @@ function findChromium() {
   return found;
 }
 
+// Chromium heeds only its last --disable-features, so this repeats what matters of Playwright's.
+const FEATURES_OFF = [
+  // The address bar's unseen pop-ups would cost every test a second of processor time.
+  ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // These reach for the network.
+  ['AimEnabled', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+  ['OptimizationHints', 'PreconnectToSearch'],
+  // These get in the way of driving the browser.
+  ['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose'],
+  ['HttpsUpgrades', 'PaintHolding'],
+].flat();
+
 export const LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH || findChromium(),
-  args: ['--disable-background-networking'],
+  args: ['--disable-background-networking', `--disable-features=${FEATURES_OFF}`],
 };
 
 export const CONTEXT_OPTIONS = {

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -54,10 +54,11 @@ export async function goTo(page, label) {
 }
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(WCAG_22_AA)
-    .setLegacyMode()
-    .analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async options => (await window.axe.run(options)).violations,
+    { runOnly: WCAG_22_AA, resultTypes: ['violations'] },
+  );
   const faults = violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
   );
