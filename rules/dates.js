@@ -5,7 +5,15 @@ const DAY_MS = 86_400_000;
 const REMEMBERED_DAYS = 20_000;
 
 const dayNumber = date => Date.parse(date) / DAY_MS;
-const fromDayNumber = day => new Date(day * DAY_MS).toISOString().slice(0, 10);
+const twoDigits = number => (number < 10 ? `0${number}` : number);
+
+// Several times quicker than toISOString.
+function fromDayNumber(day) {
+  const date = new Date(day * DAY_MS);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(
+    date.getUTCDate(),
+  )}`;
+}
 
 // Reports and balances walk the same few thousand dates over and over.
 const remembered = new Map();
@@ -67,7 +75,7 @@ export const mondayOf = date => addDays(date, 1 - weekdayOf(date));
 export function isoWeekOf(date) {
   const thursday = addDays(date, 4 - weekdayOf(date));
   const week = Math.ceil(countDates(dateOf(yearOf(thursday), 1, 1), thursday) / 7);
-  return `${yearOf(thursday)}-W${String(week).padStart(2, '0')}`;
+  return `${yearOf(thursday)}-W${twoDigits(week)}`;
 }
 
 /** The Monday and Sunday of an ISO week such as 2026-W53. */

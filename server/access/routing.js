@@ -95,6 +95,7 @@ export const reviewersOf = (ctx, memberId, { confidential }) =>
   ctx.db.all(sql`
     with ${routing(ctx)}
     select reviewer_id as id, (select name from members where id = reviewer_id),
+      (select user_id is not null from members where id = reviewer_id) as signs_in,
       bool_or(via in ('approver', 'admin')) as manages
     from route
     where member_id = ${memberId} and ${raw(confidential ? 'confidential' : 'ordinary')}

@@ -6,11 +6,12 @@ import { sql } from '../db/sql.js';
 import { loadRequests } from '../requests/present.js';
 import { ALL_CLEAR, teamOutlook } from '../staffing/outlook.js';
 import { presentWeeks } from '../weeks/present.js';
-import { WEEK_COLUMNS } from '../weeks/queries.js';
+import { bankedWeeksUnder, WEEK_COLUMNS } from '../weeks/queries.js';
 
 const isWeek = item => item.kind === 'week';
 const isPending = request => request.status === 'pending';
-const asksForLieu = request => isPending(request) && request.source === 'timeBank';
+const isLieu = request => request.source === 'timeBank';
+const asksForLieu = request => isPending(request) && isLieu(request);
 const idsOf = items => items.map(item => item.id);
 const ownersOf = items => distinct(items.map(item => item.memberId));
 
@@ -31,7 +32,7 @@ function loadLedgersFor(ctx, requests, weeks) {
   const onAnyBalance = ownersWhere(request => request.deductsBalance);
   return loadLedgers(ctx, onAnyBalance, {
     around: { from: ctx.today, to: ctx.today },
-    bankFor: ownersWhere(request => request.source === 'timeBank'),
+    bankFor: ownersWhere(isLieu),
     eachWeekFor: ownersOf(requests.filter(asksForLieu)),
   });
 }
@@ -52,10 +53,11 @@ const withBalances = balances => ({ balance: balances[0] ?? null, balances });
 export async function presentItems(ctx, items) {
   const requests = await loadRequests(ctx, idsOf(items.filter(item => !isWeek(item))));
   const pending = requests.filter(isPending);
-  const [weeks, ledgers, outlooks] = await Promise.all([
+  const [weeks, ledgers, outlooks, weeksUnderLieu] = await Promise.all([
     loadWeeks(ctx, items.filter(isWeek)),
     loadLedgersFor(ctx, requests, items.filter(isWeek)),
     teamOutlook(ctx, pending),
+    bankedWeeksUnder(ctx, requests.filter(isLieu)),
   ]);
   const subjects = indexById([...requests, ...weeks]);
 
@@ -65,9 +67,10 @@ export async function presentItems(ctx, items) {
       const { isoWeek } = subject;
       return { isoWeek, week: subject, ...withBalances(changesByWeek(ledger, subject)) };
     }
+    const weeksAtStake = weeksUnderLieu.get(memberId);
     return {
       request: subject,
-      ...withBalances(ledger ? changesByRequest(ledger, kind, subject) : []),
+      ...withBalances(ledger ? changesByRequest({ ...ledger, weeksAtStake }, kind, subject) : []),
       ...outlooks[pending.indexOf(subject)],
       unsubmittedWeeks: ledger && asksForLieu(subject) ? unsubmittedWeeksOf(ledger) : [],
     };

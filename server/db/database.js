@@ -14,33 +14,41 @@ export function rethrowOutage(error) {
   throw answered ? error : new DatabaseUnreachable(error);
 }
 
-// Named statements are parsed once for each connection.
-const statementNames = new Map();
+// Named statements are parsed and planned once for each connection.
+const statements = new Map();
 
-function statementName(text) {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
+function statementFor(text) {
+  if (!statements.has(text)) statements.set(text, { name: `s${statements.size}`, text });
+  return statements.get(text);
 }
 
 const toCamelCase = column => column.replace(/_(\w)/g, (_match, letter) => letter.toUpperCase());
 
-function toObjects({ fields, rows }) {
+/** Copies of one blank row share its shape, which keeps wide rows quick to read and to copy. */
+function rowMaker(fields) {
   const keys = fields.map(field => toCamelCase(field.name));
-  return rows.map(values => {
-    const row = {};
+  const blank = Object.fromEntries(keys.map(key => [key, null]));
+  return values => {
+    const row = { ...blank };
     for (let index = 0; index < keys.length; index++) row[keys[index]] = values[index];
     return row;
-  });
+  };
 }
 
 function queriesThrough(send) {
-  const execute = ({ text, values }) =>
-    send({ name: statementName(text), text, values, rowMode: 'array' }).catch(rethrowOutage);
+  async function execute(query) {
+    const statement = statementFor(query.text);
+    const { name, text } = statement;
+    const sent = send({ name, text, values: query.values, rowMode: 'array' });
+    const { fields, rows, rowCount } = await sent.catch(rethrowOutage);
+    statement.toRow ??= rowMaker(fields);
+    return { rows: rows.map(statement.toRow), rowCount };
+  }
   return {
     /** Every row, with camelCase keys. */
-    all: async query => toObjects(await execute(query)),
+    all: async query => (await execute(query)).rows,
     /** The first row, or undefined. */
-    one: async query => toObjects(await execute(query))[0],
+    one: async query => (await execute(query)).rows[0],
     /** The number of rows changed. */
     run: async query => (await execute(query)).rowCount,
   };

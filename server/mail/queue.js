@@ -2,15 +2,16 @@ import { sql } from '../db/sql.js';
 
 /**
  * Queues plain-text e-mails, [{ to, subject, text }], in the caller's transaction. They wait
- * encrypted, since some hold a code or a link that opens an account.
+ * encrypted, since some hold a code or a link that opens an account. Urgent ones jump the queue.
  */
-export async function queueMail({ db, vault }, messages) {
+export async function queueMail({ db, vault }, messages, { urgent = false } = {}) {
   if (messages.length === 0) return;
   const sealed = messages.map(message => vault.seal(JSON.stringify(message)));
   await db.run(sql`
     select count(*) from graphile_worker.add_jobs(array(
       select json_populate_record(null::graphile_worker.job_spec, json_build_object(
-        'identifier', 'sendMail', 'payload', json_build_object('sealed', sealed)))
+        'identifier', 'sendMail', 'priority', ${urgent ? -1 : 0}::int,
+        'payload', json_build_object('sealed', sealed)))
       from unnest(${sealed}::text[]) as sealed))`);
 }
 

@@ -13,7 +13,7 @@ export async function loadSchedules({ db, org }, { memberIds, from, to } = {}) {
     : sql`array(select id from members where org_id = ${org.id})`;
   const { members, patterns, moves, workWeeks, holidays } = await db.one(sql`
     select
-      (select json_agg(json_build_array(id, start_date, least(end_date, deactivated_on)))
+      (select json_agg(json_build_array(id, start_date, least(end_date, deactivated_on), gaps))
         from members where id = any(${ids})) as members,
       (select json_agg(json_build_array(member_id, from_date, days) order by from_date)
         from work_patterns where member_id = any(${ids})) as patterns,
@@ -40,11 +40,12 @@ export async function loadSchedules({ db, org }, { memberIds, from, to } = {}) {
   const firstMove = [null, ALWAYS, org.defaultCalendarId];
 
   return new Map(
-    members?.map(([memberId, startDate, endDate]) => [
+    members?.map(([memberId, startDate, endDate, gaps]) => [
       memberId,
       {
         startDate,
         endDate,
+        gaps,
         workWeeks,
         patterns: patternsOf.get(memberId)?.map(toPattern) ?? [],
         calendars: [firstMove, ...(movesOf.get(memberId) ?? [])].map(toCalendar),
