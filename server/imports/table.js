@@ -25,6 +25,8 @@ const tidy = cell =>
   cell
     .trim()
     .slice(0, LONGEST_CELL)
+    // After a separator and a space, the CSV parser takes quotation marks for text.
+    .replace(/^"([^"]*)"$/, '$1')
     .normalize()
     .replace(/[\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')
