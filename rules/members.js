@@ -1,3 +1,4 @@
+import { addDays, earlier, nextDay } from './dates.js';
 import {
   cannotApprove,
   hasLeft,
@@ -22,11 +23,27 @@ export const NEW_MEMBER = Object.freeze({
 const given = changes =>
   Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined));
 
+/**
+ * The dates on which someone who is reactivated was not employed, or null. Moving or clearing a
+ * leaving date leaves no gap: that says they never left.
+ */
+function gapOnReturn({ endDate, deactivatedOn }, changes, today) {
+  const lastDay = changes.active && earlier(endDate, deactivatedOn);
+  if (!lastDay || nextDay(lastDay) >= today) return null;
+  return {
+    from: nextDay(lastDay),
+    to: addDays(today, -1),
+    afterLeaving: Boolean(endDate && endDate < today),
+  };
+}
+
 /** The member as an admin's changes leave them, or a refusal. */
 export function reviseMember(before, changes, today) {
   // A leaving date that has passed would go on locking out someone who is back.
   const returns = changes.active && before.endDate && before.endDate < today;
   const after = { ...before, ...(returns && { endDate: null }), ...given(changes) };
+  const gap = gapOnReturn(before, changes, today);
+  if (gap) after.gaps = [...(before.gaps ?? []).filter(({ from }) => from < gap.from), gap];
 
   if (before.userId && after.email !== before.email) throw signInAddress(before.name);
   if (after.approverId === after.id) throw ownApprover();

@@ -1,10 +1,11 @@
 // Which halves of a date a member works. Balances, targets, calendar and reports all start here.
 //
-// A schedule is { startDate, endDate, workWeeks, patterns, calendars }, its lists in date order:
+// A schedule is { startDate, endDate, gaps, workWeeks, patterns, calendars }, its lists by date:
+//   gaps       [{ from, to }]  when someone who came back was not employed; most have none
 //   workWeeks  [{ from, workDays, dailyMinutes }]  the organization's; the first covers all before
 //   patterns   [{ from, days: [{ weekday, minutes, part }] }]  null days follow the work week
 //   calendars  [{ from, holidays: Map(date → { name, part }) }]
-import { periodOn, weekdayOf } from './dates.js';
+import { addDays, earlier, later, nextDay, periodOn, weekdayOf } from './dates.js';
 
 export const HALVES = ['morning', 'afternoon'];
 export const PARTS = ['full', ...HALVES];
@@ -21,8 +22,22 @@ export const workWeekOn = ({ workWeeks }, date) => periodOn(workWeeks, date) ?? 
 
 export const holidayOn = (schedule, date) => periodOn(schedule.calendars, date)?.holidays.get(date);
 
-export const isEmployedOn = ({ startDate, endDate }, date) =>
-  (!startDate || startDate <= date) && (!endDate || date <= endDate);
+export const isEmployedOn = ({ startDate, endDate, gaps }, date) =>
+  (!startDate || startDate <= date) &&
+  (!endDate || date <= endDate) &&
+  !gaps?.some(({ from, to }) => from <= date && date <= to);
+
+/** The stretches of a range in which the member is employed, in order: [{ from, to }]. */
+export function employedWithin({ startDate, endDate, gaps }, range) {
+  const starts = [startDate, ...(gaps ?? []).map(gap => nextDay(gap.to))];
+  const ends = [...(gaps ?? []).map(gap => addDays(gap.from, -1)), endDate];
+  return starts
+    .map((start, index) => ({
+      from: later(range.from, later(startDate, start)),
+      to: earlier(range.to, earlier(endDate, ends[index])),
+    }))
+    .filter(({ from, to }) => from <= to);
+}
 
 const patternsOfWorkWeeks = new WeakMap();
 

@@ -1,26 +1,29 @@
 // What a member is granted for one leave year.
-import { toHundredths } from '../amounts.js';
-import { countDates, earlier, firstOfMonth, later, monthOf, yearOf } from '../dates.js';
+import { sumOf, toHundredths } from '../amounts.js';
+import { countDates, firstOfMonth, later, monthOf, yearOf } from '../dates.js';
+import { employedWithin } from '../schedule.js';
 import { inForce, policyFor } from './policies.js';
+
+/** The employment that allowances go by. A leaving date shortens it; being deactivated does not. */
+export const employmentOf = ({ member: { startDate, endDate }, schedule }) => ({
+  startDate,
+  endDate,
+  gaps: schedule.gaps?.filter(gap => gap.afterLeaving),
+});
 
 const monthsTouched = ({ from, to }) =>
   (yearOf(to) - yearOf(from)) * 12 + monthOf(to) - monthOf(from) + 1;
 
-const employedWithin = (range, { startDate, endDate }) => ({
-  from: later(range.from, startDate),
-  to: earlier(range.to, endDate),
-});
-
 /** Leavers get their share of the year's days, and joiners of its months. Null is a full year. */
-function shareOf(range, member) {
-  const employed = employedWithin(range, member);
-  if (employed.from === range.from && employed.to === range.to) return null;
-  if (employed.to < employed.from) return { count: 0, of: 12, unit: 'month' };
-  if (member.endDate && member.endDate <= range.to) {
-    const count = countDates(employed.from, employed.to);
+function shareOf(range, stretches, endDate) {
+  const [first] = stretches;
+  if (!first) return { count: 0, of: 12, unit: 'month' };
+  if (first.from === range.from && first.to === range.to) return null;
+  if (first.to < range.to || endDate === range.to) {
+    const count = sumOf(stretches, ({ from, to }) => countDates(from, to));
     return { count, of: countDates(range.from, range.to), unit: 'day' };
   }
-  return { count: monthsTouched(employed), of: 12, unit: 'month' };
+  return { count: monthsTouched(first), of: 12, unit: 'month' };
 }
 
 const ROUNDING_STEPS = { month: 50, day: 10 };
@@ -46,24 +49,30 @@ export function fullAllowanceOf(allowances, type, year) {
 }
 
 /** Adds { days, share, from } to that, where `days` is `fullDays` after pro-rata. */
-export function grantFor({ member, allowances }, type, year, range) {
-  const { fullDays, personal, planned } = fullAllowanceOf(allowances, type, year);
-  const share = shareOf(range, member);
+export function grantFor(ledger, type, year, range) {
+  const { fullDays, personal, planned } = fullAllowanceOf(ledger.allowances, type, year);
+  const stretches = employedWithin(employmentOf(ledger), range);
+  const share = shareOf(range, stretches, ledger.member.endDate);
   const days = share
     ? Math.min(fullDays, roundedUpShare(fullDays, share, ROUNDING_STEPS[share.unit]))
     : fullDays;
-  const from = share?.count ? later(range.from, member.startDate) : range.from;
+  const { from } = stretches[0] ?? range;
   return { days, from, fullDays, personal, planned, share };
 }
 
 /** Monthly accrual: [{ date, amount }], in equal parts that add up to the days exactly. */
-export function monthlyReleases(days, range, member) {
+export function monthlyReleases(ledger, days, range) {
   if (days === 0) return [];
-  const employed = employedWithin(range, member);
-  const months = monthsTouched(employed);
-  const releasedAfter = count => toHundredths((days * count) / months);
-  return Array.from({ length: months }, (_, index) => ({
-    date: later(employed.from, firstOfMonth(employed.from, index)),
+  const firstDaysIn = stretch =>
+    Array.from({ length: monthsTouched(stretch) }, (_, index) =>
+      later(stretch.from, firstOfMonth(stretch.from, index)),
+    );
+  const dates = employedWithin(employmentOf(ledger), range)
+    .flatMap(firstDaysIn)
+    .filter((date, index, all) => index === 0 || monthOf(date) !== monthOf(all[index - 1]));
+  const releasedAfter = count => toHundredths((days * count) / dates.length);
+  return dates.map((date, index) => ({
+    date,
     amount: toHundredths(releasedAfter(index + 1) - releasedAfter(index)),
   }));
 }

@@ -11,7 +11,8 @@
 //   weeks        see ./timeBank.js
 import { sumOf, toHundredths } from '../amounts.js';
 import { lastOfMonth } from '../dates.js';
-import { grantFor, monthlyReleases } from './allowance.js';
+import { isEmployedOn } from '../schedule.js';
+import { employmentOf, grantFor, monthlyReleases } from './allowance.js';
 import { bookingsOf } from './bookings.js';
 import { leaveYearOf, leaveYearRange } from './leaveYears.js';
 import { policyFor } from './policies.js';
@@ -23,8 +24,8 @@ export const wasInAwaybook = ({ member, startMonth }, year) =>
 
 /** How many of a year's unused days may move on. It is that year's policy which decides. */
 function carryCapOf(ledger, type, year) {
-  const { member, startMonth } = ledger;
-  const staysOn = !member.endDate || leaveYearOf(member.endDate, startMonth) > year;
+  const { endDate, gaps } = employmentOf(ledger);
+  const staysOn = isEmployedOn({ endDate, gaps }, leaveYearRange(year + 1, ledger.startMonth).from);
   return wasInAwaybook(ledger, year) && staysOn ? policyFor(type, year).carryOverMaxDays : 0;
 }
 
@@ -58,7 +59,7 @@ function settleYear(ledger, type, year, carried) {
   const expiring = unspent - expired;
   const atYearEnd = toHundredths(terms.remaining - expiring);
   const accruesMonthly = policyFor(type, year).accrual === 'monthly';
-  const releases = accruesMonthly ? monthlyReleases(days, range, ledger.member) : null;
+  const releases = accruesMonthly ? monthlyReleases(ledger, days, range) : null;
   return {
     leaveTypeId: type.id,
     unit: 'days',

@@ -1,10 +1,11 @@
 // What follows from changes to members. Each revision is a member `before` and `after`, and a new
 // member's `before` has no id.
+import { addDays } from '@awaybook/rules/dates';
 import { newLastDay } from '@awaybook/rules/members';
 import { isCurrent } from '@awaybook/rules/roles';
 import { dropInvitesTo, matchInviteRoles } from '../invites/queries.js';
 import { announceAbout, announceTo, announceToEveryone } from '../live/announce.js';
-import { cancelLeaveAfter } from '../requests/leaving.js';
+import { cancelLeaveAfter, endOpenSickness } from '../requests/leaving.js';
 import { recountRequests } from '../requests/recount.js';
 import { settleUnreviewedRequests } from '../requests/unreviewed.js';
 import { settleUnreviewedWeeks } from '../weeks/unreviewed.js';
@@ -35,6 +36,12 @@ async function cancelLaterLeave(ctx, revisions) {
     if (lastDay) cancelled.push(...(await cancelLeaveAfter(ctx, after, lastDay)));
   }
   return cancelled;
+}
+
+async function endSicknessBeforeGaps(ctx, revisions) {
+  for (const { after } of changing(revisions, 'gaps')) {
+    await endOpenSickness(ctx, after, addDays(after.gaps.at(-1).from, -1));
+  }
 }
 
 async function recount(ctx, revisions) {
@@ -74,6 +81,7 @@ export async function followUpRevisions(ctx, revisions) {
 
   const ofExisting = revisions.filter(({ before }) => before.id);
   const cancelled = await cancelLaterLeave(ctx, ofExisting);
+  await endSicknessBeforeGaps(ctx, ofExisting);
   const recounted = await recount(ctx, ofExisting);
   if (changing(ofExisting, 'role', 'active', 'endDate').length > 0) await settleUnreviewed(ctx);
   await announce(ctx, revisions);

@@ -4,21 +4,22 @@ import { followedCalendar } from './queries.js';
 
 export const loadMembers = ({ db, org }, ids) =>
   db.all(sql`
-    select ${MEMBER_COLUMNS}, ${followedCalendar(org)} as holiday_calendar_id
+    select ${MEMBER_COLUMNS}, m.deactivated_on, m.gaps,
+      ${followedCalendar(org)} as holiday_calendar_id
     from members m where m.org_id = ${org.id} and m.id = any(${ids})`);
 
 export const storeMembers = ({ db, org, today }, members) =>
   db.run(sql`
     insert into members as m (id, org_id, name, email, role, approver_id, team_id,
-      start_date, end_date, added_on, deactivated_on)
+      start_date, end_date, gaps, added_on, deactivated_on)
     select id, ${org.id}, name, email, role, "approverId", "teamId",
-      "startDate", "endDate", ${today}, case when not active then ${today}::date end
+      "startDate", "endDate", gaps, ${today}, case when not active then ${today}::date end
     from jsonb_to_recordset(${json(members)}) as given (id uuid, name text, email text, role text,
-      "approverId" uuid, "teamId" uuid, "startDate" date, "endDate" date, active boolean)
+      "approverId" uuid, "teamId" uuid, "startDate" date, "endDate" date, gaps jsonb, active boolean)
     on conflict (id) do update set
       name = excluded.name, email = excluded.email, role = excluded.role,
       approver_id = excluded.approver_id, team_id = excluded.team_id,
-      start_date = excluded.start_date, end_date = excluded.end_date,
+      start_date = excluded.start_date, end_date = excluded.end_date, gaps = excluded.gaps,
       deactivated_on = case when excluded.deactivated_on is not null
         then coalesce(m.deactivated_on, excluded.deactivated_on) end`);
 

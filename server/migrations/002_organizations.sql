@@ -84,6 +84,8 @@ create table members (
   -- When an account was last linked. It stays if that account is deleted.
   joined_on date,
   deactivated_on date,
+  -- For someone who came back, the dates between: [{from, to, afterLeaving}].
+  gaps jsonb,
   active boolean not null generated always as (deactivated_on is null) stored,
   unique (org_id, id),
   unique (org_id, email),

@@ -12,11 +12,10 @@ const readPayrollRows = cursorReader({ atOnce: 2, deadlineMs: REPORT_DEADLINE_MS
 /** How many people to fetch at a time: few enough that other requests get a turn in between. */
 const peopleFor = (personDays, { from, to }) => Math.ceil(personDays / countDates(from, to));
 
-/** Everyone whom the caller may report on, by name, and whether they were employed in the range. */
-export const peopleToReportOn = (ctx, { from, to, teamId }) =>
+/** Everyone whom the caller may report on, by name. */
+export const peopleToReportOn = (ctx, teamId) =>
   ctx.db.all(sql`
-    select m.id, m.name, m.email, t.name as team,
-      (m.start_date > ${to} or least(m.end_date, m.deactivated_on) < ${from}) is not true as employed
+    select m.id, m.name, m.email, t.name as team
     from members m left join teams t on t.id = m.team_id
     where m.org_id = ${ctx.org.id} and m.id in ${managedMemberIds(ctx)}
       ${when(teamId, sql`and m.team_id = ${teamId}`)}
@@ -34,7 +33,7 @@ export async function* workOfEach({ pool }, memberIds, { from, to }) {
       (select json_agg(monday) from weeks where member_id = m.id and status <> 'approved'
         and monday between ${mondays[0]} and ${to}) as "openMondays",
       (select json_agg(record) from (
-        select leave_type_id as "leaveTypeId", kind, status, start_date as "startDate",
+        select id, leave_type_id as "leaveTypeId", kind, status, start_date as "startDate",
           end_date as "endDate", expected_end_date as "expectedEndDate", start_half as "startHalf",
           end_half as "endHalf", nullif(given_back, '{}') as "givenBack"
         from requests where member_id = m.id and reach >= ${from} and start_date <= ${to}

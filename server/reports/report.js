@@ -1,5 +1,6 @@
 import { isOfferedType } from '@awaybook/rules/balances/leaveTypes';
 import { countRange, figuresOf } from '@awaybook/rules/reports/figures';
+import { employedWithin } from '@awaybook/rules/schedule';
 import { leaveTypesOf } from '../leaveTypes/queries.js';
 import { workOfEach } from './queries.js';
 import { scopeOf } from './scope.js';
@@ -8,10 +9,11 @@ async function countPeople(ctx, { range, memberIds, people, schedules }) {
   const when = { ...range, today: ctx.today };
   const counted = [];
   for await (const { id, records, entries } of workOfEach(ctx, memberIds, range)) {
-    const { name, email, team, employed } = people.get(id);
-    const count = countRange({ schedule: schedules.get(id), records, entries }, when);
+    const { name, email, team } = people.get(id);
+    const schedule = schedules.get(id);
+    const count = countRange({ schedule, records, entries }, when);
     // Hours logged outside someone's employment dates still have to be paid.
-    if (employed || count.minutes > 0) {
+    if (count.minutes > 0 || employedWithin(schedule, range).length > 0) {
       counted.push({ person: { memberId: id, name, email, team }, count });
     }
   }

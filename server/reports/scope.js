@@ -11,7 +11,7 @@ export async function scopeOf(ctx, { from, to, teamId }) {
   assertRange(range, { field: 'to', years: LIMITS.reportYears });
   if (teamId) await findTeam(ctx, teamId);
 
-  const people = indexById(await peopleToReportOn(ctx, { ...range, teamId }));
+  const people = indexById(await peopleToReportOn(ctx, teamId));
   const memberIds = [...people.keys()];
   return { range, memberIds, people, schedules: await loadSchedules(ctx, { ...range, memberIds }) };
 }

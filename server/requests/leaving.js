@@ -5,7 +5,7 @@ import { notify } from '../notices/send.js';
 import { followUp } from './followUp.js';
 import { noticeToOwner } from './notices.js';
 import { loadRequests } from './present.js';
-import { IS_LIVE, markCancelled, requestsWhere } from './queries.js';
+import { IS_LIVE, markCancelled, requestsWhere, updateRequest } from './queries.js';
 
 /**
  * Cancels a member's leave and home days that start after their last day, with any new dates that
@@ -33,4 +33,17 @@ export async function cancelLeaveAfter(ctx, member, lastDay) {
   );
   await followUp(ctx, rows);
   return loadRequests(ctx, ids);
+}
+
+/** Sickness with no end must not start again when someone comes back. A recount is to follow. */
+export async function endOpenSickness(ctx, member, lastDay) {
+  const rows = await requestsWhere(
+    ctx,
+    sql`r.member_id = ${member.id} and r.reach = 'infinity' and ${IS_LIVE} and r.start_date <= ${lastDay}`,
+  );
+  const comment = `It ended with the employment, on ${formatDate(lastDay)}.`;
+  for (const { id } of rows) {
+    await updateRequest(ctx, id, { end_date: lastDay });
+    await recordHistory(ctx, [{ subjectId: id, action: 'recovered', comment }]);
+  }
 }

@@ -28,7 +28,7 @@ export function useMembershipActions({ id, name }) {
     const question = {
       title: `Reactivate ${name}?`,
       message:
-        'They get their access and their full allowance back. Leave that was cancelled stays cancelled.',
+        'They get their access back from today. The time since their last day does not count as employed, and leave that was cancelled stays cancelled.',
       confirmLabel: 'Reactivate',
     };
     return change({ id, active: true }, { question, done: `${name} reactivated` });
