@@ -56,6 +56,31 @@ test('a short week takes the bank negative until it is reopened', async () => {
   assert.equal(await hours(), 0);
 });
 
+test('lieu for a day missed in an approved week moves no hours, so it is not blocked', async () => {
+  const { admin, ben, work, hours, leave, ask, asLieu } = await bakeryWithBank();
+  await work('2027-W01', '2027-01-04', '2027-01-07');
+  const friday = ['2027-01-08', '2027-01-08', asLieu];
+  const unchanged = { before: -8, remaining: -8 };
+
+  assertHas(await ben.post('/requests/preview', leave(...friday)), unchanged);
+  await ask(...friday);
+  assert.equal(await hours(), -8);
+  assertHas((await admin.get('/approvals')).items[0].balance, unchanged);
+});
+
+test('a waiting week follows a new holiday, and a decision on its old target is stale', async () => {
+  const { admin, ben } = await bakeryWithBank();
+  await logDays(ben, '2027-01-04', '2027-01-08');
+  const { version } = await ben.post('/weeks/2027-W01/submit');
+  await admin.post('/holidays', { date: '2027-01-06', name: 'Epiphany' });
+
+  assertHas(await ben.get('/time-bank'), { waitingWeeks: [{ isoWeek: '2027-W01', hours: 8 }] });
+  assertRefused(
+    await admin.try.post('/weeks/2027-W01/approve', { memberId: ben.id, version }),
+    409,
+  );
+});
+
 test('a week approved before the bank began is not counted', async () => {
   const { work, hours } = await bakeryWithBank('2027-01-11');
   await work('2027-W01', '2027-01-04', '2027-01-09');
