@@ -18,7 +18,6 @@ export const SAMPLE_PEOPLE = {
     name: 'Maya Okafor',
     email: 'maya@example.com',
     role: 'admin',
-    team: 'office',
     shift: DESK,
     shownAs: 'admin',
   },

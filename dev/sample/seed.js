@@ -27,7 +27,7 @@ const WAITING = [
 ];
 
 function reviewerOf(people, person) {
-  const lead = people[SAMPLE_TEAMS[person.team].lead];
+  const lead = people[SAMPLE_TEAMS[person.team]?.lead ?? 'maya'];
   return [lead, people.maya, people.tomas].find(reviewer => reviewer !== person);
 }
 
@@ -100,6 +100,7 @@ export async function seedSample(url, clock) {
     );
   }
 
+  await everyone(person => person.post('/notices/read'));
   clock.set(now.getTime() + Date.now() - startedAt);
   for (const line of WAITING) await request(sample, monday, line);
   await people.callum.post('/requests', {
