@@ -31,6 +31,16 @@ export function weeksContract(given) {
     expect(await changeEntry(ben, inside, { version: undefined })).toEqual(inside);
   });
 
+  it('is listed once submitted, the newest first', async () => {
+    const { ben } = given;
+    await ben.post('/weeks/2027-W01/submit');
+    await ben.post(`${WEEK}/submit`);
+    expect((await ben.get('/weeks')).items).toMatchObject([
+      { isoWeek: '2027-W02', status: 'submitted' },
+      { isoWeek: '2027-W01', status: 'submitted' },
+    ]);
+  });
+
   it('cannot be submitted while its clock runs', async () => {
     await logHours(given.ben, '2027-01-15', { end: null });
     await expectRefusal(given.ben.post(`${WEEK}/submit`), 422, { code: 'clock_running' });
@@ -42,6 +52,7 @@ export function weeksContract(given) {
     const first = await ben.post(`${WEEK}/submit`);
     await ben.post(`${WEEK}/withdraw`);
     const { version } = await ben.post(`${WEEK}/submit`);
+    expect((await ben.get(WEEK)).reviewers).toMatchObject([{ name: 'Ada Baker' }]);
 
     await expectRefusal(ben.post(`${WEEK}/approve`), 403, { code: 'self_approval' });
     await expectRefusal(decide('reject'), 422, { fields: { comment: expect.any(String) } });

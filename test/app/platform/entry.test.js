@@ -41,7 +41,7 @@ test('the phone’s entry signs in from the keychain and opens a deep link', asy
   render(<PhoneApp />);
 
   expect(name).toBe('Awaybook');
-  expect(await screen.findByText('Off', {}, { timeout: 90_000 })).toBeVisible();
+  expect(await screen.findByText('Off', {}, { timeout: 60_000 })).toBeVisible();
   expect(screen.getByText(admin.email)).toBeVisible();
   expect(global.WebSocket.mock.lastCall[0]).toBe(`${server.url.replace('http', 'ws')}/api/live`);
 });

@@ -61,7 +61,7 @@ test('a short week says so before it is submitted, and can be withdrawn', async 
   await press('Submit week');
   await screen.findByText('32 h short of the target');
   await press('Submit');
-  await screen.findByText('Waiting for your approver');
+  await screen.findByText('Waiting for Ada Baker');
   expect(screen.queryByText('Add hours')).toBeNull();
 
   await press('Withdraw');
@@ -75,7 +75,7 @@ test('a rejected week is on Home, and shows the comment', async () => {
   await admin.post('/weeks/2027-W01/reject', { memberId: ben.id, comment: 'Monday is missing' });
   open();
 
-  await press(/Last week/);
+  await press(/^4 – 10 Jan/);
   await screen.findByText('Rejected by Ada Baker');
   expect(screen.getByText(/“Monday is missing”/)).toBeOnTheScreen();
 });

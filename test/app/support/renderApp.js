@@ -8,7 +8,7 @@ import { DatePicker } from '../../../src/platform/web/DatePicker';
 import { TimePicker } from '../../../src/platform/web/TimePicker';
 
 // The first use of a screen has to compile it.
-configure({ asyncUtilTimeout: 90_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 /**
  * Starts the whole app on a stand-in phone, opened by a deep `link` if given. It gets the browser's

@@ -66,6 +66,10 @@ export const ledgerOf = ({ types, requests }, member) => ({
 
 export const hasReviewer = member => member.role !== 'admin';
 
+export const reviewersIn = ({ members: [{ id, name }] }) => [
+  { id, name, manages: true, signsIn: true },
+];
+
 export function memberToActFor({ members, caller }, memberId = caller.id) {
   const member = members.find(({ id }) => id === memberId);
   if (!member) throw notFound('person');

@@ -19,6 +19,7 @@ import {
   memberToActFor,
   memberToDecideFor,
   ownedBy,
+  reviewersIn,
   SCHEDULE,
   TODAY,
 } from './bakery';
@@ -27,8 +28,7 @@ const ALL_CLEAR = { team: null, minPresent: null, overlaps: [], shortDates: [], 
 
 const listOf = items => ({ items, nextCursor: null });
 
-const reviewersOf = ({ members: [{ id, name }] }, request) =>
-  request.status === 'pending' ? [{ id, name }] : [];
+const reviewersOf = (ctx, request) => (request.status === 'pending' ? reviewersIn(ctx) : []);
 
 function assess(ctx, body) {
   const input = parseOrRefuse(requestSchema, body);

@@ -13,6 +13,7 @@ import {
   memberToActFor,
   memberToDecideFor,
   ownedBy,
+  reviewersIn,
   TODAY,
 } from './bakery';
 
@@ -39,6 +40,7 @@ export function weekOf(ctx, member, isoWeek) {
     monday: days[0].date,
     memberId: member.id,
     memberName: member.name,
+    reviewers: stored.status === 'submitted' ? reviewersIn(ctx) : [],
     canEdit: true,
     canDecide: stored.status === 'submitted' && member !== ctx.caller,
     canReopen: stored.status === 'approved' && mayReopen(ctx, member),
@@ -66,7 +68,18 @@ const step =
     return weekOf(ctx, member, isoWeek);
   };
 
+function listWeeks(ctx) {
+  const items = [...ctx.weeks.keys()]
+    .filter(key => key.startsWith(ctx.caller.id))
+    .sort()
+    .reverse()
+    .map(key => weekOf(ctx, ctx.caller, key.split(' ')[1]))
+    .filter(week => week.version > 0 || week.entries.length > 0);
+  return { items, nextCursor: null };
+}
+
 export const weekRoutes = {
+  'GET /weeks': listWeeks,
   'GET /weeks/:id': (ctx, { id, query }) => weekOf(ctx, memberToActFor(ctx, query.memberId), id),
   'POST /weeks/:id/submit': step('submit', 'submitted'),
   'POST /weeks/:id/withdraw': step('withdraw', 'withdrawn'),
