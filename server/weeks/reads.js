@@ -1,4 +1,5 @@
 import { notAllowed } from '@awaybook/rules/errors/general';
+import { reviewersOf } from '../access/routing.js';
 import { memberToSee, standingTowards } from '../access/standing.js';
 import { pageOf } from '../db/paging.js';
 import { isMaskedFor, mayReopen, mondayWithinReach } from './access.js';
@@ -18,12 +19,13 @@ export async function readWeek(ctx, isoWeek, memberId) {
     throw notAllowed('Only this person, their approver and the admins can see this week.');
   }
 
-  const [week, history, canReopen] = await Promise.all([
+  const [week, history, canReopen, reviewers] = await Promise.all([
     presentWeek(ctx, row),
     historyOfWeek(ctx, row),
     row.status === 'approved' && mayReopen(ctx, standing, row),
+    row.status === 'submitted' ? reviewersOf(ctx, member.id, { confidential: false }) : [],
   ]);
-  return { ...week, history, canEdit: !row.masked, canDecide, canReopen };
+  return { ...week, history, reviewers, canEdit: !row.masked, canDecide, canReopen };
 }
 
 export async function listWeeks(ctx, { memberId, cursor, limit }) {

@@ -59,6 +59,18 @@ test('items do not get stuck with an approver who has no login', async () => {
   assert.deepEqual(await idsInQueue(admin), [id]);
 });
 
+test('the only admin is told that their items wait for an approver who has not signed in', async () => {
+  const { admin, types } = await createOrganization(server, { allowance: 20 });
+  const { id } = await admin.post('/members', { name: 'No Login', role: 'approver' });
+  const request = await admin.post('/requests', oneDay(types.annual, '2027-03-01'));
+  await logHours(admin, '2027-01-14');
+  await admin.post('/weeks/2027-W02/submit');
+  for (const path of [`/requests/${request.id}`, '/weeks/2027-W02']) {
+    const { reviewers } = await admin.get(path);
+    assert.deepEqual(reviewers, [{ id, name: 'No Login', manages: false, signsIn: false }]);
+  }
+});
+
 test('the only admin’s item goes to the approvers, who see just that item', async () => {
   const { admin, lena, omar, ask } = await createTeam(server);
   const { id } = await ask(admin, '2027-03-01');

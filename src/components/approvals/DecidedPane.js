@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useLayout } from '../../hooks/useLayout';
 import { useGetPastDecisionsInfiniteQuery } from '../../services/approvals.service';
 import { pagingOf } from '../../services/pagingOf';
 import { lookOfAction } from '../history/historyActions';
@@ -12,9 +13,12 @@ import { ItemRow } from './ItemRow';
 
 export function DecidedPane({ filters, noMatch }) {
   const query = useGetPastDecisionsInfiniteQuery(filters);
+  const { wide } = useLayout();
   const paging = pagingOf(query);
   const [chosenId, setChosenId] = useState(null);
-  const chosen = paging.items.find(({ decisionId }) => decisionId === chosenId);
+  const chosen =
+    paging.items.find(({ decisionId }) => decisionId === chosenId) ??
+    (wide ? paging.items[0] : undefined);
 
   function renderRow(decision) {
     const { label, tone } = lookOfAction(decision.action);
@@ -54,7 +58,7 @@ export function DecidedPane({ filters, noMatch }) {
             }
             detail={chosen && <Decision decision={chosen} />}
             detailTitle={chosen?.memberName}
-            onCloseDetail={() => setChosenId(null)}
+            onCloseDetail={wide ? undefined : () => setChosenId(null)}
           />
         )
       }

@@ -36,7 +36,7 @@ export function LatestDecision({ id }) {
         <EmptyState
           icon="check-circle"
           title="Nothing for you to do"
-          message="This was taken back, or is with another approver now."
+          message="This was withdrawn, or is with another approver now."
         />
       )}
     </QueryState>

@@ -7,6 +7,7 @@ import { TeamOutlook } from '../staffing/TeamOutlook';
 import { Callout } from '../ui/Callout';
 import { Text } from '../ui/Text';
 import { BalanceChanges } from './BalanceChanges';
+import { WhoseTurn } from './WhoseTurn';
 
 /** What each answer would do, where that does not go without saying. */
 function explain({ kind, request: { replaces } }, today) {
@@ -30,6 +31,7 @@ export function RequestReview({ item }) {
   return (
     <>
       {reason ? <Text tone="soft">“{reason}”</Text> : null}
+      <WhoseTurn reviewers={inFull?.reviewers} />
       {explanation && <Callout tone="neutral">{explanation}</Callout>}
       <BalanceChanges balances={item.balances} />
       {mayRetarget && organization.timeBankFrom ? (

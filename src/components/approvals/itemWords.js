@@ -39,13 +39,16 @@ export function warningsOf({ shortDates, tightDates, balances }) {
   ].filter(Boolean);
 }
 
+// Longer than a weekend, or Monday would find every week tagged.
+const LONG_WAIT_DAYS = 4;
+
 export function notesOf({ overlaps, week, waitingSince }, today) {
   const waited = countDates(deviceDate(new Date(waitingSince)), today) - 1;
-  const out = distinct(overlaps.map(overlap => overlap.memberId)).length;
+  const away = distinct(overlaps.map(overlap => overlap.memberId)).length;
   return [
-    out > 0 && `${formatCount(out, 'other')} out`,
+    away > 0 && `${formatCount(away, 'other')} away`,
     week?.overtimeHours > 0 && `${formatHours(week.overtimeHours)} overtime`,
-    waited >= 2 && `Waiting ${formatDays(waited)}`,
+    waited >= LONG_WAIT_DAYS && `Waiting ${formatDays(waited)}`,
   ].filter(Boolean);
 }
 

@@ -1,16 +1,20 @@
 // What a request's page says first: where the request stands, and anything that needs a look.
 import { formatDays } from '@awaybook/rules/format';
 import { describeDates, describeHalves } from '@awaybook/rules/requests/wording';
-import { namesOf } from './namesOf';
+import { namesOf, whyThem } from './namesOf';
 
 function waiting({ status, reviewers, replaces }) {
-  const title = `Waiting for ${namesOf(reviewers)}`;
-  const look = { tone: 'warning', icon: 'clock', title };
-  if (status === 'cancel_requested') {
-    return { ...look, message: 'These days stay booked until the cancellation is approved.' };
-  }
-  const message = replaces ? 'The old dates stay booked until these are approved.' : undefined;
-  return status === 'pending' && { ...look, message };
+  if (status !== 'pending' && status !== 'cancel_requested') return null;
+  const meanwhile =
+    status === 'pending'
+      ? replaces && 'The old dates stay booked until these are approved.'
+      : 'These days stay booked until the cancellation is approved.';
+  return {
+    tone: 'warning',
+    icon: 'clock',
+    title: `Waiting for ${namesOf(reviewers)}`,
+    message: [whyThem(reviewers), meanwhile].filter(Boolean).join(' ') || undefined,
+  };
 }
 
 function rejection({ status, history, reviewerName, reviewComment }) {

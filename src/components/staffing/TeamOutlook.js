@@ -6,31 +6,25 @@ import { Avatar } from '../ui/Avatar';
 import { Callout } from '../ui/Callout';
 import { Group } from '../ui/Group';
 import { Row } from '../ui/Row';
-import { Stack } from '../ui/Stack';
 import { Status } from '../ui/Status';
-import { Tag } from '../ui/Tag';
 
 const SHOWN_AT_FIRST = 4;
 
 function OverlapRow({ overlap }) {
   const { today } = useMe();
-  const { name, startDate, endDate, days, label, color, pending } = overlap;
+  const { name, startDate, endDate, days, label, pending } = overlap;
   const dates = formatRange(startDate, endDate, today);
   return (
     <Row
       left={<Avatar name={name} size={32} />}
       title={name}
-      subtitle={days === 0.5 ? `${dates}, half day` : dates}
-    >
-      <Stack row wrap gap="sm">
-        <Tag label={label} color={color} />
-        {pending && <Status label="Waiting" tone="warning" />}
-      </Stack>
-    </Row>
+      subtitle={`${label} · ${dates}${days === 0.5 ? ', half day' : ''}`}
+      right={pending && <Status label="Waiting" tone="warning" />}
+    />
   );
 }
 
-/** Who else is out during a request, and a warning where that leaves the team short. */
+/** Who else is away during a request, and a warning where that leaves the team short. */
 export function TeamOutlook({ outlook, sayWhenClear }) {
   const { today } = useMe();
   const [showsAll, setShowsAll] = useState(false);
@@ -47,7 +41,7 @@ export function TeamOutlook({ outlook, sayWhenClear }) {
         </Callout>
       )}
       {(shown.length > 0 || sayWhenClear) && (
-        <Group title="Who else is out on these days">
+        <Group title="Who else is away on these days">
           {shown.length === 0 && <Row icon="users" title="Nobody else" />}
           {shown.map((overlap, index) => (
             <OverlapRow key={index} overlap={overlap} />

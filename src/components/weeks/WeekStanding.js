@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useWithdrawWeekMutation } from '../../services/weeks.service';
+import { namesOf, whyThem } from '../requests/namesOf';
 import { Callout } from '../ui/Callout';
 import { ReopenWeekSheet } from './ReopenWeekSheet';
 
 const quoted = comment => (comment ? `“${comment}”\n` : '');
 
 function Waiting({ week }) {
-  const { isoWeek, memberId, version } = week;
-  const isOwn = useMe().member.id === memberId;
+  const { isoWeek, memberId, version, reviewers = [] } = week;
+  const why = !week.canDecide && whyThem(reviewers);
   const [withdrawWeek] = useWithdrawWeekMutation();
   const [withdraw] = useAction(() => withdrawWeek({ isoWeek, memberId, version }).unwrap(), {
     done: 'Week withdrawn',
@@ -18,10 +19,10 @@ function Waiting({ week }) {
     <Callout
       tone="warning"
       icon="lock"
-      title={isOwn ? 'Waiting for your approver' : 'Waiting for approval'}
+      title={`Waiting for ${week.canDecide ? 'approval' : namesOf(reviewers)}`}
       action={week.canEdit && { label: 'Withdraw', onPress: withdraw }}
     >
-      The week is locked.{week.canEdit && ' Withdraw it to change an entry.'}
+      {why && `${why} `}The week is locked.{week.canEdit && ' Withdraw it to change an entry.'}
     </Callout>
   );
 }

@@ -69,8 +69,8 @@ export default function DeputiesScreen({ route, navigation }) {
         }
       </QueryState>
       <Callout tone="neutral">
-        A deputy decides on waiting requests and weeks, and sees nothing else. Private kinds of
-        leave go to the admins meanwhile.
+        A deputy decides on waiting requests and weeks, and sees nothing else. Private leave types
+        go to the admins meanwhile.
       </Callout>
       {(naming || offered) && canName && (
         <DeputySheet
