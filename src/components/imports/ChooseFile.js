@@ -15,8 +15,12 @@ const COLUMNS = [
   ['Role', 'Employee, Approver or Admin.'],
   ['Approver', 'Or Manager: a name or an e-mail address.'],
   ['Start date', 'Someone who joined this year gets their share of the allowance.'],
+  ['Holiday calendar', 'Or Country, where people have different holidays.'],
   ['Annual leave', 'Days in a full year. Any leave type with an allowance can have a column.'],
-  ['Annual leave left', 'Days left today, when moving in during the year. Applied only once.'],
+  [
+    'Annual leave left',
+    'Days not yet taken, applied only once. Include leave that is planned for later: it is deducted when you record it here.',
+  ],
 ];
 
 export function ChooseFile({ onChoose, busy }) {
@@ -33,7 +37,7 @@ export function ChooseFile({ onChoose, busy }) {
         <EmptyState
           icon="upload"
           title="Bring the list that you already have"
-          message="An Excel (.xlsx) or CSV file with a row for each person. You see how it was read before anything is saved, and nobody is invited yet."
+          message="An Excel (.xlsx) or CSV file with a row for each person who works for you now. You see how it was read before anything is saved, and nobody is invited yet."
         >
           <Button title="Choose a file" busy={busy} onPress={onChoose} />
           <Button

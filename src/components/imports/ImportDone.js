@@ -4,6 +4,7 @@ import { useGetInvitesInfiniteQuery } from '../../services/invites.service';
 import { InviteEveryone } from '../invites/InviteEveryone';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { NextSteps } from './NextSteps';
 
 export function ImportDone({ saved: { counts, newTeams } }) {
   const navigation = useNavigation();
@@ -23,6 +24,7 @@ export function ImportDone({ saved: { counts, newTeams } }) {
           action={{ label: 'See the members', onPress: () => navigation.navigate('Members') }}
         />
       </Card>
+      <NextSteps />
       {uninvited > 0 && <InviteEveryone count={uninvited} />}
     </>
   );

@@ -3,6 +3,7 @@ import { Callout } from '../ui/Callout';
 import { Figures } from '../ui/Figures';
 import { ColumnChoices } from './ColumnChoices';
 import { DateQuestion } from './DateQuestion';
+import { ImportAdvice } from './ImportAdvice';
 import { PeoplePreview } from './PeoplePreview';
 import { ProblemList } from './ProblemList';
 
@@ -11,11 +12,15 @@ const MOST_NAMED = 12;
 const listOf = items =>
   items.slice(0, MOST_NAMED).join(', ') + (items.length > MOST_NAMED ? ' and more' : '');
 
-const remarksOn = ({ newTeams, skippedRows, recounted }) =>
+const remarksOn = ({ newTeams, newCalendars, skippedRows, recounted }) =>
   [
     newTeams.length > 0 && `${formatCount(newTeams.length, 'new team')}: ${listOf(newTeams)}.`,
+    newCalendars.length > 0 &&
+      `${formatCount(newCalendars.length, 'new holiday calendar')}: ${listOf(newCalendars)}.`,
     skippedRows.length > 0 &&
-      `Left out, as no person: ${skippedRows.length > 1 ? 'rows' : 'row'} ${listOf(skippedRows)}.`,
+      `Totals and notes are skipped: ${skippedRows.length > 1 ? 'rows' : 'row'} ${listOf(
+        skippedRows,
+      )}.`,
     recounted.length > 0 &&
       `New start dates change the days of ${formatCount(recounted.length, 'request')}: ${listOf(
         recounted.map(
@@ -55,9 +60,8 @@ function Verdict({ preview }) {
 }
 
 /** `steps` is the result of useImport. The date question comes first, since the rest depends on it. */
-export function ImportPreview({
-  steps: { preview, file, reading, saving, setDateOrder, readColumnAs },
-}) {
+export function ImportPreview({ steps }) {
+  const { preview, file, reading, saving, setDateOrder, readColumnAs } = steps;
   const { dateQuestion, counts } = preview;
   const busy = reading || saving;
   const settled = !dateQuestion || file.dateOrder;
@@ -72,6 +76,7 @@ export function ImportPreview({
         />
       )}
       {settled && <Verdict preview={preview} />}
+      {counts.problem === 0 && <ImportAdvice steps={steps} />}
       {counts.problem === 0 && (
         <Figures
           items={[

@@ -16,11 +16,11 @@ const OUTCOMES = {
 };
 
 const notesOf = ({ notes }) =>
-  notes.map(note => (
-    <Text key={note} variant="caption" tone="info">
-      {note}
+  notes.length > 0 && (
+    <Text variant="caption" tone="info">
+      {notes.join(' ')}
     </Text>
-  ));
+  );
 
 const outcomeOf = ({ outcome }) => <Status {...OUTCOMES[outcome]} />;
 
@@ -40,6 +40,7 @@ const DETAILS = {
   team: { flex: 3, show: String },
   role: { width: 90, show: role => ROLE_NAMES[role] },
   approver: { flex: 3, show: String },
+  holidayCalendar: { flex: 2.5, show: String },
   startDate: { width: 108, show: date => formatAs(date, 'd MMM yyyy') },
 };
 const AMOUNT = { width: 84, align: 'right', show: formatNumber };
@@ -56,7 +57,7 @@ const detailsOf = ({ columns, fields }) =>
 function PeopleTable({ rows, details }) {
   const columns = [
     { key: 'row', title: 'Row', width: 56 },
-    { key: 'name', title: 'Person', flex: 5, render: personOf },
+    { key: 'name', title: 'Person', flex: 6, render: personOf },
     ...details,
     { key: 'outcome', title: 'Result', width: 104, align: 'right', render: outcomeOf },
   ];
@@ -95,7 +96,7 @@ function PeopleList({ rows, details }) {
 }
 
 export function PeoplePreview({ preview }) {
-  const People = useLayout().wide ? PeopleTable : PeopleList;
+  const People = useLayout().roomForTables ? PeopleTable : PeopleList;
   return (
     <InPages title="People" items={preview.rows} size={25}>
       {rows => <People rows={rows} details={detailsOf(preview)} />}

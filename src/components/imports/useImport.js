@@ -47,6 +47,7 @@ export function useImport() {
     reading,
     saving,
     save,
+    readAgain,
     async chooseFile() {
       const picked = await pickFile({ accept: '.csv,.tsv,.txt,.xlsx' });
       if (picked) await show(() => readPicked(picked).catch(error => ({ error })));
