@@ -15,7 +15,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     getHolidayCalendars: build.query({
-      query: () => '/holiday-calendars',
+      query: params => ({ url: '/holiday-calendars', params }),
       providesTags: ['holidays'],
     }),
     saveHolidayCalendar: build.mutation(savingAt('/holiday-calendars')),

@@ -5,7 +5,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** An absence is filled with its type's colour. A home day is work, so it is only outlined. */
-export function AbsenceChip({ text, color, working, half, style }) {
+export function AbsenceChip({ text, mark, color, working, half, style }) {
   const styles = useStyles();
   const ink = !working && { color: inkOn(color) };
   const lettering = { variant: 'caption', lines: 1, maxFontSizeMultiplier: 1.15 };
@@ -24,6 +24,11 @@ export function AbsenceChip({ text, color, working, half, style }) {
           ½
         </Text>
       )}
+      {mark ? (
+        <Text {...lettering} style={[styles.letters, text && styles.mark, ink]}>
+          {mark}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -39,5 +44,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
   },
   letters: { flexShrink: 0, fontSize: 11, fontWeight: '600', color: colors.inkSoft },
+  mark: { marginLeft: 'auto', fontWeight: '400' },
   name: { flexShrink: 1 },
 }));

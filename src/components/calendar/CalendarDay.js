@@ -7,7 +7,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { AbsenceChip } from './AbsenceChip';
-import { keyOfItem, withPart } from './calendarDays';
+import { calendarsOf, keyOfItem, withPart } from './calendarDays';
 
 const LINES = 3;
 
@@ -19,7 +19,7 @@ function shortName(name) {
 
 /** A day of the team calendar. It shows names where it is `roomy`, and initials elsewhere. */
 export function CalendarDay({
-  day: { date, items, holiday },
+  day: { date, items, holiday, localHolidays },
   inMonth,
   today,
   selected,
@@ -30,9 +30,12 @@ export function CalendarDay({
   const lines = roomy ? LINES + 1 : LINES;
   const shown = items.length > lines ? items.slice(0, lines - 1) : items;
   const hidden = items.length - shown.length;
+  // One's own holiday goes by its name, and other people's by whose it is.
+  const note = holiday ? withPart(holiday.name, holiday.part) : calendarsOf(localHolidays);
+  const noteTone = holiday ? 'warning' : 'soft';
   const label = spokenDay(
     date,
-    holiday && withPart(holiday.name, holiday.part),
+    holiday ? note : note && `Holiday for ${note}`,
     ...shown.map(item => `${item.name}: ${withPart(item.label, item.part)}`),
     hidden > 0 && `and ${hidden} more`,
   );
@@ -61,17 +64,18 @@ export function CalendarDay({
             {dayOf(date)}
           </Text>
         </View>
-        {holiday && <Icon name="flag" size={11} tone="warning" />}
+        {note ? <Icon name="flag" size={11} tone={noteTone} /> : null}
       </View>
-      {holiday && roomy ? (
-        <Text variant="caption" tone="warning" align="center" lines={2}>
-          {withPart(holiday.name, holiday.part)}
+      {note && roomy ? (
+        <Text variant="caption" tone={noteTone} align="center" lines={2}>
+          {note}
         </Text>
       ) : null}
       {shown.map(item => (
         <AbsenceChip
           key={keyOfItem(item)}
           text={roomy ? shortName(item.name) : initials(item.name)}
+          mark={roomy && item.mark}
           color={item.color}
           working={item.working}
           half={item.part !== 'full'}

@@ -4,7 +4,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Group } from '../ui/Group';
 import { Row } from '../ui/Row';
 import { AbsenceRow } from './AbsenceRow';
-import { keyOfItem, withPart } from './calendarDays';
+import { calendarsOf, keyOfItem, withPart } from './calendarDays';
 
 const AT_ONCE = 30;
 
@@ -12,7 +12,7 @@ function People({ title, items }) {
   const [limit, setLimit] = useState(AT_ONCE);
   if (items.length === 0) return null;
   return (
-    <Group title={title}>
+    <Group title={items.length > 3 ? `${title} · ${items.length}` : title}>
       {items.slice(0, limit).map(item => (
         <AbsenceRow key={keyOfItem(item)} item={item} />
       ))}
@@ -29,17 +29,28 @@ function People({ title, items }) {
   );
 }
 
-export function DayList({ day: { items, holiday }, filtered }) {
+function Holidays({ own, local }) {
+  if (own) {
+    return (
+      <Callout tone="warning" icon="flag" title={withPart(own.name, own.part)}>
+        {local.length > 0 ? `A holiday for ${calendarsOf(local)}` : 'A holiday'}
+      </Callout>
+    );
+  }
+  return local.map(({ name, part, calendar }) => (
+    <Callout key={calendar} tone="neutral" icon="flag" title={withPart(name, part)}>
+      A holiday for {calendar}
+    </Callout>
+  ));
+}
+
+export function DayList({ day: { items, holiday, localHolidays }, filtered }) {
   return (
     <>
-      {holiday && (
-        <Callout tone="warning" icon="flag">
-          Holiday: {withPart(holiday.name, holiday.part)}
-        </Callout>
-      )}
+      <Holidays own={holiday} local={localHolidays} />
       <People title="Away" items={items.filter(item => !item.working)} />
       <People title="Working at home" items={items.filter(item => item.working)} />
-      {items.length === 0 && !holiday && (
+      {items.length + localHolidays.length === 0 && !holiday && (
         <Group>
           <EmptyState
             icon="users"

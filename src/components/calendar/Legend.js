@@ -3,6 +3,7 @@ import { Icon } from '../ui/Icon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { AbsenceChip } from './AbsenceChip';
+import { typeMarks } from './calendarDays';
 
 function Key({ label, children }) {
   return (
@@ -17,19 +18,25 @@ function Key({ label, children }) {
 
 /** Explains only what the month in view shows. */
 export function Legend({ items, holidays }) {
+  const markOf = typeMarks(items);
   const looks = [...new Map(items.map(item => [item.leaveTypeId, item])).values()];
   return (
     <Stack row wrap role="group" aria-label="Legend" style={styles.legend}>
       {looks.length === 0 && (
         <Text variant="small">
-          Nothing to show this month. Leave appears here once it is approved.
+          No absences to show this month. Leave appears here once it is approved.
         </Text>
       )}
       {looks
         .sort((a, b) => a.label.localeCompare(b.label))
         .map(({ leaveTypeId, label, color, working }) => (
           <Key key={leaveTypeId} label={label}>
-            <AbsenceChip color={color} working={working} style={styles.sample} />
+            <AbsenceChip
+              mark={markOf({ label, working })}
+              color={color}
+              working={working}
+              style={styles.sample}
+            />
           </Key>
         ))}
       {items.some(item => item.part !== 'full') && (
@@ -49,5 +56,5 @@ export function Legend({ items, holidays }) {
 const styles = StyleSheet.create({
   legend: { rowGap: 8, paddingHorizontal: 4 },
   key: { flexShrink: 1 },
-  sample: { width: 18 },
+  sample: { minWidth: 18, paddingHorizontal: 2 },
 });

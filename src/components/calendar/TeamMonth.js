@@ -13,6 +13,7 @@ import { CalendarDay } from './CalendarDay';
 import { daysOf } from './calendarDays';
 import { DayList } from './DayList';
 import { Legend } from './Legend';
+import { useLocalHolidays } from './useLocalHolidays';
 
 const NAMES_FROM_WIDTH = 640;
 const LIST_BESIDE_FROM_WIDTH = 1200;
@@ -22,7 +23,9 @@ export function TeamMonth({ month, calendar, loading, filtered }) {
   const { today } = useMe();
   const { width } = useLayout();
   const [tapped, setTapped] = useState(null);
-  const dayOn = useMemo(() => daysOf(calendar), [calendar]);
+  const recordsOn = useMemo(() => daysOf(calendar), [calendar]);
+  const localHolidaysOn = useLocalHolidays(month);
+  const dayOn = date => ({ ...recordsOn(date), localHolidays: localHolidaysOn(date) });
 
   const beside = width >= LIST_BESIDE_FROM_WIDTH;
   const chosen = tapped ?? (today.startsWith(month) ? today : `${month}-01`);

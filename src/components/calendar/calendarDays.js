@@ -1,9 +1,27 @@
 import { groupBy } from '@awaybook/rules/lists';
+import { initials } from '../../utils/initials';
 
 /** "Annual leave", or "Annual leave, morning" for half a day. */
 export const withPart = (label, part) => (part === 'full' ? label : `${label}, ${part}`);
 
+export const calendarsOf = holidays => holidays.map(holiday => holiday.calendar).join(', ');
+
 export const keyOfItem = ({ memberId, part }) => `${memberId}:${part}`;
+
+/**
+ * `item => letters` that tell its type without colour. The commonest type goes without, which leaves
+ * most chips to the name, and a home day has its own shape.
+ */
+export function typeMarks(items) {
+  const absences = groupBy(
+    items.filter(item => !item.working),
+    item => item.label,
+  );
+  const [commonest] = [...absences.keys()].sort(
+    (a, b) => absences.get(b).length - absences.get(a).length,
+  );
+  return ({ label, working }) => (working || label === commonest ? null : initials(label));
+}
 
 /** Those who are away come before those working at home. */
 const awayFirst = items => [
@@ -13,7 +31,9 @@ const awayFirst = items => [
 
 /** Turns the server's answer into `date => ({ date, items, holiday })`. */
 export function daysOf({ items, holidays }) {
-  const byDate = groupBy(awayFirst(items), item => item.date);
+  const markOf = typeMarks(items);
+  const marked = items.map(item => ({ ...item, mark: markOf(item) }));
+  const byDate = groupBy(awayFirst(marked), item => item.date);
   return date => ({
     date,
     items: byDate.get(date) ?? [],

@@ -1,3 +1,4 @@
+import { formatCount } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { MoveMembersSheet } from '../members/MoveMembersSheet';
 import { Button } from '../ui/Button';
@@ -7,9 +8,10 @@ import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { CalendarSheet } from './CalendarSheet';
 
-function describeUse({ isDefault, inUse }, isOnlyOne) {
-  if (isDefault) return isOnlyOne ? 'For everyone' : 'For everyone not added to another';
-  return inUse ? 'For the people added to it' : 'Nobody follows it yet';
+function describeUse({ isDefault, size }, isOnlyOne) {
+  if (isOnlyOne) return 'For everyone';
+  const people = size > 0 ? formatCount(size, 'person', 'people') : 'Nobody yet';
+  return isDefault ? `${people} · new members start here` : people;
 }
 
 export function CalendarList({ calendars, chosen, onChoose }) {
@@ -24,7 +26,11 @@ export function CalendarList({ calendars, chosen, onChoose }) {
 
   return (
     <Stack gap="sm">
-      <Group title="Calendars" action={{ label: 'New calendar', onPress: () => setSheet({}) }}>
+      <Group
+        title="Calendars"
+        note={isOnlyOne && 'People in another country or region need a calendar of their own.'}
+        action={{ label: 'Add a calendar', onPress: () => setSheet({}) }}
+      >
         {calendars.map(calendar => (
           <Row
             key={calendar.id}

@@ -1,5 +1,9 @@
+import { yearOf } from '@awaybook/rules/dates';
 import { formatCount } from '@awaybook/rules/format';
+import { distinct } from '@awaybook/rules/lists';
 import { holidayBatchSchema } from '@awaybook/rules/schemas/holidays';
+import { useState } from 'react';
+import { useMe } from '../../hooks/useMe';
 import { itemsOf } from '../../services/api';
 import {
   useAddHolidaysMutation,
@@ -7,13 +11,13 @@ import {
   useGetHolidaysInfiniteQuery,
   useGetHolidaySuggestionsQuery,
 } from '../../services/holidays.service';
-import { useState } from 'react';
 import { Field } from '../form/Field';
 import { FormSheet } from '../form/FormSheet';
 import { useForm } from '../form/useForm';
 import { useCheckedChange } from '../organization/useCheckedChange';
 import { Columns } from '../ui/Columns';
 import { QueryState } from '../ui/QueryState';
+import { Segmented } from '../ui/Segmented';
 import { Select } from '../ui/Select';
 import { SuggestionList } from './SuggestionList';
 
@@ -45,15 +49,32 @@ function PlaceFields({ countries, place: { country, region }, onChange }) {
   );
 }
 
-/** Opens on the calendar's last country, or else on the one that the time zone suggests. */
-export function SuggestionsSheet({ calendar, year, onClose }) {
+function YearField({ year, onChange }) {
+  const present = yearOf(useMe().today);
+  const years = distinct([year, present, present + 1]).sort();
+  const options = years.map(value => ({ value, label: String(value) }));
+  return <Segmented label="Year" options={options} value={year} onChange={onChange} />;
+}
+
+/** The country that a calendar is named after, or else the one that the time zone suggests. */
+function likelyCountry(calendar, { items, likely }) {
+  const called = calendar.name.toUpperCase().replace(/^UK$/, 'GB').replace(/^USA$/, 'US');
+  return (
+    items.find(({ code, name }) => [code, name.toUpperCase()].includes(called))?.code ?? likely
+  );
+}
+
+export function SuggestionsSheet({ calendar, year, onYearChange, onClose }) {
   const [{ country, region, ticks }, setChoice] = useState({
     country: calendar.country,
     region: calendar.region,
     ticks: {},
   });
   const countries = useGetHolidayCountriesQuery();
-  const place = { country: country ?? countries.data?.likely, region };
+  const place = {
+    country: country ?? (countries.data && likelyCountry(calendar, countries.data)),
+    region,
+  };
   const suggestions = useGetHolidaySuggestionsQuery({ ...place, year }, { skip: !place.country });
   const present = itemsOf(
     useGetHolidaysInfiniteQuery({ calendarId: calendar.id, year }).currentData,
@@ -95,6 +116,7 @@ export function SuggestionsSheet({ calendar, year, onClose }) {
           />
         )}
       </QueryState>
+      <YearField year={year} onChange={onYearChange} />
       {place.country && (
         <QueryState query={suggestions}>
           {() => <SuggestionList days={days} onTick={tick} />}

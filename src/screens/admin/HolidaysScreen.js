@@ -14,7 +14,7 @@ import { useGetHolidayCalendarsQuery } from '../../services/holidays.service';
 
 export default function HolidaysScreen({ navigation, route: { params = {} } }) {
   const { today } = useMe();
-  const query = useGetHolidayCalendarsQuery();
+  const query = useGetHolidayCalendarsQuery({ withSizes: true });
   const [sheet, setSheet] = useState(null);
   const calendars = query.data?.items ?? [];
   const calendar = calendars.find(({ id }) => id === params.calendar) ?? calendars[0];
@@ -73,6 +73,7 @@ export default function HolidaysScreen({ navigation, route: { params = {} } }) {
               <SuggestionsSheet
                 calendar={calendar}
                 year={year}
+                onYearChange={showYear}
                 onClose={() => navigation.setParams({ add: undefined })}
               />
             )}

@@ -69,4 +69,4 @@ export default function CalendarScreen({ navigation, route: { params = {} } }) {
   );
 }
 
-const styles = StyleSheet.create({ besideTitle: { maxWidth: '70%' } });
+const styles = StyleSheet.create({ besideTitle: { maxWidth: 440 } });

@@ -1,0 +1,26 @@
+import { addDays, lastOfMonth, mondayOf } from '@awaybook/rules/dates';
+import { groupBy, indexById } from '@awaybook/rules/lists';
+import { itemsOf } from '../../services/api';
+import {
+  useGetHolidayCalendarsQuery,
+  useGetHolidaysInfiniteQuery,
+} from '../../services/holidays.service';
+
+/** For a month's grid, `date => [{ name, part, calendar }]`: the holidays that only some have. */
+export function useLocalHolidays(month) {
+  const inUse = indexById(
+    useGetHolidayCalendarsQuery().data?.items.filter(each => each.inUse) ?? [],
+  );
+  const first = `${month}-01`;
+  const { currentData } = useGetHolidaysInfiniteQuery(
+    { from: mondayOf(first), to: addDays(lastOfMonth(first), 6) },
+    { skip: inUse.size < 2 },
+  );
+  const byDate = groupBy(
+    itemsOf(currentData)
+      .filter(({ calendarId }) => inUse.has(calendarId))
+      .map(holiday => ({ ...holiday, calendar: inUse.get(holiday.calendarId).name })),
+    holiday => holiday.date,
+  );
+  return date => (byDate.get(date)?.length < inUse.size ? byDate.get(date) : []);
+}
