@@ -10,7 +10,10 @@ import { useCheckedChange } from '../organization/useCheckedChange';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
-export function LeavingSheet({ member: { id, name, endDate: present }, onClose }) {
+const HAND_OVER =
+  ' The people whom they approve then go to their team’s lead, or else to the admins.';
+
+export function LeavingSheet({ member: { id, name, role, endDate: present }, onClose }) {
   const { today } = useMe();
   const [send] = useSaveMemberMutation();
   const change = useCheckedChange(send);
@@ -25,7 +28,9 @@ export function LeavingSheet({ member: { id, name, endDate: present }, onClose }
         done: 'Leaving date saved',
         question: {
           title: `Make ${formatDate(endDate, today)} the last day?`,
-          message: `${name} loses access ${endDate < today ? 'at once' : 'when that day ends'}.`,
+          message: `${name} loses access ${endDate < today ? 'at once' : 'when that day ends'}.${
+            role === 'employee' ? '' : HAND_OVER
+          }`,
           confirmLabel: 'Set the leaving date',
           danger: true,
         },

@@ -8,9 +8,12 @@ import { QueryState } from '../ui/QueryState';
 import { ShowMore } from '../ui/ShowMore';
 import { Stack } from '../ui/Stack';
 
+// As many as the server gives, so that “Everyone listed” is everyone in most organizations.
+const AT_ONCE = 200;
+
 /** Ticks current members into `value`, a list of ids. Those who are `isSettled` stay ticked. */
 export function MemberChecklist({ filter, value, onChange, isSettled, noteOf }) {
-  const query = useGetMembersInfiniteQuery({ ...filter, status: 'current' });
+  const query = useGetMembersInfiniteQuery({ ...filter, status: 'current', limit: AT_ONCE });
   const members = itemsOf(query.data);
   const openIds = members.filter(member => !isSettled(member)).map(member => member.id);
   const tick = ids => ticked =>

@@ -2,9 +2,8 @@ import { LIMITS } from '@awaybook/rules/limits';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../hooks/useDebounced';
-import { useGetTeamsQuery } from '../../services/teams.service';
+import { TeamFilter } from '../teams/TeamFilter';
 import { SearchField } from '../ui/SearchField';
-import { Select } from '../ui/Select';
 import { Stack } from '../ui/Stack';
 
 /** A search box and a team filter. `children` is given their `{ search, teamId }`. */
@@ -12,11 +11,6 @@ export function MemberFinder({ children }) {
   const [typed, setTyped] = useState('');
   const [teamId, setTeamId] = useState();
   const search = useDebounced(typed.trim()) || undefined;
-  const teams = useGetTeamsQuery().data?.items ?? [];
-  const options = [
-    { label: 'All teams' },
-    ...teams.map(({ id, name }) => ({ value: id, label: name })),
-  ];
 
   return (
     <>
@@ -27,21 +21,13 @@ export function MemberFinder({ children }) {
           onChange={setTyped}
           style={styles.search}
         />
-        {teams.length > 0 && (
-          <View style={styles.team}>
-            <Select
-              compact
-              label="Team"
-              options={options}
-              value={teamId}
-              onChange={id => setTeamId(id)}
-            />
-          </View>
-        )}
+        <View style={styles.team}>
+          <TeamFilter value={teamId} onChange={id => setTeamId(id)} />
+        </View>
       </Stack>
       {children({ search, teamId })}
     </>
   );
 }
 
-const styles = StyleSheet.create({ search: { flex: 1, maxWidth: 420 }, team: { maxWidth: '45%' } });
+const styles = StyleSheet.create({ search: { flex: 1, maxWidth: 420 }, team: { maxWidth: '50%' } });

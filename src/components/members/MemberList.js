@@ -30,7 +30,7 @@ const NOBODY_LEFT = {
 /** The members that pass a filter: a table on a desktop, a list on a phone. */
 export function MemberList({ filter }) {
   const navigation = useNavigation();
-  const { wide } = useLayout();
+  const { roomForTables } = useLayout();
   const query = useGetMembersInfiniteQuery(filter);
   const open = member => navigation.navigate('Person', { memberId: member.id });
 
@@ -50,7 +50,7 @@ export function MemberList({ filter }) {
     if (members.length === 0) {
       return <EmptyState {...(filter.search || filter.teamId ? NOBODY_FOUND : NOBODY_LEFT)} />;
     }
-    return wide ? (
+    return roomForTables ? (
       <Scroller>
         <Stack gap="sm">
           <MemberTable members={members} onOpen={open} />

@@ -28,9 +28,14 @@ const nameCell = ({ name, email }) => (
 );
 
 const columnsFor = (me, onEdit) => [
-  { key: 'name', title: 'Name', flex: 3, render: nameCell },
+  { key: 'name', title: 'Name', flex: 3.4, render: nameCell },
   { key: 'role', title: 'Role', width: 100, render: member => ROLE_NAMES[member.role] },
-  { key: 'team', title: 'Team', flex: 1.4, render: member => member.team ?? '–' },
+  {
+    key: 'team',
+    title: 'Team',
+    flex: 2,
+    render: member => <Text lines={2}>{member.team ?? '–'}</Text>,
+  },
   { key: 'approver', title: 'Approver', flex: 2, render: member => approverOf(member, me) },
   { key: 'status', title: 'Status', flex: 1.7, render: member => <MemberStatus member={member} /> },
   {

@@ -7,6 +7,8 @@ import { Stack } from '../ui/Stack';
 import { LeavingSheet } from './LeavingSheet';
 import { useMembershipActions } from './useMembershipActions';
 
+const IN_GRID = { small: true, style: { flexGrow: 1, flexBasis: '45%' } };
+
 /** What an admin can do about a member's access. */
 export function MembershipActions({ member }) {
   const [sheet, setSheet] = useState(null);
@@ -24,7 +26,7 @@ export function MembershipActions({ member }) {
     <Stack row wrap gap="sm">
       {current && login === 'no' && (
         <Button
-          small
+          {...IN_GRID}
           variant="secondary"
           icon="send"
           title="Invite"
@@ -33,7 +35,7 @@ export function MembershipActions({ member }) {
       )}
       {current && ['invited', 'expired'].includes(login) && (
         <Button
-          small
+          {...IN_GRID}
           variant="secondary"
           icon="mail"
           title="Invitation"
@@ -42,7 +44,7 @@ export function MembershipActions({ member }) {
       )}
       {!current && (
         <Button
-          small
+          {...IN_GRID}
           variant="secondary"
           icon="rotate-ccw"
           title="Reactivate"
@@ -50,16 +52,16 @@ export function MembershipActions({ member }) {
         />
       )}
       <Button
-        small
+        {...IN_GRID}
         variant="secondary"
         icon="calendar"
         title="Leaving date"
         onPress={() => setSheet('leaving')}
       />
-      {current && login === 'yes' && <TurnOffTwoFactorButton small member={member} />}
-      {current && <Button small variant="danger" title="Deactivate" onPress={deactivate} />}
+      {current && login === 'yes' && <TurnOffTwoFactorButton {...IN_GRID} member={member} />}
+      {current && <Button {...IN_GRID} variant="danger" title="Deactivate" onPress={deactivate} />}
       {login !== 'yes' && !joinedOn && (
-        <Button small variant="danger" title="Remove" onPress={remove} />
+        <Button {...IN_GRID} variant="danger" title="Remove" onPress={remove} />
       )}
 
       {sheet === 'invite' && (

@@ -29,10 +29,15 @@ function renderStanding({ lastWeek: { status }, unsubmitted }) {
 
 const COLUMNS = [
   { key: 'name', title: 'Name', flex: 3, render: renderName },
-  { key: 'team', title: 'Team', flex: 1.5 },
-  { key: 'today', title: 'Today', flex: 3, render: ({ today }) => <Presence presence={today} /> },
-  { key: 'thisWeek', title: 'This week', width: 90, render: ({ thisWeek }) => hoursOf(thisWeek) },
-  { key: 'lastWeek', title: 'Last week', width: 90, render: ({ lastWeek }) => hoursOf(lastWeek) },
+  {
+    key: 'team',
+    title: 'Team',
+    flex: 2.2,
+    render: ({ team }) => <Text lines={2}>{team ?? '–'}</Text>,
+  },
+  { key: 'today', title: 'Today', flex: 2.8, render: ({ today }) => <Presence presence={today} /> },
+  { key: 'thisWeek', title: 'This week', width: 110, render: ({ thisWeek }) => hoursOf(thisWeek) },
+  { key: 'lastWeek', title: 'Last week', width: 110, render: ({ lastWeek }) => hoursOf(lastWeek) },
   { key: 'standing', title: 'Last week’s status', width: 150, render: renderStanding },
 ];
 

@@ -20,7 +20,9 @@ function Requests({ title, requests, figureOf }) {
         <Row
           key={request.id}
           title={request.memberName}
-          subtitle={formatRange(request.startDate, request.endDate, today)}
+          subtitle={[request.leaveTypeName, formatRange(request.startDate, request.endDate, today)]
+            .filter(Boolean)
+            .join(' · ')}
           value={figureOf(request)}
         />
       ))}

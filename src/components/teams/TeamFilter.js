@@ -9,7 +9,5 @@ export function TeamFilter({ value, onChange }) {
     { value: undefined, label: 'All teams' },
     ...teams.map(({ id, name }) => ({ value: id, label: name })),
   ];
-  return (
-    <Select compact label="Team" icon="users" options={options} value={value} onChange={onChange} />
-  );
+  return <Select compact label="Team" options={options} value={value} onChange={onChange} />;
 }

@@ -1,8 +1,10 @@
-import { ROLE_NAMES } from '@awaybook/rules/roles';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
+import { useMe } from '../../hooks/useMe';
 import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery, useSaveMemberMutation } from '../../services/members.service';
+import { approverOf } from '../members/approverOf';
 import { MoveMembersSheet } from '../members/MoveMembersSheet';
 import { ShowMore } from '../ui/ShowMore';
 import { Avatar } from '../ui/Avatar';
@@ -10,8 +12,11 @@ import { Group } from '../ui/Group';
 import { IconButton } from '../ui/IconButton';
 import { QueryState } from '../ui/QueryState';
 import { Row } from '../ui/Row';
+import { OtherApprovers } from './OtherApprovers';
 
 export function TeamMembers({ team }) {
+  const me = useMe();
+  const navigation = useNavigation();
   const [adding, setAdding] = useState(false);
   const query = useGetMembersInfiniteQuery({ teamId: team.id, status: 'current' });
   const members = itemsOf(query.currentData);
@@ -20,25 +25,34 @@ export function TeamMembers({ team }) {
     done: ({ name }) => `${name} is no longer in ${team.name}`,
   });
 
+  function noteOn(member) {
+    if (member.id === team.leadId) return 'Lead';
+    const goesToLead = team.leadApproves && (member.approverId ?? team.leadId) === team.leadId;
+    return !goesToLead && `Approver: ${approverOf(member, me)}`;
+  }
+
   return (
     <QueryState query={query}>
       {() => (
         <>
+          <OtherApprovers team={team} members={members} />
           <Group title="Members" action={{ label: 'Add people', onPress: () => setAdding(true) }}>
             {members.length === 0 && (
               <Row icon="user-plus" title="Add its first members" onPress={() => setAdding(true)} />
             )}
-            {members.map(({ id, name, role }) => (
+            {members.map(member => (
               <Row
-                key={id}
-                left={<Avatar name={name} />}
-                title={name}
-                subtitle={id === team.leadId ? 'Lead' : ROLE_NAMES[role]}
+                key={member.id}
+                left={<Avatar name={member.name} />}
+                title={member.name}
+                subtitle={noteOn(member)}
+                chevron={false}
+                onPress={() => navigation.navigate('Person', { memberId: member.id })}
                 actions={
                   <IconButton
                     icon="x"
-                    label={`Take ${name} out of the team`}
-                    onPress={() => takeOut(id)}
+                    label={`Take ${member.name} out of the team`}
+                    onPress={() => takeOut(member.id)}
                   />
                 }
               />

@@ -9,6 +9,7 @@ import { Page } from '../../components/ui/Page';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
 import { Row } from '../../components/ui/Row';
+import { useLayout } from '../../hooks/useLayout';
 import { useGetTeamsQuery } from '../../services/teams.service';
 
 const summaryOf = ({ size, leadApproves, leadName }) =>
@@ -17,7 +18,10 @@ const summaryOf = ({ size, leadApproves, leadName }) =>
 export default function TeamsScreen({ navigation, route }) {
   const query = useGetTeamsQuery({ withSizes: true });
   const [adding, setAdding] = useState(false);
-  const chosen = query.data?.items.find(team => team.id === route.params?.team);
+  const { wide } = useLayout();
+  const teams = query.data?.items ?? [];
+  const chosen =
+    teams.find(team => team.id === route.params?.team) ?? (wide ? teams[0] : undefined);
   const choose = team => navigation.setParams({ team: team.id });
   const closeDetail = () => navigation.setParams({ team: undefined });
 
@@ -35,7 +39,7 @@ export default function TeamsScreen({ navigation, route }) {
       back
       title="Teams"
       scroll={false}
-      footer={<Button icon="plus" title="New team" onPress={() => setAdding(true)} />}
+      footer={<Button icon="plus" title="Add a team" onPress={() => setAdding(true)} />}
     >
       <QueryState query={query}>
         {({ items }) =>
@@ -59,8 +63,7 @@ export default function TeamsScreen({ navigation, route }) {
                 chosen && <TeamDetail key={chosen.id} team={chosen} onDeleted={closeDetail} />
               }
               detailTitle={chosen?.name}
-              placeholder="Choose a team to see who is in it"
-              onCloseDetail={closeDetail}
+              onCloseDetail={wide ? undefined : closeDetail}
             />
           )
         }

@@ -21,7 +21,7 @@ import { pagingOf } from '../../services/pagingOf';
 const NO_FILTERS = { search: '', teamId: undefined, show: undefined };
 
 export default function MyTeamScreen() {
-  const { wide } = useLayout();
+  const { roomForTables } = useLayout();
   const { today, isAdmin } = useMe();
   const [filters, setFilters] = useState(NO_FILTERS);
   const { teamId, show } = filters;
@@ -53,7 +53,12 @@ export default function MyTeamScreen() {
   const size = summary ? ` · ${formatCount(summary.people, 'person', 'people')}` : '';
 
   return (
-    <Page title="My team" subtitle={formatAs(today, 'EEEE d MMMM') + size} back scroll={wide}>
+    <Page
+      title="My team"
+      subtitle={formatAs(today, 'EEEE d MMMM') + size}
+      back
+      scroll={roomForTables}
+    >
       {!hasNobody && (
         <>
           <TeamCounts summary={summary} show={show} onChange={change('show')} />
@@ -71,7 +76,7 @@ export default function MyTeamScreen() {
       )}
       <QueryState query={people} keepPrevious>
         {() =>
-          wide ? (
+          roomForTables ? (
             <TeamTable {...list} />
           ) : (
             <PagedList
