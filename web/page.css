@@ -35,6 +35,10 @@ body {
   outline-offset: 2px;
 }
 
+[role='tab']:focus-visible {
+  outline-offset: -2px;
+}
+
 /* A title takes the focus only to mark the start of its screen. */
 h1:focus {
   outline: none;

@@ -19,6 +19,7 @@ import { createContext, useContext } from 'react';
  * @property {() => void} [focusScreen] Only in the browser; phones do it by themselves.
  * @property {Function} EmbeddedPage
  * @property {Function} SheetModal
+ * @property {Function} [Dropdown] Only in the browser.
  * @property {Function} DatePicker
  * @property {Function} TimePicker
  */

@@ -58,3 +58,22 @@ test(
     await expect(shown(lenas, 'Nothing is waiting for you')).toBeVisible();
   },
 );
+
+test(
+  'a picker opened from a dialog is ready for typing',
+  { tag: '@desktop' },
+  async ({ server, openAs }) => {
+    const page = await openAs(
+      (
+        await createOrganization(server)
+      ).admin,
+      '/settings/organization?edit=general',
+    );
+    await tabAndEnter(button(page, 'Time zone: Berlin'));
+    await expect(page.getByRole('searchbox')).toBeFocused();
+    await page.keyboard.type('lisb');
+    await expect(page.getByRole('radio')).toHaveText([/^Lisbon/]);
+    await press(page, 'ArrowDown', 'Enter');
+    await expect(button(page, 'Time zone: Lisbon')).toBeFocused();
+  },
+);

@@ -2,6 +2,7 @@ import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { SIDE_NAVIGATION_WIDTH } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { destinationOf, sectionsFor, TABS } from '../../navigation/destinations';
 import { routeNamed } from '../../navigation/routes';
@@ -64,7 +65,7 @@ export function SideNavigation({ state }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   side: {
-    width: 236,
+    width: SIDE_NAVIGATION_WIDTH,
     borderRightWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,

@@ -5,13 +5,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, selected, color, icon, trailingIcon, onPress, ...props }) {
+export function Chip({ label, selected, color, icon, trailingIcon, ...props }) {
   const styles = useStyles();
   const tone = selected ? 'accent' : undefined;
   return (
     <Touchable
       {...props}
-      onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected, props.disabled && styles.disabled]}
       activeStyle={selected ? styles.selected : undefined}
     >

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { usePlatform } from '../../platform/PlatformContext';
 import { makeStyles } from '../../theme/makeStyles';
 import { Dot } from './Dot';
 import { EmptyState } from './EmptyState';
@@ -12,7 +13,7 @@ import { Sheet } from './Sheet';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-const SEARCH_FROM = 9;
+const SEARCH_FROM = 14;
 const MOST_SHOWN = 60;
 
 // "sao paulo" finds both "São Paulo" and "Sao_Paulo".
@@ -34,9 +35,10 @@ function firstOf(options, value) {
   return [...chosen, ...options.slice(0, MOST_SHOWN)];
 }
 
-function Options({ title, options, value, onChange, onClose, onSearch, loading }) {
+function Options({ title, options, value, onChange, onClose, onSearch, loading, anchor }) {
   const styles = useStyles();
   const { wide } = useLayout();
+  const { Dropdown } = usePlatform();
   const [search, setSearch] = useState('');
   const searchable = Boolean(onSearch) || options.length >= SEARCH_FROM;
   const found = onSearch ? options : matching(options, search);
@@ -85,12 +87,18 @@ function Options({ title, options, value, onChange, onClose, onSearch, loading }
     </View>
   );
 
+  if (Dropdown && anchor && wide && !searchable) {
+    return (
+      <Dropdown label={title} anchor={anchor} onClose={onClose}>
+        {list}
+      </Dropdown>
+    );
+  }
   return (
     <Sheet flush size="small" title={title} scroll={!searchable} onClose={onClose}>
       {searchable && (
         <View style={styles.padded}>
           <SearchField
-            autoFocus={wide}
             value={search}
             onChange={type}
             onSubmitEditing={() => search && !onSearch && found[0] && choose(found[0])}

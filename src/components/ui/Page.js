@@ -60,13 +60,13 @@ export function Page({
           onRefresh={onRefresh}
           onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
           scrollEventThrottle={100}
-          style={[styles.scroller, scrolled && styles.scrolled]}
+          style={[styles.underHeader, scrolled && styles.scrolled]}
           contentContainerStyle={body}
         >
           {content}
         </Scroller>
       ) : (
-        <View style={[body, styles.filling]}>{content}</View>
+        <View style={[body, styles.underHeader, styles.filling]}>{content}</View>
       )}
       {pinned && <ButtonBar style={{ paddingBottom: space.md + homeBar }}>{footer}</ButtonBar>}
     </KeyboardAvoidingView>
@@ -78,7 +78,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   column: { width: '100%', alignSelf: 'center' },
   header: { paddingTop: space.sm, paddingBottom: space.sm },
   wideHeader: { paddingTop: space.xl, paddingBottom: space.lg },
-  scroller: { borderTopWidth: 1, borderColor: 'transparent' },
+  underHeader: { borderTopWidth: 1, borderColor: 'transparent' },
   scrolled: { borderColor: colors.line },
   sections: { gap: 20 },
   filling: { flex: 1, gap: space.md },

@@ -14,14 +14,14 @@ export function Select({
   text,
   ...props
 }) {
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(null);
   const chosen = options.find(option => option.value === value);
   const shown = chosen?.label ?? placeholder;
   const opener = {
     ...props,
     color: chosen?.color,
     'aria-haspopup': 'dialog',
-    onPress: () => setOpen(true),
+    onPress: event => setOpen({ anchor: event?.currentTarget }),
   };
   return (
     <>
@@ -42,12 +42,13 @@ export function Select({
         />
       )}
       <OptionSheet
-        visible={open}
+        visible={Boolean(open)}
+        anchor={open?.anchor}
         title={label}
         options={options}
         value={value}
         onChange={onChange}
-        onClose={() => setOpen(false)}
+        onClose={() => setOpen(null)}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { DatePicker } from './DatePicker';
+import { Dropdown } from './Dropdown';
 import { EmbeddedPage } from './EmbeddedPage';
 import { pickFile, saveFile } from './files';
 import { createScreenFocus } from './screenFocus';
@@ -29,6 +30,7 @@ export const webPlatform = {
   pickFile,
   EmbeddedPage,
   SheetModal,
+  Dropdown,
   DatePicker,
   TimePicker,
 };
