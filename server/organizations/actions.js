@@ -4,6 +4,7 @@ import { alreadyMember, leaveYearFixed, timeBankInUse } from '@awaybook/rules/er
 import { assertNearToday } from '@awaybook/rules/limits';
 import { dateIn } from '../clock.js';
 import { assignments, raw, sql } from '../db/sql.js';
+import { FIRST_CALENDAR_NAME } from '../holidays/calendars.js';
 import { addStartingLeaveTypes } from '../leaveTypes/starting.js';
 import { announceAbout, announceTo, announceToEveryone } from '../live/announce.js';
 import { claimAccount } from '../members/claimAccount.js';
@@ -26,7 +27,7 @@ export async function createOrganization(caller, { name, timeZone, workDays, dai
   const ctx = within(caller, org);
   await db.run(sql`
     insert into holiday_calendars (id, org_id, name)
-    values (${org.defaultCalendarId}, ${org.id}, 'Public holidays')`);
+    values (${org.defaultCalendarId}, ${org.id}, ${FIRST_CALENDAR_NAME})`);
   await db.run(sql`
     insert into members (org_id, user_id, name, email, role, added_on, joined_on)
     values (${org.id}, ${user.id}, ${user.name}, ${user.email}, 'admin', ${ctx.today}, ${ctx.today})`);

@@ -49,7 +49,7 @@ async function lacksDeputy(ctx, leave) {
   const { lacks } = await ctx.db.one(sql`
     with ${routing(ctx)}
     select exists (select from usual where reviewer_id = ${id})
-      and exists (select from reviewer where id <> ${id})
+      and exists (select from reviewer where id <> ${id} and user_id is not null)
       and not exists (select from deputies where member_id = ${id}
         and end_date >= ${leave.startDate} and start_date <= ${leave.endDate}) as lacks`);
   return lacks;

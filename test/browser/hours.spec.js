@@ -43,7 +43,7 @@ test('11. Locked week', async ({ server, openAs }) => {
 
   await button(page, 'Submit week').click();
   await button(page, 'Submit').click();
-  await expect(shown(page, 'Waiting for your approver')).toBeVisible();
+  await expect(shown(page, 'Waiting for Ada Baker')).toBeVisible();
 
   await entryOn(page, 'Mon 11 Jan').click();
   await expect(shown(page, 'This week is submitted and locked.')).toBeVisible();
@@ -101,11 +101,12 @@ test(
     await second.context().setOffline(true);
     await second.clock.setSystemTime('2027-01-15T17:35:00+01:00');
     await button(second, 'Clock out').click();
-    await expect(shown(second, '6.5 h of 40 h')).toBeVisible();
+    await button(second, /^15 min break/).click();
+    await expect(shown(second, '6 h 15 min of 40 h')).toBeVisible();
     await expect(shown(second, 'Not synced yet')).toBeVisible();
 
     await second.context().setOffline(false);
-    await expect(shown(first, '6.5 h of 40 h')).toBeVisible();
+    await expect(shown(first, '6 h 15 min of 40 h')).toBeVisible();
   },
 );
 
@@ -127,7 +128,7 @@ test(
 );
 
 test(
-  'an approver reopens a week and logs hours in it',
+  'an approver reopens a week, logs hours in it and approves it again',
   { tag: '@desktop' },
   async ({ server, openAs }) => {
     const { admin, join } = await createOrganization(server);
@@ -145,5 +146,27 @@ test(
 
     await expect(entryOn(page, 'Tue 12 Jan')).toContainText('Logged by Ada Baker');
     await entriesOnServer(ben).toMatchObject([{ date: '2027-01-12', hours: 8 }]);
+
+    await button(page, 'Submit week').click();
+    await button(page, 'Submit and approve').click();
+    await expect(shown(page, 'Approved by you')).toBeVisible();
+  },
+);
+
+test(
+  'Home keeps an old week in view until it is submitted, and a first night gets last night’s date',
+  { tag: '@phone' },
+  async ({ server, openAs }) => {
+    const ben = await (await createOrganization(server)).join('Ben Miller');
+    await logHours(ben, '2026-12-14');
+    const page = await openAs(ben);
+    await expect(button(page, /^14 – 20 Dec 2026/)).toContainText('Not submitted');
+
+    await button(page, 'Log hours').click();
+    await pickTime(page, 'Start', '22:00');
+    await pickTime(page, 'End', '06:00');
+    await shown(page, 'It was last night').click();
+    await button(page, 'Save').click();
+    await entriesOnServer(ben).toMatchObject([{ date: '2027-01-14', hours: 7.5 }]);
   },
 );

@@ -56,7 +56,7 @@ test(
     await book('2027-10-11', '2027-10-15');
 
     const page = await openAs(admin, '/settings/holidays');
-    await button(page, 'New calendar').click();
+    await button(page, 'Add a calendar').click();
     await field(page, 'Name').fill('Madrid office');
     await button(page, 'Save').click();
     await button(page, 'Add public holidays').click();

@@ -1,6 +1,6 @@
 import { leaveYearName, leaveYearOf } from '@awaybook/rules/balances/leaveYears';
 import { earlier, later } from '@awaybook/rules/dates';
-import { formatAmount } from '@awaybook/rules/format';
+import { formatAmount, formatNumber } from '@awaybook/rules/format';
 import { adjustmentSchema } from '@awaybook/rules/schemas/balances';
 import { useState } from 'react';
 import { v4 as makeUuid } from 'uuid';
@@ -20,6 +20,13 @@ const directionsFor = balance => [
   { value: 1, label: 'Add' },
   { value: -1, label: isTimeBank(balance) ? 'Pay out or take away' : 'Take away' },
 ];
+
+function hintFor(balance) {
+  const { remaining, unit } = balance;
+  const hasMinutes = isTimeBank(balance) && remaining % 0.5 !== 0;
+  const asTyped = hasMinutes ? `, which is typed as ${formatNumber(remaining)}` : '';
+  return `The balance is now ${formatAmount(remaining, unit)}${asTyped}.`;
+}
 
 const dateToOffer = (balance, today) =>
   isTimeBank(balance) ? today : later(balance.from, earlier(today, balance.to));
@@ -68,7 +75,7 @@ export function AdjustSheet({ member: { memberId, memberName }, balances, onClos
       <NumberField
         name="amount"
         label={isTimeBank(balance) ? 'Hours' : 'Days'}
-        hint={`The balance is now ${formatAmount(balance.remaining, balance.unit)}.`}
+        hint={hintFor(balance)}
         onChange={amount => amount < 0 && form.setFieldValue('sign', -1)}
       />
       <DateField

@@ -1,7 +1,8 @@
-import { formatNumber } from '@awaybook/rules/format';
+import { formatChange, formatNumber } from '@awaybook/rules/format';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
+import { Amount } from '../ui/Amount';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { BalanceBar } from './BalanceBar';
@@ -34,8 +35,9 @@ export function BalanceSum({ balance }) {
       {terms.length > 1 && (
         <View style={[styles.terms, wide && styles.roomy]}>
           {terms.map(({ label, amount }, index) => {
-            const signed = amount > 0 && (index > 0 || isTimeBank(balance));
-            const figure = `${signed ? '+' : ''}${formatNumber(amount)}`;
+            const figure = isTimeBank(balance)
+              ? formatChange(amount, 'hours')
+              : `${amount > 0 && index > 0 ? '+' : ''}${formatNumber(amount)}`;
             return (
               <View
                 key={label}
@@ -44,7 +46,9 @@ export function BalanceSum({ balance }) {
                 aria-label={`${label}: ${figure}`}
                 style={!wide && styles.third}
               >
-                <Text variant="title">{figure}</Text>
+                <Text variant="title">
+                  <Amount>{figure}</Amount>
+                </Text>
                 <Text variant="small">{label}</Text>
               </View>
             );

@@ -59,6 +59,13 @@ export function AwayToday() {
     );
   }
 
+  if (!query.currentData && query.error?.offline) {
+    return (
+      <Group title="Away today">
+        <Row icon="wifi-off" title="Shown when you are back online" />
+      </Group>
+    );
+  }
   const content = <QueryState query={query}>{list}</QueryState>;
   return query.currentData ? content : <Group title="Away today">{content}</Group>;
 }

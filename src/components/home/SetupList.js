@@ -1,4 +1,5 @@
 import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
+import { yearOf } from '@awaybook/rules/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
@@ -43,7 +44,7 @@ const STEPS = [
 /** An admin's first steps until they are done or hidden, and holiday calendars that run out. */
 export function SetupList() {
   const navigation = useNavigation();
-  const { isAdmin } = useMe();
+  const { isAdmin, today } = useMe();
   const setup = useGetSetupQuery(undefined, { skip: !isAdmin }).currentData;
   const leaveType = useGetLeaveTypesQuery().data?.items.find(
     type => hasAllowance(type) && !type.archived,
@@ -57,7 +58,10 @@ export function SetupList() {
 
   const done = { ...setup.done, allowance: setup.done.allowance || !leaveType };
   const steps = setup.dismissed ? [] : STEPS.filter(({ key }) => !done[key]);
-  const calendars = steps.some(({ key }) => key === 'holidays') ? [] : setup.calendarsToFill;
+  // Whoever hid the step that adds holidays is not asked again until another year comes up.
+  const calendars = setup.calendarsToFill.filter(
+    ({ year }) => done.holidays || (setup.dismissed && year > yearOf(today)),
+  );
   return (
     <>
       {steps.length > 0 && (

@@ -1,8 +1,8 @@
-import { measuresOf } from '@awaybook/rules/reports/measures';
 import { useTheme } from '../../theme/useTheme';
 import { Columns } from '../ui/Columns';
 import { BarChart } from './BarChart';
 import { formatMeasure } from './formatMeasure';
+import { useMeasures } from './useMeasures';
 
 export function ReportCharts({ report: { leaveTypes, totals } }) {
   const { tones } = useTheme();
@@ -14,8 +14,9 @@ export function ReportCharts({ report: { leaveTypes, totals } }) {
 
   // The first type stands for leave as such. Empty bars for the others would only lengthen the page.
   const shownTypes = leaveTypes.filter(({ id }, index) => index === 0 || totals.leaveDays[id] > 0);
+  const measures = useMeasures(shownTypes);
   const barsIn = unit =>
-    measuresOf(shownTypes)
+    measures
       .filter(measure => measure.unit === unit)
       .map(measure => ({
         key: measure.key,
@@ -35,7 +36,7 @@ export function ReportCharts({ report: { leaveTypes, totals } }) {
       <BarChart
         title="Hours"
         bars={barsIn('hours')}
-        note="Worked includes the other two. Hours are decimal here: 0.25 h is 15 minutes."
+        note="Worked includes the rest. 0.25 h is 15 minutes."
       />
     </Columns>
   );

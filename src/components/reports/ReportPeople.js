@@ -1,5 +1,4 @@
 import { formatDecimalHours, formatNumber } from '@awaybook/rules/format';
-import { measuresOf } from '@awaybook/rules/reports/measures';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { Stepper } from '../ui/Stepper';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { formatMeasure } from './formatMeasure';
+import { useMeasures } from './useMeasures';
 
 const PAGE_SIZE = 25;
 const COLUMN_WIDTH = 84;
@@ -84,7 +84,8 @@ function PeopleList({ rows, measures, onOpen }) {
 
 export function ReportPeople({ report: { leaveTypes, rows } }) {
   const navigation = useNavigation();
-  const People = useLayout().wide ? PeopleTable : PeopleList;
+  const People = useLayout().roomForTables ? PeopleTable : PeopleList;
+  const measures = useMeasures(leaveTypes);
   const [start, setStart] = useState(0);
   const end = Math.min(start + PAGE_SIZE, rows.length);
   return (
@@ -102,7 +103,7 @@ export function ReportPeople({ report: { leaveTypes, rows } }) {
       )}
       <People
         rows={rows.slice(start, end)}
-        measures={measuresOf(leaveTypes)}
+        measures={measures}
         onOpen={({ memberId }) => navigation.navigate('Person', { memberId })}
       />
       <Group note="Export CSV has these totals for each person. Payroll CSV lists every entry, with its times." />

@@ -17,7 +17,7 @@ function describeFill(days, { whose, hasHabit }) {
   if (times.length > 1) return `With ${whose} usual hours for each`;
   return hasHabit
     ? `With ${whose} usual day, ${times[0]}`
-    : `With ${times[0]}. For other times, log one day first.`;
+    : `With ${times[0]}, or log one day first`;
 }
 
 /** Logs the usual day on each of the week's empty working days, with one press. */

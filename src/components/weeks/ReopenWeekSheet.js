@@ -9,11 +9,12 @@ import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
 
 export function ReopenWeekSheet({ week: { isoWeek, memberId, version }, onClose }) {
-  const { today } = useMe();
+  const { today, alone } = useMe();
   const [reopen] = useReopenWeekMutation();
   const form = useForm({
     schema: reopenWeekSchema,
-    initialValues: { memberId, version, comment: '' },
+    // Someone who works alone has nobody to explain it to.
+    initialValues: { memberId, version, comment: alone ? 'To change an entry' : '' },
     async onSubmit(input) {
       await reopen({ isoWeek, ...input }).unwrap();
       onClose();

@@ -81,7 +81,7 @@ export function SubmitWeekSheet({ week, memberId, onClose }) {
         <CheckboxField
           name="approves"
           label="Approve it too"
-          hint="Otherwise it waits under Approvals. Either way it is locked."
+          hint="Otherwise it waits, locked, under Approvals."
         />
       ) : (
         <Text tone="soft">

@@ -1,5 +1,4 @@
-import { toHours } from '@awaybook/rules/amounts';
-import { formatAs, formatNumber } from '@awaybook/rules/format';
+import { formatAs } from '@awaybook/rules/format';
 import { formatMinutes } from '@awaybook/rules/hours/words';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -12,6 +11,10 @@ const ROOMY_FROM = 1200;
 const SMALL = { width: 12, height: 36, weekday: 'EEEEE' };
 const LARGE = { width: 36, height: 64, weekday: 'EEE', showsHours: true };
 const LOWEST_BAR = 3;
+
+/** "8" or "8:50", to fit above a bar. */
+const briefly = minutes =>
+  `${Math.floor(minutes / 60)}${minutes % 60 ? `:${String(minutes % 60).padStart(2, '0')}` : ''}`;
 
 const spoken = day => `${formatAs(day.date, 'EEEE')} ${formatMinutes(day.workedMinutes)}`;
 
@@ -28,7 +31,7 @@ export function WeekBars({ days }) {
       {days.map(({ date, workedMinutes, targetMinutes }) => (
         <View key={date} style={styles.day}>
           {showsHours && workedMinutes > 0 && (
-            <Text variant="caption">{formatNumber(toHours(workedMinutes))}</Text>
+            <Text variant="caption">{briefly(workedMinutes)}</Text>
           )}
           <View style={[styles.bar, { width }, heightOf(Math.max(workedMinutes, targetMinutes))]}>
             {workedMinutes > 0 && <View style={[styles.worked, heightOf(workedMinutes)]} />}

@@ -17,7 +17,7 @@ export function WeekRow({ week, memberId }) {
   return (
     <Row
       title={formatWeek(week.isoWeek, useMe().today)}
-      subtitle={hoursOf(week)}
+      subtitle={week.status === 'rejected' ? `“${week.comment}”` : hoursOf(week)}
       right={<WeekStatus status={week.status} />}
       onPress={() => navigation.navigate(...timesheetRoute(week.isoWeek, memberId))}
     />

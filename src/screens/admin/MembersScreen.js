@@ -10,10 +10,12 @@ import { Page } from '../../components/ui/Page';
 import { Segmented } from '../../components/ui/Segmented';
 import { showToast } from '../../components/ui/toast';
 import { useLayout } from '../../hooks/useLayout';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useGetInvitesInfiniteQuery } from '../../services/invites.service';
 
 export default function MembersScreen({ navigation, route }) {
   const { wide } = useLayout();
+  const { pickFile } = usePlatform();
   const [sheet, setSheet] = useState(null);
   const invites = useGetInvitesInfiniteQuery({});
   const lists = [
@@ -35,6 +37,17 @@ export default function MembersScreen({ navigation, route }) {
       back
       title="Members"
       scroll={false}
+      actions={
+        pickFile &&
+        wide && (
+          <Button
+            variant="quiet"
+            icon="upload"
+            title="Import"
+            onPress={() => navigation.navigate('ImportMembers')}
+          />
+        )
+      }
       footer={
         <>
           <Button variant="secondary" title="Add without a login" onPress={() => setSheet('add')} />

@@ -15,6 +15,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Segmented } from '../../components/ui/Segmented';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useLayout } from '../../hooks/useLayout';
+import { useMe } from '../../hooks/useMe';
 import { itemsOf } from '../../services/api';
 import { pagingOf } from '../../services/pagingOf';
 import { useGetRequestQuery, useGetRequestsInfiniteQuery } from '../../services/requests.service';
@@ -45,6 +46,7 @@ function NoRequests({ status }) {
 
 export default function RequestsScreen({ navigation, route }) {
   const { wide } = useLayout();
+  const { alone } = useMe();
   const [status, setStatus] = useState();
   const drafts = useDrafts(DRAFT_KIND);
   const list = useGetRequestsInfiniteQuery({ status });
@@ -58,7 +60,9 @@ export default function RequestsScreen({ navigation, route }) {
 
   const rows = (
     <>
-      {!hasNone && <Segmented label="Show" options={FILTERS} value={status} onChange={setStatus} />}
+      {!hasNone && !alone && (
+        <Segmented label="Show" options={FILTERS} value={status} onChange={setStatus} />
+      )}
       <PagedList
         {...pagingOf(list)}
         label="Requests"

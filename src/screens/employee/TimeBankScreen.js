@@ -20,6 +20,7 @@ function Bank({ bank }) {
   const day = formatHours(organization.dailyHours);
   const aside = (
     <>
+      {isAdmin && <BalanceTools member={bank} balances={[bank]} />}
       <Group>
         <Row
           icon="book-open"
@@ -32,7 +33,6 @@ function Bank({ bank }) {
           subtitle={`No. Overtime is the time past ${day} on a single day. The time bank looks at the whole week, so a long day and a short day cancel out.`}
         />
       </Group>
-      {isAdmin && <BalanceTools member={bank} balances={[bank]} />}
     </>
   );
   return (

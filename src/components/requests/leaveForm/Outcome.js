@@ -3,13 +3,16 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useMe } from '../../../hooks/useMe';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { namesOf } from '../namesOf';
+import { namesOf, whyThem } from '../namesOf';
 
 const AT_ONCE = {
   noApproval: 'This needs no approval, so it is booked at once.',
   noReviewer: 'There is no other approver, so it is booked at once.',
   onBehalf: 'It is approved at once, under your name.',
 };
+
+const goesTo = reviewers =>
+  `Goes to ${namesOf(reviewers)} for approval. ${whyThem(reviewers) ?? ''}`.trim();
 
 /** What to do next or, once there are dates, what sending the form will do. */
 export function Outcome({ preview, hasDates }) {
@@ -33,7 +36,7 @@ export function Outcome({ preview, hasDates }) {
         </Text>
       ) : null}
       <Text variant="small" align={align}>
-        {AT_ONCE[preview.skipsReview] ?? `Goes to ${namesOf(preview.reviewers)} for approval.`}
+        {AT_ONCE[preview.skipsReview] ?? goesTo(preview.reviewers)}
       </Text>
     </Stack>
   );
