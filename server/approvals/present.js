@@ -2,11 +2,10 @@ import { changesByRequest, changesByWeek } from '@awaybook/rules/approvals/balan
 import { unsubmittedWeeksOf } from '@awaybook/rules/balances/timeBank';
 import { distinct, indexById } from '@awaybook/rules/lists';
 import { loadLedgers } from '../balances/ledgers.js';
-import { sql } from '../db/sql.js';
 import { loadRequests } from '../requests/present.js';
 import { ALL_CLEAR, teamOutlook } from '../staffing/outlook.js';
-import { presentWeeks } from '../weeks/present.js';
-import { bankedWeeksUnder, WEEK_COLUMNS } from '../weeks/queries.js';
+import { bankedWeeksUnder } from '../weeks/queries.js';
+import { loadSubmittedTotals } from '../weeks/totals.js';
 
 const isWeek = item => item.kind === 'week';
 const isPending = request => request.status === 'pending';
@@ -14,15 +13,6 @@ const isLieu = request => request.source === 'timeBank';
 const asksForLieu = request => isPending(request) && isLieu(request);
 const idsOf = items => items.map(item => item.id);
 const ownersOf = items => distinct(items.map(item => item.memberId));
-
-async function loadWeeks(ctx, items) {
-  if (items.length === 0) return [];
-  const masked = idsOf(items.filter(item => !item.manages));
-  const rows = await ctx.db.all(sql`
-    select ${WEEK_COLUMNS}, w.id = any(${masked}) as masked
-    from weeks w where w.id = any(${idsOf(items)})`);
-  return presentWeeks(ctx, rows);
-}
 
 /** Sickness may have fallen on leave of any type, so it counts as bearing on every balance. */
 function loadLedgersFor(ctx, requests, weeks) {
@@ -54,7 +44,7 @@ export async function presentItems(ctx, items) {
   const requests = await loadRequests(ctx, idsOf(items.filter(item => !isWeek(item))));
   const pending = requests.filter(isPending);
   const [weeks, ledgers, outlooks, weeksUnderLieu] = await Promise.all([
-    loadWeeks(ctx, items.filter(isWeek)),
+    loadSubmittedTotals(ctx, idsOf(items.filter(isWeek))),
     loadLedgersFor(ctx, requests, items.filter(isWeek)),
     teamOutlook(ctx, pending),
     bankedWeeksUnder(ctx, requests.filter(isLieu)),

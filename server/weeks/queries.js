@@ -58,6 +58,11 @@ const WORKED_BY_DATE = sql`
     select date, sum(minutes) as minutes from entries where week_id = w.id group by date
   ) days) as worked_by_date`;
 
+export const submittedWeeks = ({ db }, ids) =>
+  db.all(sql`
+    select w.id, w.monday, w.status, w.version, w.worked_minutes, w.target_minutes, ${WORKED_BY_DATE}
+    from weeks w where w.id = any(${ids})`);
+
 /** The locked weeks that touch a range, each with its stored target and its minutes by date. */
 export function lockedWeeks({ db, org }, { memberIds, from, to }) {
   const members = memberIds ?? sql`array(select id from members where org_id = ${org.id})`;

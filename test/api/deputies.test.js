@@ -72,10 +72,15 @@ test('in a week, a deputy reads sickness and private leave as Absent', async () 
   await ask(lena, '2027-01-05', '2027-01-05', { leaveTypeId: types.unpaid, memberId: ben.id });
   await ben.post('/weeks/2027-W01/submit');
 
-  const forDeputy = JSON.stringify(await queueOf(omar));
+  const seenBy = async reviewer =>
+    JSON.stringify([
+      await queueOf(reviewer),
+      await reviewer.get('/weeks/2027-W01', { memberId: ben.id }),
+    ]);
+  const forDeputy = await seenBy(omar);
   assert.equal(forDeputy.match(/"Absent"/g).length, 2);
   assert.doesNotMatch(forDeputy, RegExp(`sick|unpaid|migraine|${types.sick}|${types.unpaid}`, 'i'));
-  assert.match(JSON.stringify(await queueOf(lena)), /Sick leave.*Unpaid leave/);
+  assert.match(await seenBy(lena), /Sick leave.*Unpaid leave/);
 
   const week = { memberId: ben.id, comment: 'Checked' };
   await lena.post('/weeks/2027-W01/approve', week);
