@@ -59,7 +59,7 @@ export const staleEntry = current =>
   );
 
 const WEEK_STANDINGS = {
-  draft: 'This week has not been submitted, or was taken back.',
+  draft: 'This week has not been submitted, or was withdrawn.',
   submitted: 'This week is already submitted and waiting.',
   approved: 'This week has already been approved.',
   rejected: 'This week has already been rejected.',

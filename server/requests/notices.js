@@ -49,7 +49,7 @@ const TO_OWNER = {
   recorded: ['onBehalf', ({ actor, away, dates }) => `${actor} recorded you as ${away} ${dates}`],
   gaveBack: ['approved', ({ actor, dates }) => `${actor} decided on your absence ${dates}`],
   keptAsLeave: ['rejected', ({ actor, dates }) => `${actor} decided on your absence ${dates}`],
-  recounted: ['recounted', ({ dates }) => `Your request (${dates}) was counted again`],
+  recounted: ['recounted', ({ dates }) => `Your request (${dates}) was recounted`],
 };
 
 function noticeOf(ctx, request, [kind, write], extra) {

@@ -27,7 +27,7 @@ export function EntryDrafts({ memberId }) {
   if (drafts.length === 0) return null;
 
   return (
-    <Group title="Drafts" note="A draft doesn’t count until you save it.">
+    <Group title="Drafts" note="A draft does not count until you save it.">
       {drafts.map(({ id, values }) => (
         <Row
           key={id}

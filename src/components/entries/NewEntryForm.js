@@ -33,7 +33,7 @@ function DraftedForm({ date, memberId, week, known, subtitle, draftId, onStartAf
       <DraftKeeper draft={draft} />
       {draft.values ? (
         <Callout icon="edit-3" action={{ label: 'Start afresh', onPress: startAfresh }}>
-          You began this entry earlier and didn’t save it.
+          You began this entry earlier and did not save it.
         </Callout>
       ) : null}
       {clock ? (

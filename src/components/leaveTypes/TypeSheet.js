@@ -66,7 +66,7 @@ export function TypeSheet({ type, onClose }) {
 
   return (
     <FormSheet
-      title={type.id ? type.name : 'New leave type'}
+      title={type.id ? type.name : 'Add a leave type'}
       form={form}
       submitLabel={type.id ? 'Save' : 'Add leave type'}
       onClose={onClose}

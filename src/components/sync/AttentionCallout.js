@@ -15,7 +15,7 @@ export function AttentionCallout() {
       title={`${formatCount(count, 'entry needs', 'entries need')} attention`}
       action={{ label: 'Review', onPress: () => navigation.navigate('NeedsAttention') }}
     >
-      What you entered couldn’t be saved, so it doesn’t count yet.
+      What you entered could not be saved, so it does not count yet.
     </Callout>
   );
 }

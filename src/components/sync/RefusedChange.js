@@ -15,7 +15,7 @@ import { EntryVersion } from './EntryVersion';
 
 const DISCARD_QUESTION = {
   title: 'Discard your version?',
-  message: 'The timesheet stays as it is, and your version can’t be brought back.',
+  message: 'The timesheet stays as it is, and your version cannot be brought back.',
   confirmLabel: 'Discard',
   danger: true,
 };

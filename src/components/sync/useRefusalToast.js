@@ -13,7 +13,7 @@ export function useRefusalToast() {
   useEffect(() => {
     if (latestId <= toldId.current) return;
     toldId.current = latestId;
-    showToast('An entry couldn’t be saved', {
+    showToast('An entry could not be saved', {
       tone: 'danger',
       action: { label: 'See why', onPress: () => navigation.navigate('NeedsAttention') },
     });

@@ -37,7 +37,7 @@ export function HoursExplained({ week, memberId }) {
         title={`Overtime: ${formatMinutes(week.overtimeMinutes)}`}
         subtitle={`Time above ${dailyHours.join(
           ', later ',
-        )} in one day. A short day doesn’t lower it.`}
+        )} in one day. A short day does not lower it.`}
       />
       {change !== null && <BankRow week={week} change={change} memberId={memberId} />}
     </Group>

@@ -16,7 +16,7 @@ import { showToast } from '../ui/toast';
 import { useBankChange } from './useBankChange';
 import { WeekFigures } from './WeekFigures';
 
-const ENTRY_REFUSED = 'An entry couldn’t be saved. Sort it out first, then submit the week.';
+const ENTRY_REFUSED = 'An entry could not be saved. Sort it out first, then submit the week.';
 
 function ShortWeekWarning({ week, memberId }) {
   const change = useBankChange(week);

@@ -22,7 +22,7 @@ export default function JoinScreen({ route }) {
     return (
       <AuthPage
         title={`You are in ${organization.name}`}
-        intro="That invitation is no longer open, and you don’t need it to sign in."
+        intro="That invitation is no longer open, and you do not need it to sign in."
       >
         <Button title="Go to Home" onPress={goBack} />
       </AuthPage>
