@@ -11,7 +11,13 @@ export default defineConfig({
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 10_000 },
-  use: { ...CONTEXT_OPTIONS, launchOptions: LAUNCH_OPTIONS, actionTimeout: 15_000 },
+  use: {
+    ...CONTEXT_OPTIONS,
+    launchOptions: LAUNCH_OPTIONS,
+    // Or each click in a sheet would first wait for it to slide in.
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 15_000,
+  },
   // A test runs at both widths, unless it is tagged with one.
   projects: [
     { name: 'phone', grepInvert: /@desktop/, use: { viewport: { width: 390, height: 844 } } },
