@@ -1,3 +1,5 @@
+-- Accounts, and the ways into them.
+
 create table users (
   id uuid primary key default gen_random_uuid(),
   email text not null unique check (email = lower(email)),

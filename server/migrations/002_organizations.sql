@@ -1,3 +1,4 @@
+-- Organizations, their people, and who works when.
 -- References between an organization's records include org_id, so none can cross organizations.
 
 create table organizations (
@@ -121,19 +122,6 @@ create table calendar_moves (
 );
 create index on calendar_moves (calendar_id);
 
-create table deputies (
-  id uuid primary key default gen_random_uuid(),
-  org_id uuid not null,
-  member_id uuid not null,
-  deputy_id uuid not null check (deputy_id <> member_id),
-  start_date date not null,
-  end_date date not null check (end_date >= start_date),
-  foreign key (org_id, member_id) references members (org_id, id) on delete cascade,
-  foreign key (org_id, deputy_id) references members (org_id, id) on delete cascade
-);
-create index on deputies (member_id, end_date);
-create index on deputies (org_id, end_date);
-
 -- A code is found by its hash, and kept encrypted so that an admin can copy it again.
 create table invites (
   id uuid primary key default gen_random_uuid(),
@@ -145,17 +133,3 @@ create table invites (
   expires_at timestamptz not null,
   unique (org_id, email)
 );
-
--- Who did what to a request or a week. A null actor is Awaybook itself.
-create table history (
-  id bigint generated always as identity,
-  org_id uuid not null references organizations on delete cascade,
-  subject_id uuid not null,
-  actor_id uuid,
-  action text not null,
-  comment text,
-  at timestamptz not null,
-  primary key (subject_id, id),
-  foreign key (org_id, actor_id) references members (org_id, id) deferrable initially deferred
-);
-create index history_by_actor on history (org_id, actor_id, id);

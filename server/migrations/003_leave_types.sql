@@ -1,3 +1,5 @@
+-- Leave types, and what members are granted of each.
+
 create table leave_types (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null references organizations on delete cascade,

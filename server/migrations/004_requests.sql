@@ -1,3 +1,5 @@
+-- Leave, home days and sickness.
+
 create table requests (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null,

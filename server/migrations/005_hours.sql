@@ -1,3 +1,5 @@
+-- Weeks, and the entries in them.
+
 create table weeks (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null,
@@ -53,4 +55,3 @@ create table deleted_entries (
   id uuid primary key,
   member_id uuid not null references members on delete cascade
 );
-create index on deleted_entries (member_id);
