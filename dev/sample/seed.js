@@ -39,7 +39,8 @@ async function request({ people, types }, monday, [who, type, first, last, reaso
     reason,
   });
   // Dated around today, a short request may fall wholly on public holidays.
-  return status === 201 && body;
+  if (status !== 201 && body.error.code !== 'no_working_days') throw new Error(body.error.message);
+  return body;
 }
 
 async function requestAndDecide(sample, monday, line) {
