@@ -2,7 +2,6 @@ import { yearOf } from '@awaybook/rules/dates';
 import { distinct } from '@awaybook/rules/lists';
 import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Stepper } from '../ui/Stepper';
 import { Statement } from './Statement';
@@ -25,13 +24,11 @@ export function BankStatement({ bank }) {
   const [wanted, setYear] = useState(yearOf(today));
   if (rows.length === 0) {
     return (
-      <Card>
-        <EmptyState
-          icon="clock"
-          title="Nothing in the time bank yet"
-          message="Each week appears here once it has been submitted and approved."
-        />
-      </Card>
+      <EmptyState
+        icon="clock"
+        title="Nothing in the time bank yet"
+        message="Each week appears here once it has been submitted and approved."
+      />
     );
   }
 
