@@ -5,7 +5,7 @@ const TIMEOUT_MS = 20_000;
 export const OFFLINE_ERROR = {
   status: 0,
   code: 'offline',
-  message: 'Awaybook can’t be reached. Check your connection and try again.',
+  message: 'Awaybook cannot be reached. Check your connection and try again.',
   offline: true,
 };
 

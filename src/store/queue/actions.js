@@ -6,7 +6,7 @@ import { nextChangeId } from './changes';
 import { sendWaiting } from './send';
 import { changeQueued, selectChanges, selectRefusedChanges, selectUnsentCount } from './slice';
 
-const NOT_STORED = 'This device couldn’t store the entry. Free up some space and try again.';
+const NOT_STORED = 'This device could not store the entry. Free up some space and try again.';
 const SIGNED_OUT = 'You were signed out before the entry was saved. Sign in and try again.';
 
 const valuesOf = ({ date, start, end, breakMinutes, location, note, endsNextDay }) => ({
