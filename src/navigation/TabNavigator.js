@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBadgeCounts } from '../components/shell/useBadgeCounts';
-import { Icon } from '../components/ui/Icon';
+import { FeatherIcon } from '../components/ui/FeatherIcon';
 import { useLayout } from '../hooks/useLayout';
 import { makeStyles } from '../theme/makeStyles';
 import { useTheme } from '../theme/useTheme';
@@ -20,7 +20,7 @@ function optionsFor({ name, label, icon }, count) {
   return {
     title: routeNamed(name).title,
     tabBarLabel: label,
-    tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
+    tabBarIcon: ({ color }) => <FeatherIcon name={icon} size={22} color={color} />,
     tabBarBadge: count > 99 ? '99+' : count || undefined,
     tabBarAccessibilityLabel: count ? `${label}, ${count} waiting` : label,
   };

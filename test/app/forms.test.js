@@ -8,7 +8,7 @@ import { Form } from '../../src/components/form/Form';
 import { FormError } from '../../src/components/form/FormError';
 import { NumberField } from '../../src/components/form/NumberField';
 import { SubmitButton } from '../../src/components/form/SubmitButton';
-import { TextField } from '../../src/components/form/TextField';
+import { InputField } from '../../src/components/form/InputField';
 import { useForm } from '../../src/components/form/useForm';
 
 const schema = z.object({ name: name(), hours: amount(1, 24) });
@@ -21,7 +21,7 @@ function ShiftForm({ onSubmit, children, ...initial }) {
   });
   return (
     <Form form={form}>
-      <TextField name="name" label="Name" />
+      <InputField name="name" label="Name" />
       <FoldAway names={['hours']}>
         <NumberField name="hours" label="Hours" />
       </FoldAway>
@@ -85,7 +85,7 @@ test('Enter submits, and further tries are ignored while that one is on its way'
 });
 
 test.each([
-  ['moves on to a text field', <TextField name="note" label="Note" />, 'next'],
+  ['moves on to a text field', <InputField name="note" label="Note" />, 'next'],
   ['closes the keyboard before a control', <CheckboxField name="paid" label="Paid" />, 'done'],
 ])('on a phone Return %s, and sends nothing', async (_case, following, key) => {
   const onSubmit = jest.fn();

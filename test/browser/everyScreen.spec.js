@@ -68,7 +68,7 @@ const NEWCOMER_SCREENS = { Start: ['Berlin'], Join: ['Invitation code'] };
 
 const SIGNED_OUT_SCREENS = {
   SignUp: ['Your name'],
-  ForgotPassword: ['Send the link'],
+  ForgottenPassword: ['Send the link'],
   ResetPassword: ['Save password', {}, '?token=mailed'],
   SignIn: ['New to Awaybook?'],
 };

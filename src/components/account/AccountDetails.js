@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useGetTwoFactorQuery } from '../../services/twoFactor.service';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { EmailSheet } from './EmailSheet';
 import { NameSheet } from './NameSheet';
 import { PasswordSheet } from './PasswordSheet';
@@ -14,22 +14,27 @@ export function AccountDetails({ account }) {
   const close = () => setChanging(null);
   return (
     <>
-      <Group title="Your details">
-        <Row icon="user" title="Name" subtitle={account.name} onPress={() => setChanging('name')} />
-        <Row
+      <Section title="Your details">
+        <ListItem
+          icon="user"
+          title="Name"
+          subtitle={account.name}
+          onPress={() => setChanging('name')}
+        />
+        <ListItem
           icon="mail"
           title="E-mail"
           subtitle={account.email}
           onPress={() => setChanging('email')}
         />
-        <Row icon="lock" title="Change password" onPress={() => setChanging('password')} />
-        <Row
+        <ListItem icon="lock" title="Change password" onPress={() => setChanging('password')} />
+        <ListItem
           icon="shield"
           title="Two-factor sign-in"
           value={twoFactor && (twoFactor.enabled ? 'On' : 'Off')}
           onPress={() => navigation.navigate('Security')}
         />
-      </Group>
+      </Section>
       {changing === 'name' && <NameSheet account={account} onClose={close} />}
       {changing === 'email' && <EmailSheet onClose={close} />}
       {changing === 'password' && <PasswordSheet onClose={close} />}

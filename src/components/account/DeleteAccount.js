@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useLazyGetAccountDeletionQuery } from '../../services/account.service';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function DeleteAccount() {
@@ -11,9 +11,9 @@ export function DeleteAccount() {
   const [ask] = useAction(async () => setDeletion(await preview().unwrap()));
   return (
     <>
-      <Group>
-        <Row danger icon="trash-2" title="Delete my account" onPress={ask} />
-      </Group>
+      <Section>
+        <ListItem danger icon="trash-2" title="Delete my account" onPress={ask} />
+      </Section>
       {deletion && <DeleteAccountSheet deletion={deletion} onClose={() => setDeletion(null)} />}
     </>
   );

@@ -5,7 +5,7 @@ import { useDeleteAccountMutation } from '../../services/account.service';
 import { forgetAccount } from '../../store/session/actions';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-import { Sheet } from '../ui/Sheet';
+import { TitledSheet } from '../ui/TitledSheet';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
 import { ConfirmPasswordSheet } from './ConfirmPasswordSheet';
@@ -17,14 +17,14 @@ function Obstacle({ message, onClose }) {
     navigation.navigate('Members');
   }
   return (
-    <Sheet
+    <TitledSheet
       size="small"
       title="Hand over first"
       onClose={onClose}
       footer={<Button title="Go to members" onPress={openMembers} />}
     >
       <Text tone="soft">{message}</Text>
-    </Sheet>
+    </TitledSheet>
   );
 }
 

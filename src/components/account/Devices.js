@@ -2,8 +2,8 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSignOutOthersMutation } from '../../services/account.service';
 import { useSignOut } from '../session/useSignOut';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 
 const QUESTION = {
   title: 'Sign out all other devices?',
@@ -17,15 +17,15 @@ export function Devices() {
   const [revoke] = useSignOutOthersMutation();
   const [signOutOthers] = useAction(() => revoke().unwrap(), { done: 'Other devices signed out' });
   return (
-    <Group title="Devices">
-      <Row icon="log-out" title="Sign out here" chevron={false} onPress={signOut} />
-      <Row
+    <Section title="Devices">
+      <ListItem icon="log-out" title="Sign out here" chevron={false} onPress={signOut} />
+      <ListItem
         icon="smartphone"
         title="Sign out all other devices"
         subtitle="For a lost phone or a shared computer"
         chevron={false}
         onPress={async () => (await confirm(QUESTION)) && signOutOthers()}
       />
-    </Group>
+    </Section>
   );
 }

@@ -1,13 +1,13 @@
 import { useAction } from '../../hooks/useAction';
 import { useEditAccountMutation } from '../../services/account.service';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Toggle } from '../ui/Toggle';
 
 export function EmailNotices({ account }) {
   const [editAccount] = useEditAccountMutation();
   const [choose] = useAction(emailNotices => editAccount({ emailNotices }).unwrap());
   return (
-    <Group
+    <Section
       padded
       title="E-mails"
       note="E-mails about your password and signing in are always sent."
@@ -18,6 +18,6 @@ export function EmailNotices({ account }) {
         value={account.emailNotices}
         onChange={choose}
       />
-    </Group>
+    </Section>
   );
 }

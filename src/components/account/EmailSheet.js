@@ -2,7 +2,7 @@ import { changeEmailSchema } from '@awaybook/rules/schemas/account';
 import { useChangeEmailMutation } from '../../services/account.service';
 import { FormSheet } from '../form/FormSheet';
 import { PasswordField } from '../form/PasswordField';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { showToast } from '../ui/toast';
 
@@ -19,7 +19,7 @@ export function EmailSheet({ onClose }) {
   });
   return (
     <FormSheet size="small" title="Change e-mail" submitLabel="Save" form={form} onClose={onClose}>
-      <TextField
+      <InputField
         name="email"
         label="New e-mail"
         kind="email"

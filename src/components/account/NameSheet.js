@@ -1,7 +1,7 @@
 import { accountSchema } from '@awaybook/rules/schemas/account';
 import { useEditAccountMutation } from '../../services/account.service';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { showToast } from '../ui/toast';
 
@@ -18,7 +18,7 @@ export function NameSheet({ account, onClose }) {
   });
   return (
     <FormSheet size="small" title="Change name" submitLabel="Save" form={form} onClose={onClose}>
-      <TextField name="name" label="Name" kind="name" hint="As your colleagues know you." />
+      <InputField name="name" label="Name" kind="name" hint="As your colleagues know you." />
     </FormSheet>
   );
 }

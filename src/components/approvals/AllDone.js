@@ -1,6 +1,6 @@
 import { useMe } from '../../hooks/useMe';
 import { useGetWaitingCountQuery } from '../../services/approvals.service';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 
 /** An empty queue. An admin is also told of what waits with the other approvers. */
 export function AllDone({ onShowEveryone }) {
@@ -12,7 +12,7 @@ export function AllDone({ onShowEveryone }) {
   const action = others?.count > 0 &&
     !isFetching && { label: `See ${others.count} waiting for others`, onPress: onShowEveryone };
   return (
-    <EmptyState
+    <BlankSlate
       icon="check-circle"
       title="Nothing is waiting for you"
       message="New requests and submitted weeks will appear here."

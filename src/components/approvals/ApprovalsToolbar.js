@@ -4,7 +4,7 @@ import { useGetWaitingCountQuery } from '../../services/approvals.service';
 import { makeStyles } from '../../theme/makeStyles';
 import { TeamFilter } from '../teams/TeamFilter';
 import { Scroller } from '../ui/Scroller';
-import { Segmented } from '../ui/Segmented';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { Select } from '../ui/Select';
 import { Stack } from '../ui/Stack';
 
@@ -33,7 +33,7 @@ export function ApprovalsToolbar({ view, filters, onChange }) {
 
   return (
     <Stack row={wide} wrap={wide} gap="md" justify="space-between">
-      <Segmented
+      <SegmentedControl
         label="Show"
         value={view}
         onChange={chosen => onChange({ view: chosen })}

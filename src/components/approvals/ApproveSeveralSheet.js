@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useApproveSeveralMutation } from '../../services/approvals.service';
 import { Button } from '../ui/Button';
-import { Group } from '../ui/Group';
-import { Sheet } from '../ui/Sheet';
+import { Section } from '../ui/Section';
+import { TitledSheet } from '../ui/TitledSheet';
 import { Status } from '../ui/Status';
 import { Text } from '../ui/Text';
 import { asSeen, keyOf } from './asSeen';
@@ -41,8 +41,8 @@ export function ApproveSeveralSheet({ items, onClose }) {
 
   const { rows, ...frame } = outcomes ? reporting() : asking();
   return (
-    <Sheet {...frame} onClose={() => approving || onClose()}>
-      <Group>{rows}</Group>
-    </Sheet>
+    <TitledSheet {...frame} onClose={() => approving || onClose()}>
+      <Section>{rows}</Section>
+    </TitledSheet>
   );
 }

@@ -2,7 +2,7 @@ import { leaveYearName } from '@awaybook/rules/balances/leaveYears';
 import { formatAmount, formatChange } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
 import { Figures } from '../ui/Figures';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 
 /** Each balance that an item bears on, without it and once it is approved. */
@@ -10,7 +10,9 @@ export function BalanceChanges({ balances }) {
   const { leaveYearStartMonth } = useMe().organization;
   return balances.map(({ name, year, unit, before, remaining }, index) => (
     <Stack key={index} gap="sm">
-      <Group title={year ? `${name} balance, ${leaveYearName(year, leaveYearStartMonth)}` : name} />
+      <Section
+        title={year ? `${name} balance, ${leaveYearName(year, leaveYearStartMonth)}` : name}
+      />
       <Figures
         items={[
           { label: 'Before', value: formatAmount(before, unit) },

@@ -3,7 +3,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useGetPastDecisionsInfiniteQuery } from '../../services/approvals.service';
 import { pagingOf } from '../../services/pagingOf';
 import { lookOfAction } from '../history/historyActions';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 import { ListDetail } from '../ui/ListDetail';
 import { PagedList } from '../ui/PagedList';
 import { QueryState } from '../ui/QueryState';
@@ -34,7 +34,7 @@ export function DecidedPane({ filters, noMatch }) {
   }
 
   const empty = noMatch || (
-    <EmptyState
+    <BlankSlate
       icon="archive"
       title="No decisions yet"
       message="What you approve or reject is kept here."

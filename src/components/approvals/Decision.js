@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { itemsOf } from '../../services/api';
 import { useGetPastDecisionsInfiniteQuery } from '../../services/approvals.service';
 import { HistoryList } from '../history/HistoryList';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { timesheetRoute } from '../weeks/timesheetRoute';
 import { ItemFrame } from './ItemFrame';
 
@@ -18,7 +18,7 @@ export function Decision({ decision }) {
   return (
     <ItemFrame
       item={decision}
-      link={<Row icon={icon} title={title} onPress={() => navigation.navigate(...place)} />}
+      link={<ListItem icon={icon} title={title} onPress={() => navigation.navigate(...place)} />}
     >
       <HistoryList title="Decision" history={[decision]} />
     </ItemFrame>
@@ -33,7 +33,7 @@ export function LatestDecision({ id }) {
   return (
     <QueryState query={query}>
       {() => (
-        <EmptyState
+        <BlankSlate
           icon="check-circle"
           title="Nothing for you to do"
           message="This was withdrawn, or is with another approver now."

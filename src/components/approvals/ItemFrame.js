@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
 import { Dot } from '../ui/Dot';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { whatOf, whenOf } from './itemWords';
@@ -25,15 +25,15 @@ export function ItemFrame({ item, link, children }) {
       </Stack>
       {children}
       {item.manages && (
-        <Group>
+        <Section>
           {link}
-          <Row
+          <ListItem
             icon="user"
             title={`More about ${memberName}`}
             subtitle={team}
             onPress={() => navigation.navigate('Person', { memberId })}
           />
-        </Group>
+        </Section>
       )}
     </>
   );

@@ -1,16 +1,16 @@
 import { useMe } from '../../hooks/useMe';
-import { Avatar } from '../ui/Avatar';
-import { Row } from '../ui/Row';
+import { Monogram } from '../ui/Monogram';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
-import { Tag } from '../ui/Tag';
+import { Lozenge } from '../ui/Lozenge';
 import { notesOf, warningsOf, whatOf, whenOf } from './itemWords';
 
 /** Whose item it is, what and when. */
 export function ItemRow({ item, ...props }) {
   const { today } = useMe();
   return (
-    <Row
-      left={<Avatar name={item.memberName} />}
+    <ListItem
+      left={<Monogram name={item.memberName} />}
       title={item.memberName}
       subtitle={`${whatOf(item)}\n${whenOf(item, today)}`}
       {...props}
@@ -29,7 +29,7 @@ export function WaitingRow({ item, ...props }) {
       {tags.length > 0 && (
         <Stack row wrap gap="xs">
           {tags.map(tag => (
-            <Tag key={tag.label} {...tag} />
+            <Lozenge key={tag.label} {...tag} />
           ))}
         </Stack>
       )}

@@ -1,7 +1,7 @@
 import { turnDownSchema } from '@awaybook/rules/schemas/approvals';
 import { useMe } from '../../hooks/useMe';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { showToast } from '../ui/toast';
 import { DECISION_WORDS, whenOf } from './itemWords';
@@ -37,7 +37,7 @@ export function RejectSheet({ item, onRejected, onClose }) {
       danger
       onClose={onClose}
     >
-      <TextField name="comment" label="Comment" hint="They will see this." multiline autoFocus />
+      <InputField name="comment" label="Comment" hint="They will see this." multiline autoFocus />
     </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { weekdayName } from '@awaybook/rules/format';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
 
 const WEEKDAYS = [1, 2, 3, 4, 5];
@@ -24,7 +24,7 @@ function Block({ tone, icon, label, days }) {
   return (
     <View style={{ flex: days }}>
       <View style={[styles.block, { backgroundColor }]}>
-        {icon && <Icon name={icon} size={15} tone={tone} />}
+        {icon && <FeatherIcon name={icon} size={15} tone={tone} />}
         {label && (
           <Text variant="label" tone={tone} lines={1}>
             {label}
@@ -52,7 +52,7 @@ export function WeekPicture() {
         <View key={line} style={styles.line}>
           <View style={styles.gutter}>
             <View style={styles.person}>
-              <Icon name="user" size={16} />
+              <FeatherIcon name="user" size={16} />
             </View>
           </View>
           {blocks.map((block, position) => (

@@ -10,7 +10,7 @@ import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { NumberField } from '../form/NumberField';
 import { SegmentedField } from '../form/SegmentedField';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { showToast } from '../ui/toast';
 import { BalanceField, chosenBalance } from './BalanceField';
@@ -83,7 +83,7 @@ export function AdjustSheet({ member: { memberId, memberName }, balances, onClos
         label="Date"
         hint={isTimeBank(balance) ? undefined : `It counts in the leave year ${yearName}.`}
       />
-      <TextField name="reason" label="Reason" hint="Shown on the statement, with your name." />
+      <InputField name="reason" label="Reason" hint="Shown on the statement, with your name." />
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { SelectField } from '../form/SelectField';
+import { OptionField } from '../form/OptionField';
 import { balanceName } from './BalanceRow';
 
 export const chosenBalance = (balances, leaveTypeId) =>
@@ -12,5 +12,5 @@ export function BalanceField({ balances, label, onChange }) {
     label: balanceName(balance),
     color: balance.color,
   }));
-  return <SelectField name="leaveTypeId" label={label} options={options} onChange={onChange} />;
+  return <OptionField name="leaveTypeId" label={label} options={options} onChange={onChange} />;
 }

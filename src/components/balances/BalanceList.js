@@ -2,7 +2,7 @@ import { leaveYearName } from '@awaybook/rules/balances/leaveYears';
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
 import { useGetBalancesQuery } from '../../services/balances.service';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
 import { BalanceRow, isTimeBank } from './BalanceRow';
 
@@ -20,7 +20,7 @@ export function BalanceList({ memberId }) {
     <QueryState query={query}>
       {({ items, year }) =>
         items.length > 0 && (
-          <Group title={`Balances for ${leaveYearName(year, organization.leaveYearStartMonth)}`}>
+          <Section title={`Balances for ${leaveYearName(year, organization.leaveYearStartMonth)}`}>
             {items.map(balance => (
               <BalanceRow
                 key={balance.leaveTypeId}
@@ -28,7 +28,7 @@ export function BalanceList({ memberId }) {
                 onPress={() => open(balance)}
               />
             ))}
-          </Group>
+          </Section>
         )
       }
     </QueryState>

@@ -2,7 +2,7 @@ import { formatAmount, formatChange, formatDays, formatNumber } from '@awaybook/
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { Dot } from '../ui/Dot';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -53,7 +53,7 @@ export function BalanceRow({ balance, onPress }) {
         {!isTimeBank(balance) && <BalanceBar balance={balance} />}
         <Text variant="small">{summaryOf(balance)}</Text>
       </View>
-      <Icon name="chevron-right" tone="faint" />
+      <FeatherIcon name="chevron-right" tone="faint" />
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { AdjustSheet } from './AdjustSheet';
 import { AllowanceSheet } from './AllowanceSheet';
 import { isTimeBank } from './BalanceRow';
@@ -13,8 +13,8 @@ export function BalanceTools({ member, balances }) {
   const sheet = { member, onClose: () => setOpen(null) };
   return (
     <>
-      <Group>
-        <Row
+      <Section>
+        <ListItem
           icon="plus-circle"
           title={onlyBank ? 'Add or pay out hours' : 'Make an adjustment'}
           subtitle={
@@ -23,14 +23,14 @@ export function BalanceTools({ member, balances }) {
           onPress={() => setOpen('adjustment')}
         />
         {!onlyBank && (
-          <Row
+          <ListItem
             icon="user"
             title="Set a personal allowance"
             subtitle="For part-time work or long service"
             onPress={() => setOpen('allowance')}
           />
         )}
-      </Group>
+      </Section>
       {open === 'adjustment' && <AdjustSheet {...sheet} balances={balances} />}
       {open === 'allowance' && <AllowanceSheet {...sheet} balances={withAllowance} />}
     </>

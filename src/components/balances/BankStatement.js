@@ -2,7 +2,7 @@ import { yearOf } from '@awaybook/rules/dates';
 import { distinct } from '@awaybook/rules/lists';
 import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 import { Stepper } from '../ui/Stepper';
 import { Statement } from './Statement';
 import { useStatementRows } from './useStatementRows';
@@ -24,7 +24,7 @@ export function BankStatement({ bank }) {
   const [wanted, setYear] = useState(yearOf(today));
   if (rows.length === 0) {
     return (
-      <EmptyState
+      <BlankSlate
         icon="clock"
         title="Nothing in the time bank yet"
         message="Each week appears here once it has been submitted and approved."

@@ -1,7 +1,7 @@
 import { leaveYearName, leaveYearOf } from '@awaybook/rules/balances/leaveYears';
 import { distinct } from '@awaybook/rules/lists';
 import { useMe } from '../../hooks/useMe';
-import { SelectField } from '../form/SelectField';
+import { OptionField } from '../form/OptionField';
 
 const NOTES = { '-1': 'Last year', 0: 'This year. Earlier years stay as they are', 1: 'Next year' };
 
@@ -17,5 +17,5 @@ export function LeaveYearField({ also = [], ...props }) {
       label: leaveYearName(year, startMonth),
       note: NOTES[year - current],
     }));
-  return <SelectField label="From the leave year" options={options} {...props} />;
+  return <OptionField label="From the leave year" options={options} {...props} />;
 }

@@ -2,8 +2,8 @@ import { formatDays } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
 import { useGetBalancesQuery } from '../../services/balances.service';
 import { Dot } from '../ui/Dot';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { BalanceList } from './BalanceList';
 import { BalanceTools } from './BalanceTools';
@@ -19,16 +19,16 @@ export function MemberBalances({ memberId }) {
         <BalanceTools member={answer} balances={answer.items} />
       )}
       {answer?.otherAbsence.length > 0 && (
-        <Group title="Other absence this year">
+        <Section title="Other absence this year">
           {answer.otherAbsence.map(({ leaveTypeId, name, color, days }) => (
-            <Row
+            <ListItem
               key={leaveTypeId}
               left={<Dot color={color} />}
               title={name}
               value={formatDays(days)}
             />
           ))}
-        </Group>
+        </Section>
       )}
     </Stack>
   );

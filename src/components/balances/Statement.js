@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Link } from '../ui/Link';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
@@ -29,10 +29,16 @@ function PhoneLine({ row }) {
     </View>
   );
   return (
-    <Row title={row.title} subtitle={row.when} right={figures} onPress={row.open} chevron={false}>
+    <ListItem
+      title={row.title}
+      subtitle={row.when}
+      right={figures}
+      onPress={row.open}
+      chevron={false}
+    >
       {row.note ? <Text variant="small">{row.note}</Text> : null}
       {row.reversible && <ReverseButton row={row} style={styles.inlineLink} />}
-    </Row>
+    </ListItem>
   );
 }
 
@@ -71,11 +77,11 @@ export function Statement({ rows }) {
   const { wide } = useLayout();
   if (wide) return <Table label="Statement" columns={COLUMNS} rows={rows} minWidth={560} />;
   return (
-    <Group title="Statement">
+    <Section title="Statement">
       {rows.map(row => (
         <PhoneLine key={row.id} row={row} />
       ))}
-    </Group>
+    </Section>
   );
 }
 

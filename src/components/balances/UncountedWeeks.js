@@ -1,8 +1,8 @@
 import { formatChange, formatCount, formatWeek } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Status } from '../ui/Status';
 import { useOpenWeek } from './useOpenWeek';
 
@@ -19,11 +19,11 @@ export function UncountedWeeks({ bank: { memberId, waitingWeeks, unsubmittedWeek
   if (weeks.length === 0) return null;
 
   return (
-    <Group title={`${formatCount(weeks.length, 'week')} not counted yet`}>
+    <Section title={`${formatCount(weeks.length, 'week')} not counted yet`}>
       {weeks.slice(0, shown).map(({ isoWeek, hours }) => {
         const waiting = hours !== undefined;
         return (
-          <Row
+          <ListItem
             key={isoWeek}
             title={formatWeek(isoWeek, today)}
             subtitle={waiting && `${formatChange(hours, 'hours')} once approved`}
@@ -38,13 +38,13 @@ export function UncountedWeeks({ bank: { memberId, waitingWeeks, unsubmittedWeek
         );
       })}
       {weeks.length > shown && (
-        <Row
+        <ListItem
           icon="chevron-down"
           title="Show earlier weeks"
           chevron={false}
           onPress={() => setShown(shown * 2)}
         />
       )}
-    </Group>
+    </Section>
   );
 }

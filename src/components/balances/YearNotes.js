@@ -2,8 +2,8 @@ import { leaveYearName } from '@awaybook/rules/balances/leaveYears';
 import { describePolicy } from '@awaybook/rules/balances/wording';
 import { formatDate, formatDays, formatNumber } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 
 function describeReleases({ releases, released, allowance }, today) {
   const next = releases.find(({ date }) => date > today);
@@ -36,25 +36,29 @@ export function YearNotes({ balance }) {
   const startMonth = organization.leaveYearStartMonth;
   const policy = { ...balance.policy, yearlyAllowanceDays: balance.basis.fullDays };
   return (
-    <Group>
-      <Row icon="book-open" title="How it works" subtitle={describePolicy(policy, startMonth)} />
+    <Section>
+      <ListItem
+        icon="book-open"
+        title="How it works"
+        subtitle={describePolicy(policy, startMonth)}
+      />
       {balance.releases?.length > 0 && (
-        <Row icon="trending-up" title="Built up" subtitle={describeReleases(balance, today)} />
+        <ListItem icon="trending-up" title="Built up" subtitle={describeReleases(balance, today)} />
       )}
       {balance.beforeAwaybook && (
-        <Row
+        <ListItem
           icon="archive"
           title="Before Awaybook"
           subtitle="Leave taken then may be missing here, so nothing carries over. An admin can add leftover days as an adjustment."
         />
       )}
       {!balance.beforeAwaybook && balance.atYearEnd > 0 && (
-        <Row
+        <ListItem
           icon="corner-down-right"
           title={`After ${formatDate(balance.to, today)}`}
           subtitle={describeYearEnd(balance, today, startMonth)}
         />
       )}
-    </Group>
+    </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { inkOn } from '../../theme/contrast';
 import { makeStyles } from '../../theme/makeStyles';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
 
 /** An absence is filled with its type's colour. A home day is work, so it is only outlined. */
@@ -13,7 +13,7 @@ export function AbsenceChip({ text, mark, color, working, half, style }) {
     <View
       style={[styles.chip, { borderColor: color }, !working && { backgroundColor: color }, style]}
     >
-      {working && <Icon name="home" size={10} />}
+      {working && <FeatherIcon name="home" size={10} />}
       {text ? (
         <Text {...lettering} style={[styles.letters, styles.name, ink]}>
           {text}

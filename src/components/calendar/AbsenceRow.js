@@ -1,22 +1,22 @@
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../ui/Avatar';
+import { Monogram } from '../ui/Monogram';
 import { Dot } from '../ui/Dot';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
+import { FeatherIcon } from '../ui/FeatherIcon';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { withPart } from './calendarDays';
 
 export function AbsenceRow({ item: { name, label, part, color, working } }) {
   return (
-    <Row left={<Avatar name={name} />} title={name}>
+    <ListItem left={<Monogram name={name} />} title={name}>
       <Stack row gap={6}>
-        {working ? <Icon name="home" size={12} /> : <Dot color={color} size={8} />}
+        {working ? <FeatherIcon name="home" size={12} /> : <Dot color={color} size={8} />}
         <Text variant="small" style={styles.label}>
           {withPart(label, part)}
         </Text>
       </Stack>
-    </Row>
+    </ListItem>
   );
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { initials } from '../../utils/initials';
 import { spokenDay } from '../ui/DayCell';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { AbsenceChip } from './AbsenceChip';
@@ -64,7 +64,7 @@ export function CalendarDay({
             {dayOf(date)}
           </Text>
         </View>
-        {note ? <Icon name="flag" size={11} tone={noteTone} /> : null}
+        {note ? <FeatherIcon name="flag" size={11} tone={noteTone} /> : null}
       </View>
       {note && roomy ? (
         <Text variant="caption" tone={noteTone} align="center" lines={2}>

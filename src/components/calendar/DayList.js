@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Callout } from '../ui/Callout';
-import { EmptyState } from '../ui/EmptyState';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { BlankSlate } from '../ui/BlankSlate';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { AbsenceRow } from './AbsenceRow';
 import { calendarsOf, keyOfItem, withPart } from './calendarDays';
 
@@ -12,12 +12,12 @@ function People({ title, items }) {
   const [limit, setLimit] = useState(AT_ONCE);
   if (items.length === 0) return null;
   return (
-    <Group title={items.length > 3 ? `${title} · ${items.length}` : title}>
+    <Section title={items.length > 3 ? `${title} · ${items.length}` : title}>
       {items.slice(0, limit).map(item => (
         <AbsenceRow key={keyOfItem(item)} item={item} />
       ))}
       {items.length > limit && (
-        <Row
+        <ListItem
           icon="chevron-down"
           title="Show more"
           value={items.length - limit}
@@ -25,7 +25,7 @@ function People({ title, items }) {
           onPress={() => setLimit(limit * 3)}
         />
       )}
-    </Group>
+    </Section>
   );
 }
 
@@ -51,12 +51,12 @@ export function DayList({ day: { items, holiday, localHolidays }, filtered }) {
       <People title="Away" items={items.filter(item => !item.working)} />
       <People title="Working at home" items={items.filter(item => item.working)} />
       {items.length + localHolidays.length === 0 && !holiday && (
-        <Group>
-          <EmptyState
+        <Section>
+          <BlankSlate
             icon="users"
             title={filtered ? 'Nobody has this type booked' : 'Nobody is away'}
           />
-        </Group>
+        </Section>
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { AbsenceChip } from './AbsenceChip';
@@ -46,7 +46,7 @@ export function Legend({ items, holidays }) {
       )}
       {holidays.length > 0 && (
         <Key label="Holiday">
-          <Icon name="flag" size={13} tone="warning" />
+          <FeatherIcon name="flag" size={13} tone="warning" />
         </Key>
       )}
     </Stack>

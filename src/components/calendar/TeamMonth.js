@@ -5,7 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { Card } from '../ui/Card';
 import { MonthGrid } from '../ui/MonthGrid';
-import { Sheet } from '../ui/Sheet';
+import { TitledSheet } from '../ui/TitledSheet';
 import { Spinner } from '../ui/Spinner';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -63,9 +63,14 @@ export function TeamMonth({ month, calendar, loading, filtered }) {
           {list}
         </Stack>
       ) : (
-        <Sheet visible={Boolean(tapped)} size="small" title={title} onClose={() => setTapped(null)}>
+        <TitledSheet
+          visible={Boolean(tapped)}
+          size="small"
+          title={title}
+          onClose={() => setTapped(null)}
+        >
           {list}
-        </Sheet>
+        </TitledSheet>
       )}
     </Stack>
   );

@@ -5,10 +5,10 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { useOffline } from '../../hooks/useOffline';
 import { useRemoveDeputyMutation } from '../../services/deputies.service';
-import { Avatar } from '../ui/Avatar';
-import { Group } from '../ui/Group';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
+import { Monogram } from '../ui/Monogram';
+import { Section } from '../ui/Section';
+import { IconAction } from '../ui/IconAction';
+import { ListItem } from '../ui/ListItem';
 import { Status } from '../ui/Status';
 
 const TITLES = { mine: 'Your deputies', me: 'You stand in for', others: 'Other deputies' };
@@ -30,7 +30,7 @@ function RemoveButton({ cover, dates }) {
     danger: true,
   };
   return (
-    <IconButton
+    <IconAction
       icon="trash-2"
       label={`Remove ${cover.deputyName} as deputy, ${dates}`}
       disabled={offline}
@@ -44,14 +44,14 @@ function DeputyRow({ cover, part }) {
   const name = part === 'me' ? cover.memberName : cover.deputyName;
   const dates = formatRange(cover.startDate, cover.endDate, today);
   return (
-    <Row
-      left={<Avatar name={name} />}
+    <ListItem
+      left={<Monogram name={name} />}
       title={part === 'others' ? `${name} for ${cover.memberName}` : name}
       subtitle={dates}
       actions={(isAdmin || part === 'mine') && <RemoveButton cover={cover} dates={dates} />}
     >
       {cover.startDate <= today && <Status label="Standing in now" tone="success" />}
-    </Row>
+    </ListItem>
   );
 }
 
@@ -61,10 +61,10 @@ export function DeputyList({ deputies }) {
   return Object.keys(TITLES)
     .filter(part => byPart.has(part))
     .map(part => (
-      <Group key={part} title={TITLES[part]}>
+      <Section key={part} title={TITLES[part]}>
         {byPart.get(part).map(cover => (
           <DeputyRow key={cover.id} cover={cover} part={part} />
         ))}
-      </Group>
+      </Section>
     ));
 }

@@ -6,7 +6,7 @@ import {
 } from '../../services/deputies.service';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
-import { SelectField } from '../form/SelectField';
+import { OptionField } from '../form/OptionField';
 import { useForm } from '../form/useForm';
 import { Callout } from '../ui/Callout';
 import { Columns } from '../ui/Columns';
@@ -42,7 +42,7 @@ export function DeputySheet({ reviewers, startDate, endDate, onClose }) {
   return (
     <FormSheet title="Name a deputy" form={form} submitLabel="Save" onClose={onClose}>
       {isAdmin && (
-        <SelectField
+        <OptionField
           name="memberId"
           label="Who is away"
           options={reviewers.map(({ id, name }) => ({
@@ -61,7 +61,7 @@ export function DeputySheet({ reviewers, startDate, endDate, onClose }) {
         />
         <DateField name="endDate" label="Last day" min={values.startDate} />
       </Columns>
-      <SelectField
+      <OptionField
         name="deputyId"
         label="Deputy"
         options={candidates.map(({ id, name, team, away }) => ({

@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { saveEntry } from '../../store/queue/actions';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
+import { TitledSheet } from '../ui/TitledSheet';
 
 const USUAL_BREAKS = [0, 15, 30, 45, 60];
 
@@ -32,15 +32,15 @@ export function BreakSheet({ entry, onClose }) {
   }
 
   return (
-    <Sheet
+    <TitledSheet
       size="small"
       title="Did you take a break?"
       subtitle={`Clocked out at ${entry.end}`}
       onClose={onClose}
     >
-      <Group>
+      <Section>
         {USUAL_BREAKS.map(minutes => (
-          <Row
+          <ListItem
             key={minutes}
             title={formatBreak(minutes)}
             value={`${workedWith(minutes)} worked`}
@@ -48,8 +48,8 @@ export function BreakSheet({ entry, onClose }) {
             onPress={() => choose(minutes)}
           />
         ))}
-        <Row title="Another length" onPress={edit} />
-      </Group>
-    </Sheet>
+        <ListItem title="Another length" onPress={edit} />
+      </Section>
+    </TitledSheet>
   );
 }

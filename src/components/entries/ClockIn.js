@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { saveEntry } from '../../store/queue/actions';
 import { deviceNow } from '../../utils/deviceNow';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 
 export function ClockIn({ week, known }) {
   const dispatch = useDispatch();
@@ -15,7 +15,7 @@ export function ClockIn({ week, known }) {
     return dispatch(saveEntry({ values: startClock(now, location) }));
   });
   return (
-    <Row
+    <ListItem
       title="Starting work?"
       subtitle="Let the clock count."
       right={<Button small variant="secondary" icon="play" title="Clock in" onPress={clockIn} />}

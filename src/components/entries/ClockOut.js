@@ -14,8 +14,8 @@ import { useDeviceNow } from '../../hooks/useDeviceNow';
 import { deleteEntry, saveEntry } from '../../store/queue/actions';
 import { deviceNow } from '../../utils/deviceNow';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Row';
-import { Tag } from '../ui/Tag';
+import { ListItem } from '../ui/ListItem';
+import { Lozenge } from '../ui/Lozenge';
 import { showToast } from '../ui/toast';
 import { UNSENT_TAG } from '../weeks/EntryLine';
 
@@ -52,7 +52,7 @@ export function ClockOut({ clock, known, onBreakMissing }) {
 
   if (wasLeftRunning(clock, now)) {
     return (
-      <Row
+      <ListItem
         title="The clock was left running"
         subtitle={`Since ${clock.start} on ${formatDate(clock.date, now.date)}`}
         right={<Button small title="Set the end" onPress={edit} />}
@@ -60,12 +60,12 @@ export function ClockOut({ clock, known, onBreakMissing }) {
     );
   }
   return (
-    <Row
+    <ListItem
       title={`Clocked in at ${clock.start}`}
       subtitle={formatElapsed(minutesOnClock(clock, now))}
       right={<Button small icon="square" title="Clock out" onPress={clockOut} />}
     >
-      {clock.unsent ? <Tag {...UNSENT_TAG} /> : null}
-    </Row>
+      {clock.unsent ? <Lozenge {...UNSENT_TAG} /> : null}
+    </ListItem>
   );
 }

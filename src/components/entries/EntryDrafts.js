@@ -6,9 +6,9 @@ import { shallowEqual, useDispatch } from 'react-redux';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useMe } from '../../hooks/useMe';
 import { discardDraft } from '../../store/drafts';
-import { Group } from '../ui/Group';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { IconAction } from '../ui/IconAction';
+import { ListItem } from '../ui/ListItem';
 
 /** The list holds still behind the dialog in which a draft is being typed. */
 function useSettledDrafts() {
@@ -27,9 +27,9 @@ export function EntryDrafts({ memberId }) {
   if (drafts.length === 0) return null;
 
   return (
-    <Group title="Drafts" note="A draft does not count until you save it.">
+    <Section title="Drafts" note="A draft does not count until you save it.">
       {drafts.map(({ id, values }) => (
-        <Row
+        <ListItem
           key={id}
           icon="edit-3"
           title={formatDate(values.date, today)}
@@ -39,7 +39,7 @@ export function EntryDrafts({ memberId }) {
             navigation.navigate('LogHours', { draftId: id, date: values.date, memberId })
           }
           actions={
-            <IconButton
+            <IconAction
               icon="trash-2"
               label={`Delete the draft for ${formatDate(values.date, today)}`}
               onPress={() => dispatch(discardDraft(id))}
@@ -47,6 +47,6 @@ export function EntryDrafts({ memberId }) {
           }
         />
       ))}
-    </Group>
+    </Section>
   );
 }

@@ -5,7 +5,7 @@ import { useMe } from '../../hooks/useMe';
 import { DateField } from '../form/DateField';
 import { NumberField } from '../form/NumberField';
 import { SegmentedField } from '../form/SegmentedField';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { TimeField } from '../form/TimeField';
 import { Callout } from '../ui/Callout';
 import { Columns } from '../ui/Columns';
@@ -39,7 +39,7 @@ export function EntryFields({ form, day, problem, tally, others, offersNextDay, 
       </Columns>
       {/* After a try to save, the problem stands at its field. */}
       {warning && !form.refusal ? <Callout tone="warning">{warning}</Callout> : null}
-      <TextField name="note" label="Note" placeholder="Optional" />
+      <InputField name="note" label="Note" placeholder="Optional" />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { formatDate } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
 import { Callout } from '../ui/Callout';
 import { FormPage } from '../ui/FormPage';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { EntryLine } from '../weeks/EntryLine';
 
 /** An entry of a locked week, in full, with the reason why it can't be edited. */
@@ -14,9 +14,9 @@ export function LockedEntry({ entry, status, subtitle }) {
       <Callout tone="warning" icon="lock">
         {weekLocked(status).message}
       </Callout>
-      <Group title={formatDate(entry.date, today)}>
+      <Section title={formatDate(entry.date, today)}>
         <EntryLine entry={entry} />
-      </Group>
+      </Section>
     </FormPage>
   );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { inkOn } from '../../theme/contrast';
 import { makeStyles } from '../../theme/makeStyles';
 import { SWATCHES, TARGET } from '../../theme/tokens';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { asField } from './asField';
@@ -27,7 +27,7 @@ function Swatches({ label, value, onChange, disabled }) {
           style={styles.target}
         >
           <View style={[styles.swatch, { backgroundColor: swatch.value }]}>
-            {swatch.value === current && <Icon name="check" color={inkOn(current)} />}
+            {swatch.value === current && <FeatherIcon name="check" color={inkOn(current)} />}
           </View>
         </Touchable>
       ))}

@@ -1,7 +1,7 @@
 import { useContext, useState } from 'react';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -19,7 +19,7 @@ export function FoldAway({ title = 'More settings', names = [], startOpen = fals
         <Text variant="strong" tone="accent">
           {title}
         </Text>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="accent" />
+        <FeatherIcon name={open ? 'chevron-up' : 'chevron-down'} tone="accent" />
       </Touchable>
       {open && <Stack>{children}</Stack>}
     </Stack>

@@ -1,6 +1,6 @@
 import { useLayout } from '../../hooks/useLayout';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { TitledSheet } from '../ui/TitledSheet';
 import { Form } from './Form';
 import { FormContext } from './FormContext';
 import { FormError } from './FormError';
@@ -35,9 +35,9 @@ export function FormSheet({
   );
   return (
     <FormContext value={form}>
-      <Sheet {...props} onClose={close} notice={<FormError />} footer={buttons}>
+      <TitledSheet {...props} onClose={close} notice={<FormError />} footer={buttons}>
         <Form form={form}>{children}</Form>
-      </Sheet>
+      </TitledSheet>
     </FormContext>
   );
 }

@@ -3,7 +3,7 @@ import { useTypedText } from '../../hooks/useTypedText';
 import { parseNumber } from '../../utils/typedValues';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
-import { Field } from './Field';
+import { FieldFrame } from './FieldFrame';
 import { useFormField } from './useFormField';
 
 // The decimal keypad has no minus sign.
@@ -24,7 +24,7 @@ export function NumberField({ name, label, hint, onChange, unit, signed, whole, 
     format,
   });
   return (
-    <Field {...field.frame}>
+    <FieldFrame {...field.frame}>
       <Input
         {...field.control}
         {...(signed ? SIGNED_KEYPAD : { inputMode: whole ? 'numeric' : 'decimal' })}
@@ -42,7 +42,7 @@ export function NumberField({ name, label, hint, onChange, unit, signed, whole, 
         }
         {...props}
       />
-    </Field>
+    </FieldFrame>
   );
 }
 

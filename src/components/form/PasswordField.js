@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { IconButton } from '../ui/IconButton';
-import { TextField } from './TextField';
+import { IconAction } from '../ui/IconAction';
+import { InputField } from './InputField';
 
 export function PasswordField({ isNew, ...props }) {
   const [shown, setShown] = useState(false);
   return (
-    <TextField
+    <InputField
       kind="password"
       secureTextEntry={!shown}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       after={
-        <IconButton
+        <IconAction
           icon={shown ? 'eye-off' : 'eye'}
           size={18}
           label={shown ? 'Hide what you typed' : 'Show what you typed'}

@@ -1,4 +1,4 @@
-import { Segmented } from '../ui/Segmented';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { asField } from './asField';
 
-export const SegmentedField = asField(Segmented);
+export const SegmentedField = asField(SegmentedControl);

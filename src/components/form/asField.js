@@ -1,4 +1,4 @@
-import { Field } from './Field';
+import { FieldFrame } from './FieldFrame';
 import { useFormField } from './useFormField';
 
 /** Makes a form field of any control that takes `label`, `value` and `onChange`. */
@@ -6,9 +6,9 @@ export function asField(Control) {
   return function BoundControl({ name, label, hint, onChange, ...props }) {
     const field = useFormField(name, { label, hint, onChange });
     return (
-      <Field {...field.frame}>
+      <FieldFrame {...field.frame}>
         <Control {...field.control} {...props} value={field.value} onChange={field.setValue} />
-      </Field>
+      </FieldFrame>
     );
   };
 }

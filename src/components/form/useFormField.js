@@ -4,7 +4,7 @@ import { FormContext } from './FormContext';
 import { returnKeyOf } from './returnKeyOf';
 
 /**
- * Binds a control to the form around it. Spread `frame` on its Field and `control` on itself, and
+ * Binds a control to the form around it. Spread `frame` on its FieldFrame and `control` on itself, and
  * on a `typed` one also `returnKey`.
  */
 export function useFormField(name, { label, hint, onChange, typed } = {}) {

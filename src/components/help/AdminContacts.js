@@ -1,11 +1,11 @@
 import { Linking } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useGetAdminsQuery } from '../../services/account.service';
-import { Avatar } from '../ui/Avatar';
-import { Group } from '../ui/Group';
-import { Icon } from '../ui/Icon';
+import { Monogram } from '../ui/Monogram';
+import { Section } from '../ui/Section';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { showToast } from '../ui/toast';
 
 export function AdminContacts({ empty }) {
@@ -27,22 +27,22 @@ export function AdminContacts({ empty }) {
         items.length === 0 ? (
           empty
         ) : (
-          <Group
+          <Section
             title="Write to an admin"
             note="Admins can correct your allowance, working days, approver, hours and leave."
           >
             {items.map(({ id, name, email }) => (
-              <Row
+              <ListItem
                 key={id}
-                left={<Avatar name={name} />}
+                left={<Monogram name={name} />}
                 title={name}
                 subtitle={email}
-                right={<Icon name="mail" tone="accent" />}
+                right={<FeatherIcon name="mail" tone="accent" />}
                 chevron={false}
                 onPress={() => writeTo(email)}
               />
             ))}
-          </Group>
+          </Section>
         )
       }
     </QueryState>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
 import { makeStyles } from '../../theme/makeStyles';
 import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 
 function withEmail(url, email) {
   const address = new URL(url);
@@ -16,7 +16,7 @@ export function SupportPage({ url, email }) {
   const [failed, setFailed] = useState(false);
   if (failed) {
     return (
-      <EmptyState
+      <BlankSlate
         icon="alert-circle"
         title="Support could not be loaded"
         message="The support page is not answering just now."

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
 import { formatMoment } from '../../utils/formatMoment';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';
 import { lookOfAction } from './historyActions';
@@ -33,13 +33,13 @@ function Step({ line, isLast }) {
 export function HistoryList({ history, title = 'History' }) {
   if (!history?.length) return null;
   return (
-    <Group title={title} padded>
+    <Section title={title} padded>
       <View role="list">
         {history.map((line, index) => (
           <Step key={index} line={line} isLast={index === history.length - 1} />
         ))}
       </View>
-    </Group>
+    </Section>
   );
 }
 

@@ -2,9 +2,9 @@ import { formatCount } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { MoveMembersSheet } from '../members/MoveMembersSheet';
 import { Button } from '../ui/Button';
-import { Group } from '../ui/Group';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { IconAction } from '../ui/IconAction';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { CalendarSheet } from './CalendarSheet';
 
@@ -26,13 +26,13 @@ export function CalendarList({ calendars, chosen, onChoose }) {
 
   return (
     <Stack gap="sm">
-      <Group
+      <Section
         title="Calendars"
         note={isOnlyOne && 'People in another country or region need a calendar of their own.'}
         action={{ label: 'Add a calendar', onPress: () => setSheet({}) }}
       >
         {calendars.map(calendar => (
-          <Row
+          <ListItem
             key={calendar.id}
             title={calendar.name}
             subtitle={describeUse(calendar, isOnlyOne)}
@@ -41,7 +41,7 @@ export function CalendarList({ calendars, chosen, onChoose }) {
             chevron={false}
             onPress={isOnlyOne ? undefined : () => onChoose(calendar)}
             actions={
-              <IconButton
+              <IconAction
                 icon="edit-2"
                 size={18}
                 label={`Edit ${calendar.name}`}
@@ -50,7 +50,7 @@ export function CalendarList({ calendars, chosen, onChoose }) {
             }
           />
         ))}
-      </Group>
+      </Section>
       {!isOnlyOne && (
         <Button
           variant="secondary"

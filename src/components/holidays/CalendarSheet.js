@@ -6,7 +6,7 @@ import {
   useSaveHolidayCalendarMutation,
 } from '../../services/holidays.service';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { Button } from '../ui/Button';
 
@@ -55,7 +55,7 @@ export function CalendarSheet({ calendar, onSaved, onClose }) {
       }
       onClose={onClose}
     >
-      <TextField name="name" label="Name" hint={id ? undefined : NEW_HINT} />
+      <InputField name="name" label="Name" hint={id ? undefined : NEW_HINT} />
     </FormSheet>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
 import { useSaveHolidayCalendarMutation } from '../../services/holidays.service';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
+import { IconAction } from '../ui/IconAction';
+import { ListItem } from '../ui/ListItem';
 
 /** Tells an admin that a calendar in use has no holidays for a year. */
 export function HolidayReminder({ calendar: { id, name, year } }) {
@@ -10,7 +10,7 @@ export function HolidayReminder({ calendar: { id, name, year } }) {
   const [save] = useSaveHolidayCalendarMutation();
   const [dismiss] = useAction(() => save({ id, quietYear: year }).unwrap());
   return (
-    <Row
+    <ListItem
       icon="flag"
       title={`Add the holidays for ${year}`}
       subtitle={`“${name}” has none yet, so they would cost leave.`}
@@ -19,7 +19,7 @@ export function HolidayReminder({ calendar: { id, name, year } }) {
         navigation.navigate('Holidays', { calendar: id, year: String(year), add: 'public' })
       }
       actions={
-        <IconButton icon="x" label={`Stop reminding about ${name} in ${year}`} onPress={dismiss} />
+        <IconAction icon="x" label={`Stop reminding about ${name} in ${year}`} onPress={dismiss} />
       }
     />
   );

@@ -4,7 +4,7 @@ import { useDeleteHolidayMutation, useSaveHolidayMutation } from '../../services
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { SegmentedField } from '../form/SegmentedField';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { useCheckedChange } from '../organization/useCheckedChange';
 import { Button } from '../ui/Button';
@@ -45,7 +45,7 @@ export function HolidaySheet({ calendar, holiday, onSaved, onClose }) {
       footer={id && <Button variant="danger" title="Delete" busy={removing} onPress={remove} />}
       onClose={onClose}
     >
-      <TextField name="name" label="Name" />
+      <InputField name="name" label="Name" />
       <DateField name="date" label="Date" />
       <SegmentedField name="part" label="Time off" options={PART_OPTIONS} />
     </FormSheet>

@@ -6,10 +6,10 @@ import { useMe } from '../../hooks/useMe';
 import { itemsOf } from '../../services/api';
 import { useGetHolidaysInfiniteQuery } from '../../services/holidays.service';
 import { ShowMore } from '../ui/ShowMore';
-import { EmptyState } from '../ui/EmptyState';
-import { Group } from '../ui/Group';
+import { BlankSlate } from '../ui/BlankSlate';
+import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { holidayWhen } from './holidayWhen';
@@ -35,16 +35,16 @@ export function HolidayYear({ calendar, year, onYearChange, onOpen }) {
       />
       <QueryState query={query}>
         {() => (
-          <Group>
+          <Section>
             {holidays.length === 0 && (
-              <EmptyState
+              <BlankSlate
                 icon="flag"
                 title={`No holidays in ${year} yet`}
                 message="Add your country’s public holidays, and any other days on which you close."
               />
             )}
             {holidays.map(holiday => (
-              <Row
+              <ListItem
                 key={holiday.id}
                 title={holiday.name}
                 subtitle={!wide && holidayWhen(holiday)}
@@ -52,7 +52,7 @@ export function HolidayYear({ calendar, year, onYearChange, onOpen }) {
                 onPress={() => onOpen(holiday)}
               />
             ))}
-          </Group>
+          </Section>
         )}
       </QueryState>
       <ShowMore query={query} />

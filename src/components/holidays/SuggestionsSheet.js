@@ -11,13 +11,13 @@ import {
   useGetHolidaysInfiniteQuery,
   useGetHolidaySuggestionsQuery,
 } from '../../services/holidays.service';
-import { Field } from '../form/Field';
+import { FieldFrame } from '../form/FieldFrame';
 import { FormSheet } from '../form/FormSheet';
 import { useForm } from '../form/useForm';
 import { useCheckedChange } from '../organization/useCheckedChange';
 import { Columns } from '../ui/Columns';
 import { QueryState } from '../ui/QueryState';
-import { Segmented } from '../ui/Segmented';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { Select } from '../ui/Select';
 import { SuggestionList } from './SuggestionList';
 
@@ -27,23 +27,23 @@ function PlaceFields({ countries, place: { country, region }, onChange }) {
   const regions = countries.find(({ code }) => code === country)?.regions ?? [];
   return (
     <Columns gap="lg">
-      <Field label="Country">
+      <FieldFrame label="Country">
         <Select
           label="Country"
           options={countries.map(toOption)}
           value={country}
           onChange={code => onChange({ country: code, region: null })}
         />
-      </Field>
+      </FieldFrame>
       {regions.length > 0 && (
-        <Field label="Region">
+        <FieldFrame label="Region">
           <Select
             label="Region"
             options={[{ value: null, label: 'The whole country' }, ...regions.map(toOption)]}
             value={region}
             onChange={code => onChange({ country, region: code })}
           />
-        </Field>
+        </FieldFrame>
       )}
     </Columns>
   );
@@ -53,7 +53,7 @@ function YearField({ year, onChange }) {
   const present = yearOf(useMe().today);
   const years = distinct([year, present, present + 1]).sort();
   const options = years.map(value => ({ value, label: String(value) }));
-  return <Segmented label="Year" options={options} value={year} onChange={onChange} />;
+  return <SegmentedControl label="Year" options={options} value={year} onChange={onChange} />;
 }
 
 /** The country that a calendar is named after, or else the one that the time zone suggests. */

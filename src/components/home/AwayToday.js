@@ -3,10 +3,10 @@ import { useMe } from '../../hooks/useMe';
 import { useGetAwayTodayQuery } from '../../services/calendar.service';
 import { AbsenceRow } from '../calendar/AbsenceRow';
 import { keyOfItem } from '../calendar/calendarDays';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { IconDisc } from '../ui/IconDisc';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 
 const MOST_SHOWN = 4;
 
@@ -35,9 +35,9 @@ export function AwayToday() {
     const away = colleagues.filter(item => !item.working);
     const atHome = colleagues.filter(item => item.working);
     return (
-      <Group title="Away today" action={{ label: 'Open calendar', onPress: openCalendar }}>
+      <Section title="Away today" action={{ label: 'Open calendar', onPress: openCalendar }}>
         {away.length === 0 && (
-          <Row
+          <ListItem
             icon="users"
             title={member.teamId ? 'Nobody else in your team is away' : 'No colleagues are away'}
           />
@@ -46,26 +46,30 @@ export function AwayToday() {
           <AbsenceRow key={keyOfItem(item)} item={item} />
         ))}
         {away.length > MOST_SHOWN && (
-          <Row
+          <ListItem
             left={<IconDisc icon="users" />}
             title={`${away.length - MOST_SHOWN} more`}
             onPress={openCalendar}
           />
         )}
         {atHome.length > 0 && (
-          <Row left={<IconDisc icon="home" />} title="Working at home" subtitle={namesOf(atHome)} />
+          <ListItem
+            left={<IconDisc icon="home" />}
+            title="Working at home"
+            subtitle={namesOf(atHome)}
+          />
         )}
-      </Group>
+      </Section>
     );
   }
 
   if (!query.currentData && query.error?.offline) {
     return (
-      <Group title="Away today">
-        <Row icon="wifi-off" title="Shown when you are back online" />
-      </Group>
+      <Section title="Away today">
+        <ListItem icon="wifi-off" title="Shown when you are back online" />
+      </Section>
     );
   }
   const content = <QueryState query={query}>{list}</QueryState>;
-  return query.currentData ? content : <Group title="Away today">{content}</Group>;
+  return query.currentData ? content : <Section title="Away today">{content}</Section>;
 }

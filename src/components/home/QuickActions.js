@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -48,7 +48,7 @@ function Tile({ action, memberId }) {
       style={[styles.tile, wide && styles.wideTile, main && styles.main]}
       activeStyle={main ? styles.mainActive : styles.active}
     >
-      <Icon name={icon} size={22} color={main ? colors.onAccent : colors.accent} />
+      <FeatherIcon name={icon} size={22} color={main ? colors.onAccent : colors.accent} />
       {wide ? (
         <View style={styles.words}>
           <Text variant="heading" style={onTile}>

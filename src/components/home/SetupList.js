@@ -8,8 +8,8 @@ import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { useDismissSetupMutation, useGetSetupQuery } from '../../services/organization.service';
 import { HolidayReminder } from '../holidays/HolidayReminder';
 import { YearlyAllowanceSheet } from '../leaveTypes/YearlyAllowanceSheet';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 
 const STEPS = [
   {
@@ -65,25 +65,25 @@ export function SetupList() {
   return (
     <>
       {steps.length > 0 && (
-        <Group title="Finish setting up" action={{ label: 'Hide this list', onPress: dismiss }}>
+        <Section title="Finish setting up" action={{ label: 'Hide this list', onPress: dismiss }}>
           {steps.map(({ key, to, ...row }) => (
-            <Row
+            <ListItem
               key={key}
               {...row}
               onPress={() => (to ? navigation.navigate(...to) : setAsksAllowance(true))}
             />
           ))}
-        </Group>
+        </Section>
       )}
       {asksAllowance && (
         <YearlyAllowanceSheet type={leaveType} onClose={() => setAsksAllowance(false)} />
       )}
       {calendars.length > 0 && (
-        <Group title="Holidays">
+        <Section title="Holidays">
           {calendars.map(calendar => (
             <HolidayReminder key={calendar.id} calendar={calendar} />
           ))}
-        </Group>
+        </Section>
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { itemsOf } from '../../services/api';
 import { useGetApprovalsInfiniteQuery } from '../../services/approvals.service';
 import { keyOf } from '../approvals/asSeen';
 import { WaitingRow } from '../approvals/ItemRow';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 
 const SHOWN = 3;
 
@@ -18,13 +18,13 @@ export function WaitingApprovals() {
 
   const open = params => navigation.navigate('Approvals', params);
   return (
-    <Group
+    <Section
       title="Waiting for your approval"
       action={{ label: count > SHOWN ? `See all ${count}` : 'See all', onPress: open }}
     >
       {items.map(item => (
         <WaitingRow key={keyOf(item)} item={item} onPress={() => open({ item: item.id })} />
       ))}
-    </Group>
+    </Section>
   );
 }

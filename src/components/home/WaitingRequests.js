@@ -2,7 +2,7 @@ import { isWaiting } from '@awaybook/rules/requests/states';
 import { useNavigation } from '@react-navigation/native';
 import { useGetCurrentRequestsQuery } from '../../services/requests.service';
 import { RequestRow } from '../requests/RequestRow';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 
 const MOST_WAITING = 5;
 const FEWEST_ROWS = 2;
@@ -18,7 +18,7 @@ export function WaitingRequests() {
   if (shown.length === 0) return null;
 
   return (
-    <Group
+    <Section
       title="My requests"
       action={{ label: 'All requests', onPress: () => navigation.navigate('Requests') }}
       note={waiting.length > rows && `${waiting.length - rows} more waiting`}
@@ -30,6 +30,6 @@ export function WaitingRequests() {
           onPress={() => navigation.navigate('Request', { id: request.id })}
         />
       ))}
-    </Group>
+    </Section>
   );
 }

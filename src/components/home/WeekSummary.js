@@ -8,7 +8,7 @@ import { useWeek } from '../../hooks/useWeek';
 import { BreakSheet } from '../entries/BreakSheet';
 import { ClockIn } from '../entries/ClockIn';
 import { ClockOut } from '../entries/ClockOut';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
 import { timesheetRoute } from '../weeks/timesheetRoute';
 import { WeekProgress } from '../weeks/WeekProgress';
@@ -25,11 +25,11 @@ export function WeekSummary() {
 
   return (
     <>
-      <Group title="This week" action={{ label: 'Open timesheet', onPress: open }}>
+      <Section title="This week" action={{ label: 'Open timesheet', onPress: open }}>
         <QueryState query={query}>{() => <WeekProgress week={week} />}</QueryState>
         {clock ? <ClockOut clock={clock} known={known} onBreakMissing={askForBreak} /> : null}
         {ready && !clock && !isLocked(week.status) && <ClockIn week={week} known={known} />}
-      </Group>
+      </Section>
       {lacksBreak ? <BreakSheet entry={lacksBreak} onClose={() => askForBreak(null)} /> : null}
     </>
   );

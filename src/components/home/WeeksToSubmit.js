@@ -3,7 +3,7 @@ import { isLocked, isWorkedThrough } from '@awaybook/rules/hours/weekStates';
 import { useMe } from '../../hooks/useMe';
 import { useWeek } from '../../hooks/useWeek';
 import { useGetLatestWeeksQuery } from '../../services/weeks.service';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { WeekRow } from '../weeks/WeekRow';
 
 const MOST_SHOWN = 3;
@@ -22,13 +22,13 @@ export function WeeksToSubmit() {
   if (skip || owed.length === 0) return null;
 
   return (
-    <Group
+    <Section
       title="Weeks to submit"
       note={owed.length > MOST_SHOWN && `${owed.length - MOST_SHOWN} more after these`}
     >
       {owed.slice(0, MOST_SHOWN).map(week => (
         <WeekRow key={week.isoWeek} week={week} />
       ))}
-    </Group>
+    </Section>
   );
 }

@@ -4,9 +4,9 @@ import { useGetImportTemplateMutation } from '../../services/imports.service';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
-import { EmptyState } from '../ui/EmptyState';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { BlankSlate } from '../ui/BlankSlate';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 
 const COLUMNS = [
   ['Name', 'The only one that is needed. First name and Last name work too.'],
@@ -34,7 +34,7 @@ export function ChooseFile({ onChoose, busy }) {
   return (
     <Columns>
       <Card>
-        <EmptyState
+        <BlankSlate
           icon="upload"
           title="Bring the list that you already have"
           message="An Excel (.xlsx) or CSV file with a row for each person who works for you now. You see how it was read before anything is saved, and nobody is invited yet."
@@ -47,13 +47,13 @@ export function ChooseFile({ onChoose, busy }) {
             busy={downloading}
             onPress={download}
           />
-        </EmptyState>
+        </BlankSlate>
       </Card>
-      <Group note="Columns can be in any order. Others are ignored, and an empty cell changes nothing.">
+      <Section note="Columns can be in any order. Others are ignored, and an empty cell changes nothing.">
         {COLUMNS.map(([title, subtitle]) => (
-          <Row key={title} title={title} subtitle={subtitle} />
+          <ListItem key={title} title={title} subtitle={subtitle} />
         ))}
-      </Group>
+      </Section>
     </Columns>
   );
 }

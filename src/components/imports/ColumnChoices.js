@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Select } from '../ui/Select';
 import { Text } from '../ui/Text';
 
@@ -14,7 +14,7 @@ export function ColumnChoices({ preview: { columns, fields }, onChange, disabled
   const options = [IGNORED, ...fields.map(({ key, label }) => ({ value: key, label }))];
   const ignored = columns.filter(column => column.ignored).length;
   return (
-    <Group padded title={`Columns: ${columns.length - ignored} read, ${ignored} ignored`}>
+    <Section padded title={`Columns: ${columns.length - ignored} read, ${ignored} ignored`}>
       <View style={styles.grid}>
         {columns.map(({ index, heading, field, example }) => {
           const title = heading || `Column ${index + 1}`;
@@ -36,7 +36,7 @@ export function ColumnChoices({ preview: { columns, fields }, onChange, disabled
           );
         })}
       </View>
-    </Group>
+    </Section>
   );
 }
 

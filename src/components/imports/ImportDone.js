@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useGetInvitesInfiniteQuery } from '../../services/invites.service';
 import { InviteEveryone } from '../invites/InviteEveryone';
 import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 import { NextSteps } from './NextSteps';
 
 export function ImportDone({ saved: { counts, newTeams } }) {
@@ -17,7 +17,7 @@ export function ImportDone({ saved: { counts, newTeams } }) {
   return (
     <>
       <Card>
-        <EmptyState
+        <BlankSlate
           icon="check"
           title="The import is done"
           message={`${outcome.join(', ') || 'Nothing needed changing'}.`}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 
@@ -19,7 +19,7 @@ export function InPages({ title, items, size, children }) {
           onNext={to < items.length ? () => setFrom(to) : undefined}
         />
       ) : (
-        <Group title={title} />
+        <Section title={title} />
       )}
       {children(items.slice(from, to))}
     </Stack>

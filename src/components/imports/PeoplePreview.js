@@ -1,8 +1,8 @@
 import { formatAs, formatNumber } from '@awaybook/rules/format';
 import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { useLayout } from '../../hooks/useLayout';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Status } from '../ui/Status';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
@@ -74,9 +74,9 @@ function PeopleTable({ rows, details }) {
 
 function PeopleList({ rows, details }) {
   return (
-    <Group>
+    <Section>
       {rows.map(row => (
-        <Row
+        <ListItem
           key={row.row}
           title={row.name ?? `Row ${row.row}`}
           subtitle={row.email}
@@ -89,9 +89,9 @@ function PeopleList({ rows, details }) {
               .join('\n')}
           </Text>
           {notesOf(row)}
-        </Row>
+        </ListItem>
       ))}
-    </Group>
+    </Section>
   );
 }
 

@@ -1,5 +1,5 @@
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Text } from '../ui/Text';
 import { InPages } from './InPages';
 
@@ -11,17 +11,17 @@ export function ProblemList({ rows, columns }) {
   return (
     <InPages title="Problems" items={rows} size={5}>
       {page => (
-        <Group>
+        <Section>
           {page.map(({ row, name, problems }) => (
-            <Row key={row} title={name ? `Row ${row}, ${name}` : `Row ${row}`}>
+            <ListItem key={row} title={name ? `Row ${row}, ${name}` : `Row ${row}`}>
               {problems.map(describe).map(text => (
                 <Text key={text} variant="small" tone="danger">
                   {text}
                 </Text>
               ))}
-            </Row>
+            </ListItem>
           ))}
-        </Group>
+        </Section>
       )}
     </InPages>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
-import { IconButton } from '../ui/IconButton';
+import { IconAction } from '../ui/IconAction';
 
 export function InboxButton() {
   const navigation = useNavigation();
@@ -9,7 +9,7 @@ export function InboxButton() {
   const unread = useUnreadCount();
   if (alone) return null;
   return (
-    <IconButton
+    <IconAction
       icon="bell"
       label={unread > 0 ? `Inbox, ${unread} new` : 'Inbox'}
       count={unread}

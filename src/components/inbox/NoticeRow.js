@@ -3,7 +3,7 @@ import { useMe } from '../../hooks/useMe';
 import { screenAt } from '../../navigation/addresses';
 import { formatMoment } from '../../utils/formatMoment';
 import { IconDisc } from '../ui/IconDisc';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Status } from '../ui/Status';
 import { Text } from '../ui/Text';
@@ -32,7 +32,7 @@ export function NoticeRow({ notice, isNew }) {
   }
 
   return (
-    <Row
+    <ListItem
       left={<IconDisc icon="bell" {...LOOKS[notice.kind]} />}
       title={notice.text}
       titleLines={0}
@@ -47,6 +47,6 @@ export function NoticeRow({ notice, isNew }) {
         {isNew && <Status label="New" tone="accent" />}
         <Text variant="caption">{formatMoment(notice.createdAt, today)}</Text>
       </Stack>
-    </Row>
+    </ListItem>
   );
 }

@@ -9,7 +9,7 @@ import { CopyButton } from '../security/CopyButton';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { Facts } from '../ui/Facts';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { InviteStatus } from './InviteStatus';
@@ -45,7 +45,7 @@ export function Invitation({ invite, onRevoked }) {
   return (
     <>
       <Text tone="soft">{explain(invite)}</Text>
-      <Group>
+      <Section>
         <Facts
           items={[
             { label: 'E-mail', value: invite.email },
@@ -57,7 +57,7 @@ export function Invitation({ invite, onRevoked }) {
             { label: 'Status', value: <InviteStatus invite={invite} /> },
           ]}
         />
-      </Group>
+      </Section>
       <Stack gap="md">
         {canBeCopied && (
           <CopyButton

@@ -1,9 +1,9 @@
 import { itemsOf } from '../../services/api';
 import { useGetInvitesInfiniteQuery } from '../../services/invites.service';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 import { QueryState } from '../ui/QueryState';
-import { Sheet } from '../ui/Sheet';
+import { TitledSheet } from '../ui/TitledSheet';
 import { Invitation } from './Invitation';
 
 /** The invitation that is open for an address. */
@@ -11,7 +11,7 @@ export function InvitationSheet({ email, onClose }) {
   const query = useGetInvitesInfiniteQuery({ email });
   const [invite] = itemsOf(query.currentData);
   return (
-    <Sheet
+    <TitledSheet
       title="Invitation"
       subtitle={invite?.name}
       footer={<Button title="Done" onPress={onClose} />}
@@ -22,7 +22,7 @@ export function InvitationSheet({ email, onClose }) {
           invite ? (
             <Invitation invite={invite} onRevoked={onClose} />
           ) : (
-            <EmptyState
+            <BlankSlate
               icon="check"
               title="No longer open"
               message="This invitation has been accepted or revoked."
@@ -30,6 +30,6 @@ export function InvitationSheet({ email, onClose }) {
           )
         }
       </QueryState>
-    </Sheet>
+    </TitledSheet>
   );
 }

@@ -1,9 +1,9 @@
 import { pagingOf } from '../../services/pagingOf';
-import { Avatar } from '../ui/Avatar';
-import { EmptyState } from '../ui/EmptyState';
+import { Monogram } from '../ui/Monogram';
+import { BlankSlate } from '../ui/BlankSlate';
 import { PagedList } from '../ui/PagedList';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { useLayout } from '../../hooks/useLayout';
 import { InviteEveryone } from './InviteEveryone';
 import { InviteStatus } from './InviteStatus';
@@ -15,15 +15,15 @@ export function InviteList({ query, onOpen }) {
     const title = invite.name ?? invite.email;
     const status = <InviteStatus invite={invite} />;
     return (
-      <Row
-        left={<Avatar name={title} />}
+      <ListItem
+        left={<Monogram name={title} />}
         title={title}
         subtitle={invite.name && invite.email}
         right={wide && status}
         onPress={() => onOpen(invite)}
       >
         {!wide && status}
-      </Row>
+      </ListItem>
     );
   }
 
@@ -36,7 +36,7 @@ export function InviteList({ query, onOpen }) {
           renderItem={renderRow}
           header={data.pages[0].uninvited > 0 && <InviteEveryone count={data.pages[0].uninvited} />}
           empty={
-            <EmptyState
+            <BlankSlate
               icon="mail"
               title="No open invitations"
               message="An invitation waits here until it is accepted."

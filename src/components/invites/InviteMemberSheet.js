@@ -2,7 +2,7 @@ import { inviteSchema } from '@awaybook/rules/schemas/invites';
 import { useInviteMutation } from '../../services/invites.service';
 import { useSaveMemberMutation } from '../../services/members.service';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 
 /** Invites someone who is a member already, giving them an address if they have none. */
@@ -25,7 +25,7 @@ export function InviteMemberSheet({ member, onSent, onClose }) {
       submitLabel="Send invitation"
       onClose={onClose}
     >
-      <TextField
+      <InputField
         name="email"
         label="E-mail"
         kind="email"

@@ -3,7 +3,7 @@ import { useMe } from '../../hooks/useMe';
 import { Form } from '../form/Form';
 import { FormError } from '../form/FormError';
 import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { useJoin } from './useJoin';
 
@@ -16,7 +16,7 @@ export function JoinForm() {
   });
   return (
     <Form form={form}>
-      <TextField
+      <InputField
         name="code"
         label="Invitation code"
         kind="code"

@@ -2,8 +2,8 @@ import { useAction } from '../../hooks/useAction';
 import { useChangeLeaveTypeMutation } from '../../services/leaveTypes.service';
 import { Button } from '../ui/Button';
 import { Dot } from '../ui/Dot';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 
 function RestoreButton({ type: { id, name } }) {
   const [changeType] = useChangeLeaveTypeMutation();
@@ -25,15 +25,15 @@ function RestoreButton({ type: { id, name } }) {
 export function ArchivedTypes({ types }) {
   if (types.length === 0) return null;
   return (
-    <Group title="Archived" note="These take no new requests. Their history stays.">
+    <Section title="Archived" note="These take no new requests. Their history stays.">
       {types.map(type => (
-        <Row
+        <ListItem
           key={type.id}
           left={<Dot color={type.color} />}
           title={type.name}
           actions={<RestoreButton type={type} />}
         />
       ))}
-    </Group>
+    </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
+import { TitledSheet } from '../ui/TitledSheet';
 import { STARTING_POINTS } from './startingPoints';
 import { TypeSheet } from './TypeSheet';
 
@@ -13,14 +13,14 @@ export function NewTypeSheets({ types, onClose }) {
   const taken = new Set(types.map(({ name }) => name.toLowerCase()));
   const points = STARTING_POINTS.filter(({ type }) => !taken.has(type.name.toLowerCase()));
   return (
-    <Sheet
+    <TitledSheet
       title="Add a leave type"
       subtitle="Pick a starting point. You can change everything."
       onClose={onClose}
     >
-      <Group>
+      <Section>
         {points.map(({ icon, summary, type }) => (
-          <Row
+          <ListItem
             key={type.name}
             icon={icon}
             title={type.name || 'Something else'}
@@ -28,7 +28,7 @@ export function NewTypeSheets({ types, onClose }) {
             onPress={() => setChosen(type)}
           />
         ))}
-      </Group>
-    </Sheet>
+      </Section>
+    </TitledSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useMe } from '../../hooks/useMe';
 import { LeaveYearField } from '../balances/LeaveYearField';
 import { NumberField } from '../form/NumberField';
 import { SegmentedField } from '../form/SegmentedField';
-import { SelectField } from '../form/SelectField';
+import { OptionField } from '../form/OptionField';
 import { SwitchField } from '../form/SwitchField';
 import { Columns } from '../ui/Columns';
 import { toValues } from './typeValues';
@@ -51,7 +51,7 @@ export function PolicyFields({ type, form: { values, setFieldValue } }) {
       {values.carriesOver && (
         <Columns always weights={[2, 3]}>
           <NumberField name="carryOverMaxDays" label="At most" unit="days" />
-          <SelectField
+          <OptionField
             name="carryOverMonths"
             label="Take them by"
             options={deadlinesFrom(startMonth)}

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { Dot } from '../ui/Dot';
-import { Group } from '../ui/Group';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { FeatherIcon } from '../ui/FeatherIcon';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
@@ -61,7 +61,7 @@ const columnsFor = startMonth => [
     width: 116,
     render: type => (type.private ? 'Only “Absent”' : 'The type'),
   },
-  { key: 'open', width: 34, render: () => <Icon name="chevron-right" tone="faint" /> },
+  { key: 'open', width: 34, render: () => <FeatherIcon name="chevron-right" tone="faint" /> },
 ];
 
 export function TypeList({ types, onOpen }) {
@@ -78,9 +78,9 @@ export function TypeList({ types, onOpen }) {
     );
   }
   return (
-    <Group>
+    <Section>
       {types.map(type => (
-        <Row
+        <ListItem
           key={type.id}
           left={<Dot color={type.color} />}
           title={type.name}
@@ -88,7 +88,7 @@ export function TypeList({ types, onOpen }) {
           onPress={() => onOpen(type)}
         />
       ))}
-    </Group>
+    </Section>
   );
 }
 

@@ -12,7 +12,7 @@ import { FoldAway } from '../form/FoldAway';
 import { FormSheet } from '../form/FormSheet';
 import { SegmentedField } from '../form/SegmentedField';
 import { SwitchField } from '../form/SwitchField';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { Callout } from '../ui/Callout';
 import { showToast } from '../ui/toast';
@@ -74,7 +74,7 @@ export function TypeSheet({ type, onClose }) {
       <Callout tone="accent" icon="book-open">
         {restate(type, changed, startMonth)}
       </Callout>
-      <TextField name="name" label="Name" />
+      <InputField name="name" label="Name" />
       {!type.used && (
         <SegmentedField
           name="counting"

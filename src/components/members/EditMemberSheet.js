@@ -2,7 +2,7 @@ import { memberSchema } from '@awaybook/rules/schemas/members';
 import { useMe } from '../../hooks/useMe';
 import { useSaveMemberMutation } from '../../services/members.service';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { useCheckedChange } from '../organization/useCheckedChange';
 import { PLACEMENT_FIELDS, PlacementFields } from './PlacementFields';
@@ -46,8 +46,8 @@ export function EditMemberSheet({ member, onClose }) {
       submitLabel="Save"
       onClose={onClose}
     >
-      <TextField name="name" label="Name" kind="name" autoComplete="off" />
-      <TextField
+      <InputField name="name" label="Name" kind="name" autoComplete="off" />
+      <InputField
         name="email"
         label="E-mail"
         kind="email"

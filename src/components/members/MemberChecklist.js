@@ -2,7 +2,7 @@ import { distinct } from '@awaybook/rules/lists';
 import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery } from '../../services/members.service';
 import { Checkbox } from '../ui/Checkbox';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 import { Hairline } from '../ui/Hairline';
 import { QueryState } from '../ui/QueryState';
 import { ShowMore } from '../ui/ShowMore';
@@ -23,7 +23,7 @@ export function MemberChecklist({ filter, value, onChange, isSettled, noteOf }) 
     <QueryState keepPrevious query={query}>
       {() => (
         <Stack gap="xs">
-          {members.length === 0 && <EmptyState icon="search" title="Nobody found" />}
+          {members.length === 0 && <BlankSlate icon="search" title="Nobody found" />}
           {openIds.length > 1 && (
             <>
               <Checkbox

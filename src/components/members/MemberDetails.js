@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { useGetMemberQuery } from '../../services/members.service';
 import { Facts } from '../ui/Facts';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
 import { Stack } from '../ui/Stack';
 import { approverOf } from './approverOf';
@@ -35,12 +35,12 @@ export function MemberDetails({ memberId }) {
     <QueryState query={useGetMemberQuery(memberId)}>
       {member => (
         <Stack gap="sm">
-          <Group
+          <Section
             title="Details"
             action={me.isAdmin && { label: 'Edit details', onPress: () => setEditing(true) }}
           >
             <Facts items={factsOf(member, me)} />
-          </Group>
+          </Section>
           {me.isAdmin && <MembershipActions member={member} />}
           {editing && <EditMemberSheet member={member} onClose={() => setEditing(false)} />}
         </Stack>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../hooks/useDebounced';
 import { TeamFilter } from '../teams/TeamFilter';
-import { SearchField } from '../ui/SearchField';
+import { SearchInput } from '../ui/SearchInput';
 import { Stack } from '../ui/Stack';
 
 /** A search box and a team filter. `children` is given their `{ search, teamId }`. */
@@ -15,7 +15,7 @@ export function MemberFinder({ children }) {
   return (
     <>
       <Stack row gap="sm">
-        <SearchField
+        <SearchInput
           value={typed}
           maxLength={LIMITS.nameLength}
           onChange={setTyped}

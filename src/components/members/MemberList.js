@@ -4,11 +4,11 @@ import { useLayout } from '../../hooks/useLayout';
 import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery } from '../../services/members.service';
 import { pagingOf } from '../../services/pagingOf';
-import { Avatar } from '../ui/Avatar';
-import { EmptyState } from '../ui/EmptyState';
+import { Monogram } from '../ui/Monogram';
+import { BlankSlate } from '../ui/BlankSlate';
 import { PagedList } from '../ui/PagedList';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { Scroller } from '../ui/Scroller';
 import { Stack } from '../ui/Stack';
 import { MemberStatus } from './MemberStatus';
@@ -35,20 +35,20 @@ export function MemberList({ filter }) {
   const open = member => navigation.navigate('Person', { memberId: member.id });
 
   const renderRow = member => (
-    <Row
-      left={<Avatar name={member.name} />}
+    <ListItem
+      left={<Monogram name={member.name} />}
       title={member.name}
       subtitle={[ROLE_NAMES[member.role], member.team].filter(Boolean).join(' · ')}
       onPress={() => open(member)}
     >
       <MemberStatus unusualOnly member={member} />
-    </Row>
+    </ListItem>
   );
 
   function renderMembers(data) {
     const members = itemsOf(data);
     if (members.length === 0) {
-      return <EmptyState {...(filter.search || filter.teamId ? NOBODY_FOUND : NOBODY_LEFT)} />;
+      return <BlankSlate {...(filter.search || filter.teamId ? NOBODY_FOUND : NOBODY_LEFT)} />;
     }
     return roomForTables ? (
       <Scroller>

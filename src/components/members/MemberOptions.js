@@ -4,7 +4,7 @@ import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery } from '../../services/members.service';
 import { OptionSheet } from '../ui/OptionSheet';
 import { QueryState } from '../ui/QueryState';
-import { Sheet } from '../ui/Sheet';
+import { TitledSheet } from '../ui/TitledSheet';
 
 // More than the sheet shows, so that it knows when to say that a search finds the rest.
 const FETCHED = 70;
@@ -23,9 +23,9 @@ export function MemberOptions({ role, scope, excludeIds = [], noneLabel, ...shee
 
   if (members.error && !members.data) {
     return (
-      <Sheet size="small" title={sheet.title} onClose={sheet.onClose}>
+      <TitledSheet size="small" title={sheet.title} onClose={sheet.onClose}>
         <QueryState query={members} />
-      </Sheet>
+      </TitledSheet>
     );
   }
 

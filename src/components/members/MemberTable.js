@@ -2,8 +2,8 @@ import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
-import { Avatar } from '../ui/Avatar';
-import { IconButton } from '../ui/IconButton';
+import { Monogram } from '../ui/Monogram';
+import { IconAction } from '../ui/IconAction';
 import { Stack } from '../ui/Stack';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
@@ -13,7 +13,7 @@ import { MemberStatus } from './MemberStatus';
 
 const nameCell = ({ name, email }) => (
   <Stack row gap="md">
-    <Avatar name={name} />
+    <Monogram name={name} />
     <View style={styles.words}>
       <Text variant="strong" lines={1}>
         {name}
@@ -42,7 +42,7 @@ const columnsFor = (me, onEdit) => [
     key: 'edit',
     width: 60,
     render: member => (
-      <IconButton
+      <IconAction
         icon="edit-2"
         size={18}
         label={`Edit ${member.name}`}

@@ -8,7 +8,7 @@ import { useSaveMemberMutation } from '../../services/members.service';
 import { FoldAway } from '../form/FoldAway';
 import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { Text } from '../ui/Text';
 import { FirstPatternSheets } from '../workPatterns/FirstPatternSheets';
@@ -60,8 +60,8 @@ export function NewMemberSheet({ invites, onAdded, onClose }) {
           time.
         </Text>
       )}
-      <TextField name="name" label="Name" kind="name" autoComplete="off" />
-      {invites && <TextField name="email" label="E-mail" kind="email" autoComplete="off" />}
+      <InputField name="name" label="Name" kind="name" autoComplete="off" />
+      {invites && <InputField name="email" label="E-mail" kind="email" autoComplete="off" />}
       {invites && <RoleField role={form.values.role} />}
       <SwitchField
         name="hasOwnDays"

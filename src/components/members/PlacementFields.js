@@ -1,7 +1,7 @@
 import { useGetHolidayCalendarsQuery } from '../../services/holidays.service';
 import { useGetTeamsQuery } from '../../services/teams.service';
 import { DateField } from '../form/DateField';
-import { SelectField } from '../form/SelectField';
+import { OptionField } from '../form/OptionField';
 import { MemberField } from './MemberField';
 
 const toOption = ({ id, name }) => ({ value: id, label: name });
@@ -17,7 +17,7 @@ export function PlacementFields({ memberId, teamId }) {
   return (
     <>
       {teams.length > 0 && (
-        <SelectField
+        <OptionField
           name="teamId"
           label="Team"
           options={[{ value: null, label: 'No team' }, ...teams.map(toOption)]}
@@ -31,7 +31,7 @@ export function PlacementFields({ memberId, teamId }) {
         noneLabel={hasLead ? `The team’s lead (${team.leadName})` : 'The admins'}
       />
       {calendars.length > 1 && (
-        <SelectField
+        <OptionField
           name="holidayCalendarId"
           label="Holidays"
           options={calendars.map(toOption)}

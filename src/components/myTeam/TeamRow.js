@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar } from '../ui/Avatar';
-import { Row } from '../ui/Row';
+import { Monogram } from '../ui/Monogram';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
-import { Tag } from '../ui/Tag';
+import { Lozenge } from '../ui/Lozenge';
 import { Presence } from './Presence';
 
 /** One of my people, on a phone. */
 export function TeamRow({ person }) {
   const navigation = useNavigation();
   return (
-    <Row
-      left={<Avatar name={person.name} />}
+    <ListItem
+      left={<Monogram name={person.name} />}
       title={person.name}
       onPress={() => navigation.navigate('Person', { memberId: person.id })}
     >
       <Stack gap="xs">
         <Presence presence={person.today} />
-        {person.unsubmitted && <Tag tone="warning" icon="clock" label="Last week not submitted" />}
+        {person.unsubmitted && (
+          <Lozenge tone="warning" icon="clock" label="Last week not submitted" />
+        )}
       </Stack>
-    </Row>
+    </ListItem>
   );
 }

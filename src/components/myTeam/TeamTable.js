@@ -1,11 +1,11 @@
 import { formatHours } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../ui/Avatar';
+import { Monogram } from '../ui/Monogram';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';
 import { Table } from '../ui/Table';
-import { Tag } from '../ui/Tag';
+import { Lozenge } from '../ui/Lozenge';
 import { Text } from '../ui/Text';
 import { WeekStatus } from '../weeks/WeekStatus';
 import { Presence } from './Presence';
@@ -14,7 +14,7 @@ const hoursOf = ({ hours }) => (hours === null ? '–' : formatHours(hours));
 
 const renderName = ({ name }) => (
   <Stack row gap="md">
-    <Avatar name={name} size={32} />
+    <Monogram name={name} size={32} />
     <Text variant="strong" lines={2} style={styles.name}>
       {name}
     </Text>
@@ -23,7 +23,7 @@ const renderName = ({ name }) => (
 
 function renderStanding({ lastWeek: { status }, unsubmitted }) {
   if (status !== 'draft') return <WeekStatus status={status} />;
-  if (unsubmitted) return <Tag tone="warning" icon="clock" label="Not submitted" />;
+  if (unsubmitted) return <Lozenge tone="warning" icon="clock" label="Not submitted" />;
   return <Text variant="small">No entries</Text>;
 }
 

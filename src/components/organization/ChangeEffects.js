@@ -1,8 +1,8 @@
 import { formatCount, formatDays, formatNumber, formatRange } from '@awaybook/rules/format';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/useMe';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 
 const MOST_LISTED = 30;
@@ -12,12 +12,12 @@ function Requests({ title, requests, figureOf }) {
   if (requests.length === 0) return null;
   const unlisted = requests.length - MOST_LISTED;
   return (
-    <Group
+    <Section
       title={`${formatCount(requests.length, 'request')} ${title}`}
       note={unlisted > 0 && `And ${unlisted} more.`}
     >
       {requests.slice(0, MOST_LISTED).map(request => (
-        <Row
+        <ListItem
           key={request.id}
           title={request.memberName}
           subtitle={[request.leaveTypeName, formatRange(request.startDate, request.endDate, today)]
@@ -26,7 +26,7 @@ function Requests({ title, requests, figureOf }) {
           value={figureOf(request)}
         />
       ))}
-    </Group>
+    </Section>
   );
 }
 

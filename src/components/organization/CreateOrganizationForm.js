@@ -3,7 +3,7 @@ import { useCreateOrganizationMutation } from '../../services/organization.servi
 import { Form } from '../form/Form';
 import { FormError } from '../form/FormError';
 import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { TimeZoneField } from './TimeZoneField';
 import { WorkWeekFields } from './WorkWeekFields';
@@ -17,7 +17,7 @@ export function CreateOrganizationForm({ zones }) {
   });
   return (
     <Form form={form}>
-      <TextField
+      <InputField
         name="name"
         label="Organization name"
         autoComplete="organization"

@@ -1,6 +1,6 @@
 import { useGetTimeZonesQuery } from '../../services/organization.service';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { QueryState } from '../ui/QueryState';
 import { TimeZoneField } from './TimeZoneField';
 import { useOrganizationForm } from './useOrganizationForm';
@@ -12,7 +12,7 @@ export function GeneralSheet({ organization: { name, timeZone }, onClose }) {
   const form = useOrganizationForm({ initialValues: { name, timeZone }, done: 'Saved', onClose });
   return (
     <FormSheet title="Name and time zone" form={form} submitLabel="Save" onClose={onClose}>
-      <TextField name="name" label="Organization name" />
+      <InputField name="name" label="Organization name" />
       <QueryState query={timeZones}>
         {zones => <TimeZoneField zones={zones} hint={ZONE_HINT} />}
       </QueryState>

@@ -2,7 +2,7 @@ import { leaveYearOf, leaveYearRange } from '@awaybook/rules/balances/leaveYears
 import { formatAs, monthName } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
 import { FormSheet } from '../form/FormSheet';
-import { SelectField } from '../form/SelectField';
+import { OptionField } from '../form/OptionField';
 import { Text } from '../ui/Text';
 import { useOrganizationForm } from './useOrganizationForm';
 
@@ -28,7 +28,7 @@ export function LeaveYearSheet({ organization: { leaveYearStartMonth }, onClose 
         Everyone gets a new allowance when a leave year starts. Once leave has been booked, the
         month is fixed.
       </Text>
-      <SelectField
+      <OptionField
         name="leaveYearStartMonth"
         label="Starts in"
         options={MONTHS}

@@ -1,4 +1,4 @@
-import { SelectField } from '../form/SelectField';
+import { OptionField } from '../form/OptionField';
 
 /** "New York" for America/New_York. */
 export const cityOf = timeZone => timeZone.split('/').at(-1).replace(/_/g, ' ');
@@ -13,7 +13,7 @@ export function TimeZoneField({ zones, hint }) {
     }))
     .sort((a, b) => isDevices(b) - isDevices(a) || (a.label < b.label ? -1 : 1));
   return (
-    <SelectField
+    <OptionField
       name="timeZone"
       label="Time zone"
       placeholder="Choose a nearby city"

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -40,7 +40,7 @@ function Bar({ share, color }) {
 export function BarChart({ title, note, bars }) {
   const longest = Math.max(...bars.map(bar => bar.value));
   return (
-    <Group padded title={title} note={note}>
+    <Section padded title={title} note={note}>
       {bars.map(({ key, label, value, text, color }) => (
         <Stack key={key} gap="xs" accessible role="img" aria-label={`${label}: ${text}`}>
           <Stack row gap="md">
@@ -52,7 +52,7 @@ export function BarChart({ title, note, bars }) {
           <Bar share={value && value / longest} color={color} />
         </Stack>
       ))}
-    </Group>
+    </Section>
   );
 }
 

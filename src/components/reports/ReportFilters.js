@@ -2,7 +2,7 @@ import { firstOfMonth, lastOfMonth } from '@awaybook/rules/dates';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
-import { Field } from '../form/Field';
+import { FieldFrame } from '../form/FieldFrame';
 import { TeamFilter } from '../teams/TeamFilter';
 import { DateInput } from '../ui/DateInput';
 import { Select } from '../ui/Select';
@@ -32,7 +32,7 @@ export function ReportFilters({ filters: { from, to, teamId }, rangeError, onCha
         <TeamFilter value={teamId} onChange={id => onChange({ teamId: id })} />
       </Stack>
       <View style={wide && styles.dates}>
-        <Field error={rangeError}>
+        <FieldFrame error={rangeError}>
           <Stack row gap="sm">
             <DateInput
               label="From"
@@ -50,7 +50,7 @@ export function ReportFilters({ filters: { from, to, teamId }, rangeError, onCha
               style={styles.filling}
             />
           </Stack>
-        </Field>
+        </FieldFrame>
       </View>
     </Stack>
   );

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { Table } from '../ui/Table';
@@ -68,9 +68,9 @@ function PeopleList({ rows, measures, onOpen }) {
       .map(measure => `${measure.title}: ${formatMeasure(measure, row)}`)
       .join('\n');
   return (
-    <Group>
+    <Section>
       {rows.map(row => (
-        <Row
+        <ListItem
           key={row.memberId}
           title={row.name}
           subtitle={summaryOf(row)}
@@ -78,7 +78,7 @@ function PeopleList({ rows, measures, onOpen }) {
           onPress={() => onOpen(row)}
         />
       ))}
-    </Group>
+    </Section>
   );
 }
 
@@ -99,14 +99,14 @@ export function ReportPeople({ report: { leaveTypes, rows } }) {
           onNext={end < rows.length ? () => setStart(end) : undefined}
         />
       ) : (
-        <Group title="By person" />
+        <Section title="By person" />
       )}
       <People
         rows={rows.slice(start, end)}
         measures={measures}
         onOpen={({ memberId }) => navigation.navigate('Person', { memberId })}
       />
-      <Group note="Export CSV has these totals for each person. Payroll CSV lists every entry, with its times." />
+      <Section note="Export CSV has these totals for each person. Payroll CSV lists every entry, with its times." />
     </Stack>
   );
 }

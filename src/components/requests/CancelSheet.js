@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { useCancelRequestMutation } from '../../services/requests.service';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
@@ -40,7 +40,7 @@ export function CancelSheet({ request: latest, onClose }) {
         {words.subtitle}
         {request.replacedBy && ' The new dates that are waiting will be cancelled with it.'}
       </Text>
-      <TextField name="comment" label="Comment (optional)" multiline />
+      <InputField name="comment" label="Comment (optional)" multiline />
     </FormSheet>
   );
 }

@@ -4,9 +4,9 @@ import { useDispatch } from 'react-redux';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { discardDraft, keepDraft } from '../../store/drafts';
-import { Group } from '../ui/Group';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { IconAction } from '../ui/IconAction';
+import { ListItem } from '../ui/ListItem';
 import { showToast } from '../ui/toast';
 import { KindBadge } from './KindBadge';
 import { useOtherName } from './useOtherName';
@@ -29,7 +29,7 @@ function DraftRow({ draft }) {
   }
 
   return (
-    <Row
+    <ListItem
       left={<KindBadge kind="draft" />}
       title={title}
       subtitle={[values.replacesId ? 'New dates' : type?.name, name && `for ${name}`, 'Not sent']
@@ -37,17 +37,17 @@ function DraftRow({ draft }) {
         .join(' · ')}
       chevron={false}
       onPress={() => navigation.navigate(screen, { draftId: draft.id })}
-      actions={<IconButton icon="trash-2" label={`Delete draft: ${title}`} onPress={discard} />}
+      actions={<IconAction icon="trash-2" label={`Delete draft: ${title}`} onPress={discard} />}
     />
   );
 }
 
 export function Drafts({ drafts }) {
   return (
-    <Group title="Drafts">
+    <Section title="Drafts">
       {drafts.map(draft => (
         <DraftRow key={draft.id} draft={draft} />
       ))}
-    </Group>
+    </Section>
   );
 }

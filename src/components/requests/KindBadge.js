@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 
 const ICONS = { leave: 'sun', sick: 'thermometer', wfh: 'home', draft: 'edit-3' };
 
@@ -13,7 +13,7 @@ export function KindBadge({ kind, color, size = 18 }) {
   const ink = dark ? colors.ink : color;
   return (
     <View style={[styles.badge, { padding: size / 2 }, tint]}>
-      <Icon name={ICONS[kind]} size={size} color={color ? ink : colors.inkSoft} />
+      <FeatherIcon name={ICONS[kind]} size={size} color={color ? ink : colors.inkSoft} />
     </View>
   );
 }

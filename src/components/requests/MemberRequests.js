@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { itemsOf } from '../../services/api';
 import { useGetRequestsInfiniteQuery } from '../../services/requests.service';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { RequestRow } from './RequestRow';
 
 const PAGE_SIZE = 5;
@@ -15,8 +15,8 @@ export function MemberRequests({ memberId }) {
   return (
     <QueryState query={query}>
       {data => (
-        <Group title="Requests">
-          {itemsOf(data).length === 0 && <Row icon="sun" title="No leave or sickness yet" />}
+        <Section title="Requests">
+          {itemsOf(data).length === 0 && <ListItem icon="sun" title="No leave or sickness yet" />}
           {itemsOf(data).map(request => (
             <RequestRow
               key={request.id}
@@ -25,14 +25,14 @@ export function MemberRequests({ memberId }) {
             />
           ))}
           {query.hasNextPage && (
-            <Row
+            <ListItem
               icon="chevron-down"
               title="Show earlier requests"
               chevron={false}
               onPress={query.fetchNextPage}
             />
           )}
-        </Group>
+        </Section>
       )}
     </QueryState>
   );

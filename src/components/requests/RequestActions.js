@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useOffline } from '../../hooks/useOffline';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { useRequestActions } from './useRequestActions';
 
 export function RequestActions({ request, onDeleted }) {
@@ -11,10 +11,10 @@ export function RequestActions({ request, onDeleted }) {
   return (
     <>
       {actions.length > 0 && (
-        <Group note={offline && 'Changing this needs a connection.'}>
+        <Section note={offline && 'Changing this needs a connection.'}>
           {!offline &&
             actions.map(({ name, icon, title, subtitle, danger, onPress, Sheet }) => (
-              <Row
+              <ListItem
                 key={name}
                 icon={icon}
                 title={title}
@@ -23,7 +23,7 @@ export function RequestActions({ request, onDeleted }) {
                 onPress={onPress ?? (() => setOpened({ Sheet }))}
               />
             ))}
-        </Group>
+        </Section>
       )}
       {opened && <opened.Sheet request={request} onClose={() => setOpened(null)} />}
     </>

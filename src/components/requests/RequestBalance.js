@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
 import { useGetBalancesQuery } from '../../services/balances.service';
 import { BalanceRow, isTimeBank } from '../balances/BalanceRow';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 
 /** The balance that a request draws on, in the leave year in which it starts. */
 export function RequestBalance({ request: { leaveTypeId, startDate, ...request } }) {
@@ -23,8 +23,8 @@ export function RequestBalance({ request: { leaveTypeId, startDate, ...request }
         { leaveTypeId, memberId, year: String(year) },
       ];
   return (
-    <Group title={title}>
+    <Section title={title}>
       <BalanceRow balance={balance} onPress={() => navigation.navigate(...destination)} />
-    </Group>
+    </Section>
   );
 }

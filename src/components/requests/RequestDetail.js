@@ -3,7 +3,7 @@ import { useMe } from '../../hooks/useMe';
 import { HistoryList } from '../history/HistoryList';
 import { Callout } from '../ui/Callout';
 import { Columns } from '../ui/Columns';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 import { QueryState } from '../ui/QueryState';
 import { Stack } from '../ui/Stack';
 import { newsOf } from './newsOf';
@@ -35,7 +35,7 @@ function News({ request }) {
  */
 export function RequestDetail({ query, roomy, onDeleted }) {
   if (NO_LONGER_THERE.includes(query.error?.status)) {
-    return <EmptyState icon="slash" title="Nothing to show here" message={query.error.message} />;
+    return <BlankSlate icon="slash" title="Nothing to show here" message={query.error.message} />;
   }
   const Layout = roomy ? Columns : Stack;
   return (

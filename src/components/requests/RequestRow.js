@@ -4,7 +4,7 @@ import { isGrowing } from '@awaybook/rules/requests/states';
 import { describeDates } from '@awaybook/rules/requests/wording';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { KindBadge } from './KindBadge';
@@ -22,7 +22,7 @@ export function RequestRow({ request, ...props }) {
     describeDays(request),
   ];
   return (
-    <Row
+    <ListItem
       {...props}
       left={<KindBadge kind={kind} color={isLive(request) && color} />}
       title={describeDates(request, today)}
@@ -38,7 +38,7 @@ export function RequestRow({ request, ...props }) {
           “{reviewComment}”
         </Text>
       )}
-    </Row>
+    </ListItem>
   );
 }
 

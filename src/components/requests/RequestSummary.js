@@ -6,7 +6,7 @@ import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
 import { NO_END_LABEL } from '../sickness/noEnd';
 import { Facts } from '../ui/Facts';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { KindBadge } from './KindBadge';
@@ -31,7 +31,7 @@ export function RequestSummary({ request }) {
   const me = useMe();
   const facts = factsOf(request, me);
   return (
-    <Group>
+    <Section>
       <Stack row style={styles.head}>
         <KindBadge size={24} kind={request.kind} color={isLive(request) && request.color} />
         <Stack gap="xs" style={styles.words}>
@@ -43,7 +43,7 @@ export function RequestSummary({ request }) {
         </Stack>
       </Stack>
       {facts.length > 0 && <Facts items={facts} />}
-    </Group>
+    </Section>
   );
 }
 

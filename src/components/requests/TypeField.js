@@ -5,8 +5,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { useGetBalancesQuery } from '../../services/balances.service';
 import { makeStyles } from '../../theme/makeStyles';
 import { ChipsField } from '../form/ChipsField';
-import { Field } from '../form/Field';
-import { SelectField } from '../form/SelectField';
+import { FieldFrame } from '../form/FieldFrame';
+import { OptionField } from '../form/OptionField';
 import { useFormField } from '../form/useFormField';
 import { Chips } from '../ui/Chips';
 
@@ -18,7 +18,7 @@ function TypeList({ options, memberId }) {
     const balance = balances?.find(({ leaveTypeId }) => leaveTypeId === option.value);
     return { ...option, note: balance && `${formatAmount(balance.remaining, balance.unit)} left` };
   };
-  return <SelectField name="leaveTypeId" label="Type" options={options.map(withBalance)} />;
+  return <OptionField name="leaveTypeId" label="Type" options={options.map(withBalance)} />;
 }
 
 /** One line, to leave room for the month. The type that the form opened with is in view. */
@@ -28,7 +28,7 @@ function TypeStrip({ options }) {
   const inOrder = [...options].sort((a, b) => (b.value === first) - (a.value === first));
   const styles = useStyles();
   return (
-    <Field error={field.error}>
+    <FieldFrame error={field.error}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -38,7 +38,7 @@ function TypeStrip({ options }) {
       >
         <Chips label="Type" options={inOrder} value={field.value} onChange={field.setValue} />
       </ScrollView>
-    </Field>
+    </FieldFrame>
   );
 }
 

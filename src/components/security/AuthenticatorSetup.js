@@ -5,9 +5,9 @@ import { useConfirmTwoFactorMutation } from '../../services/twoFactor.service';
 import { Form } from '../form/Form';
 import { FormError } from '../form/FormError';
 import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { SetupKey } from './SetupKey';
@@ -23,20 +23,20 @@ export function AuthenticatorSetup({ setup, onConfirmed, onCancel }) {
 
   return (
     <Page title="Turn on two-factor" width="narrow" back={onCancel}>
-      <Group padded title="1. Add Awaybook to an authenticator app">
+      <Section padded title="1. Add Awaybook to an authenticator app">
         <Text tone="soft">
           Use a free app such as Google Authenticator or Microsoft Authenticator. Scan this code
           with it, or give it the setup key.
         </Text>
         <SetupKey setupKey={setup.setupKey} qrPayload={setup.qrPayload} />
-      </Group>
-      <Group padded title="2. Enter the code that the app shows">
+      </Section>
+      <Section padded title="2. Enter the code that the app shows">
         <Form form={form} style={wide && styles.short}>
-          <TextField name="code" label="6-digit code" kind="code" inputMode="numeric" />
+          <InputField name="code" label="6-digit code" kind="code" inputMode="numeric" />
           <FormError />
           <SubmitButton title="Confirm" />
         </Form>
-      </Group>
+      </Section>
     </Page>
   );
 }

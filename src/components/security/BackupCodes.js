@@ -3,7 +3,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { CodeText } from './CodeText';
@@ -22,7 +22,7 @@ export function BackupCodes({ codes, onDone }) {
       <Callout tone="warning" title="These are shown only now">
         Write them down or copy them, and keep them away from your phone.
       </Callout>
-      <Group padded>
+      <Section padded>
         <Text tone="soft">If you lose your phone, each code signs you in once.</Text>
         <View role="list" aria-label="Backup codes" style={styles.codes}>
           {codes.map(code => (
@@ -37,7 +37,7 @@ export function BackupCodes({ codes, onDone }) {
           done="Backup codes copied"
           style={wide && styles.copy}
         />
-      </Group>
+      </Section>
     </Page>
   );
 }

@@ -6,8 +6,8 @@ import {
 } from '../../services/twoFactor.service';
 import { ConfirmPasswordSheet } from '../account/ConfirmPasswordSheet';
 import { Callout } from '../ui/Callout';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Status } from '../ui/Status';
 
 const FEW_CODES = 2;
@@ -24,28 +24,28 @@ export function TwoFactorOn({ usedCount, onNewCodes }) {
       {codesLeft <= FEW_CODES && (
         <Callout tone="warning">Your backup codes are running out. Make new ones now.</Callout>
       )}
-      <Group>
-        <Row
+      <Section>
+        <ListItem
           icon="shield"
           title="Two-factor sign-in"
           subtitle="Your password, then a code"
           right={<Status tone="success" label="On" />}
         />
-        <Row
+        <ListItem
           icon="key"
           title="Make new backup codes"
           subtitle={`${codesLeft} of ${BACKUP_CODE_COUNT} left`}
           onPress={() => setAsking('renew')}
         />
-      </Group>
-      <Group>
-        <Row
+      </Section>
+      <Section>
+        <ListItem
           danger
           icon="shield-off"
           title="Turn off two-factor"
           onPress={() => setAsking('turnOff')}
         />
-      </Group>
+      </Section>
       {asking === 'renew' && (
         <ConfirmPasswordSheet
           title="Make new backup codes?"

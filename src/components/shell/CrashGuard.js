@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 import { makeStyles } from '../../theme/makeStyles';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 
 const FAULT = {
   icon: 'alert-triangle',
@@ -21,10 +21,10 @@ function Crashed({ notLoaded, onRetry, onLeave }) {
   const { reload = onRetry } = usePlatform();
   return (
     <View role="alert" style={useStyles().crashed}>
-      <EmptyState {...(notLoaded ? NOT_LOADED : FAULT)}>
+      <BlankSlate {...(notLoaded ? NOT_LOADED : FAULT)}>
         <Button title="Try again" onPress={reload} />
         {onLeave && <Button title="Go back" variant="quiet" onPress={onLeave} />}
-      </EmptyState>
+      </BlankSlate>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
-import { EmptyState } from '../ui/EmptyState';
+import { BlankSlate } from '../ui/BlankSlate';
 import { Page } from '../ui/Page';
 
 /** Stands in for a screen that this address can't lead to. */
@@ -11,7 +11,7 @@ export function DeadEnd({ heading, ...explanation }) {
     : { label: 'Go back', onPress: navigation.goBack };
   return (
     <Page title={heading} width="narrow">
-      <EmptyState {...explanation} action={wayOut} />
+      <BlankSlate {...explanation} action={wayOut} />
     </Page>
   );
 }

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMe } from '../../hooks/useMe';
 import { selectUnsentCount } from '../../store/queue/slice';
 import { makeStyles } from '../../theme/makeStyles';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
 
 function outlook(member, unsent) {
@@ -23,7 +23,7 @@ export function OfflineBanner() {
   useAnnouncement(Platform.OS === 'ios' && 'You’re offline.');
   return (
     <View style={[styles.banner, { paddingTop: useSafeAreaInsets().top }]}>
-      <Icon name="wifi-off" size={14} tone="warning" />
+      <FeatherIcon name="wifi-off" size={14} tone="warning" />
       <Text variant="small" tone="warning" style={styles.words}>
         <Text variant="label" tone="warning">
           You’re offline.

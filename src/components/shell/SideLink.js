@@ -2,7 +2,7 @@ import { CommonActions, useLinkProps } from '@react-navigation/native';
 import { routeNamed } from '../../navigation/routes';
 import { makeStyles } from '../../theme/makeStyles';
 import { CountBadge } from '../ui/CountBadge';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -22,7 +22,7 @@ export function SideLink({ place: { name, label, icon }, current, count }) {
       style={[styles.link, current && styles.current]}
       activeStyle={current ? styles.current : undefined}
     >
-      <Icon name={icon} tone={tone} />
+      <FeatherIcon name={icon} tone={tone} />
       <Text variant={current ? 'heading' : 'strong'} tone={tone} lines={1} style={styles.label}>
         {label}
       </Text>

@@ -8,8 +8,8 @@ import { destinationOf, sectionsFor, TABS } from '../../navigation/destinations'
 import { routeNamed } from '../../navigation/routes';
 import { makeStyles } from '../../theme/makeStyles';
 import { useSignOut } from '../session/useSignOut';
-import { Avatar } from '../ui/Avatar';
-import { IconButton } from '../ui/IconButton';
+import { Monogram } from '../ui/Monogram';
+import { IconAction } from '../ui/IconAction';
 import { Text } from '../ui/Text';
 import { SideLink } from './SideLink';
 import { useBadgeCounts } from './useBadgeCounts';
@@ -50,14 +50,14 @@ export function SideNavigation({ state }) {
         ))}
       </ScrollView>
       <View style={styles.person}>
-        <Avatar name={me.member.name} size={32} />
+        <Monogram name={me.member.name} size={32} />
         <View style={styles.name}>
           <Text variant="label" lines={1}>
             {me.member.name}
           </Text>
           <Text variant="caption">{ROLE_NAMES[me.member.role]}</Text>
         </View>
-        <IconButton icon="log-out" size={18} label="Sign out" onPress={signOut} />
+        <IconAction icon="log-out" size={18} label="Sign out" onPress={signOut} />
       </View>
     </SafeAreaView>
   );

@@ -5,7 +5,7 @@ import { useMe } from '../../hooks/useMe';
 import { DraftKeeper } from '../drafts/DraftKeeper';
 import { CheckboxField } from '../form/CheckboxField';
 import { DateField } from '../form/DateField';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { FormNote } from '../requests/FormNote';
 import { TypeField } from '../requests/TypeField';
 import { useRequestForm } from '../requests/useRequestForm';
@@ -104,7 +104,7 @@ export function SickForm({ draft, defaults, types }) {
             : 'That time is given back and counts as sickness.'}
         </Callout>
       )}
-      <TextField
+      <InputField
         name="reason"
         label="Note (optional)"
         hint={!me.alone && 'For the approver and admins. Colleagues see only “Absent”.'}

@@ -8,7 +8,7 @@ import { makeStyles } from '../../theme/makeStyles';
 import { KindBadge } from '../requests/KindBadge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { RecoverySheet } from './RecoverySheet';
 import { StillSickSheet } from './StillSickSheet';
@@ -45,7 +45,7 @@ export function SicknessCard({ request }) {
   const [opened, setOpened] = useState(null);
   return (
     <Card>
-      <Row
+      <ListItem
         {...wordsFor(request, me)}
         left={<KindBadge kind="sick" color={request.color} />}
         onPress={() => navigation.navigate('Request', { id: request.id })}

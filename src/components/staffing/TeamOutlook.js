@@ -2,10 +2,10 @@ import { formatCount, formatRange } from '@awaybook/rules/format';
 import { shortageWarning } from '@awaybook/rules/staffing/wording';
 import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
-import { Avatar } from '../ui/Avatar';
+import { Monogram } from '../ui/Monogram';
 import { Callout } from '../ui/Callout';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { Status } from '../ui/Status';
 
 const SHOWN_AT_FIRST = 4;
@@ -15,8 +15,8 @@ function OverlapRow({ overlap }) {
   const { name, startDate, endDate, days, label, pending } = overlap;
   const dates = formatRange(startDate, endDate, today);
   return (
-    <Row
-      left={<Avatar name={name} size={32} />}
+    <ListItem
+      left={<Monogram name={name} size={32} />}
       title={name}
       subtitle={`${label} · ${dates}${days === 0.5 ? ', half day' : ''}`}
       right={pending && <Status label="Waiting" tone="warning" />}
@@ -41,20 +41,20 @@ export function TeamOutlook({ outlook, sayWhenClear }) {
         </Callout>
       )}
       {(shown.length > 0 || sayWhenClear) && (
-        <Group title="Who else is away on these days">
-          {shown.length === 0 && <Row icon="users" title="Nobody else" />}
+        <Section title="Who else is away on these days">
+          {shown.length === 0 && <ListItem icon="users" title="Nobody else" />}
           {shown.map((overlap, index) => (
             <OverlapRow key={index} overlap={overlap} />
           ))}
           {hidden > 0 && (
-            <Row
+            <ListItem
               icon="chevron-down"
               title={`Show ${formatCount(hidden, 'more absence')}`}
               chevron={false}
               onPress={() => setShowsAll(true)}
             />
           )}
-        </Group>
+        </Section>
       )}
     </>
   );

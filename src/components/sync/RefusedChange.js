@@ -7,7 +7,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { applyAgain, discardChange, turnIntoDraft } from '../../store/queue/actions';
 import { Button } from '../ui/Button';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { timesheetRoute } from '../weeks/timesheetRoute';
@@ -42,7 +42,7 @@ export function RefusedChange({ change }) {
   });
 
   return (
-    <Group
+    <Section
       padded
       title={formatDate(values.date, today) + (colleagueId ? ', for a colleague' : '')}
       action={{ label: 'Open the week', onPress: openWeek }}
@@ -63,6 +63,6 @@ export function RefusedChange({ change }) {
         )}
         <Button small title="Apply again" busy={applying} onPress={apply} />
       </Stack>
-    </Group>
+    </Section>
   );
 }

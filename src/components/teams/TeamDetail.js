@@ -6,7 +6,7 @@ import { useDeleteTeamMutation } from '../../services/teams.service';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Facts } from '../ui/Facts';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { TeamMembers } from './TeamMembers';
 import { TeamSheet } from './TeamSheet';
@@ -34,7 +34,7 @@ export function TeamDetail({ team, onDeleted }) {
         </Callout>
       )}
       <Stack gap="sm">
-        <Group>
+        <Section>
           <Facts
             items={[
               { label: 'Lead', value: team.leadName ?? 'No lead' },
@@ -46,7 +46,7 @@ export function TeamDetail({ team, onDeleted }) {
               },
             ]}
           />
-        </Group>
+        </Section>
         <Stack row wrap gap="sm">
           <Button
             small

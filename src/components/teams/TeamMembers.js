@@ -7,11 +7,11 @@ import { useGetMembersInfiniteQuery, useSaveMemberMutation } from '../../service
 import { approverOf } from '../members/approverOf';
 import { MoveMembersSheet } from '../members/MoveMembersSheet';
 import { ShowMore } from '../ui/ShowMore';
-import { Avatar } from '../ui/Avatar';
-import { Group } from '../ui/Group';
-import { IconButton } from '../ui/IconButton';
+import { Monogram } from '../ui/Monogram';
+import { Section } from '../ui/Section';
+import { IconAction } from '../ui/IconAction';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { OtherApprovers } from './OtherApprovers';
 
 export function TeamMembers({ team }) {
@@ -36,20 +36,24 @@ export function TeamMembers({ team }) {
       {() => (
         <>
           <OtherApprovers team={team} members={members} />
-          <Group title="Members" action={{ label: 'Add people', onPress: () => setAdding(true) }}>
+          <Section title="Members" action={{ label: 'Add people', onPress: () => setAdding(true) }}>
             {members.length === 0 && (
-              <Row icon="user-plus" title="Add its first members" onPress={() => setAdding(true)} />
+              <ListItem
+                icon="user-plus"
+                title="Add its first members"
+                onPress={() => setAdding(true)}
+              />
             )}
             {members.map(member => (
-              <Row
+              <ListItem
                 key={member.id}
-                left={<Avatar name={member.name} />}
+                left={<Monogram name={member.name} />}
                 title={member.name}
                 subtitle={noteOn(member)}
                 chevron={false}
                 onPress={() => navigation.navigate('Person', { memberId: member.id })}
                 actions={
-                  <IconButton
+                  <IconAction
                     icon="x"
                     label={`Take ${member.name} out of the team`}
                     onPress={() => takeOut(member.id)}
@@ -57,7 +61,7 @@ export function TeamMembers({ team }) {
                 }
               />
             ))}
-          </Group>
+          </Section>
           <ShowMore query={query} />
           {adding && (
             <MoveMembersSheet

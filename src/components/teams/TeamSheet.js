@@ -3,7 +3,7 @@ import { useGetMemberQuery, useSaveMemberMutation } from '../../services/members
 import { useSaveTeamMutation } from '../../services/teams.service';
 import { FormSheet } from '../form/FormSheet';
 import { NumberField } from '../form/NumberField';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { MemberField } from '../members/MemberField';
 import { showToast } from '../ui/toast';
@@ -34,7 +34,7 @@ export function TeamSheet({ team, onSaved, onClose }) {
       submitLabel="Save"
       onClose={onClose}
     >
-      <TextField name="name" label="Name" />
+      <InputField name="name" label="Name" />
       <MemberField
         name="leadId"
         label="Lead"

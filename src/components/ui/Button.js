@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -44,7 +44,7 @@ export function Button({
       ]}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} size={16} /> : null}
-      {icon && !busy ? <Icon name={icon} size={16} color={ink} /> : null}
+      {icon && !busy ? <FeatherIcon name={icon} size={16} color={ink} /> : null}
       <Text variant={small ? 'label' : 'heading'} style={[styles.title, { color: ink }]}>
         {title}
       </Text>

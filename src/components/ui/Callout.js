@@ -2,7 +2,7 @@ import { Children, isValidElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Link } from './Link';
 import { Text } from './Text';
 
@@ -25,7 +25,7 @@ export function Callout({ tone = 'info', icon = TONE_ICONS[tone], title, action,
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.callout, { backgroundColor: fill, borderColor: `${dot}40` }]}
     >
-      <Icon name={icon} tone={tone} style={styles.icon} />
+      <FeatherIcon name={icon} tone={tone} style={styles.icon} />
       <View style={styles.body}>
         <View style={styles.words}>
           {title ? (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,7 +24,7 @@ export function Checkbox({ label, note, checked, onChange, hideLabel, disabled, 
       ]}
     >
       <View style={[styles.box, checked && styles.ticked]}>
-        {checked ? <Icon name="check" size={15} color={colors.onAccent} /> : null}
+        {checked ? <FeatherIcon name="check" size={15} color={colors.onAccent} /> : null}
       </View>
       {!hideLabel && (
         <View style={styles.words}>

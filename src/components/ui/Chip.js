@@ -1,7 +1,7 @@
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
 import { Dot } from './Dot';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,11 +15,11 @@ export function Chip({ label, selected, color, icon, trailingIcon, ...props }) {
       activeStyle={selected ? styles.selected : undefined}
     >
       {color ? <Dot color={color} /> : null}
-      {icon ? <Icon name={icon} size={15} tone={tone} /> : null}
+      {icon ? <FeatherIcon name={icon} size={15} tone={tone} /> : null}
       <Text variant={selected ? 'heading' : 'strong'} tone={tone} lines={1} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon ? <Icon name={trailingIcon} size={16} tone={tone} /> : null}
+      {trailingIcon ? <FeatherIcon name={trailingIcon} size={16} tone={tone} /> : null}
     </Touchable>
   );
 }

@@ -12,7 +12,7 @@ import { useDiscardQuestion } from '../form/useDiscardQuestion';
 import { ButtonBar } from './ButtonBar';
 import { ModalOverlays } from './Overlays';
 import { Scroller } from './Scroller';
-import { Sheet } from './Sheet';
+import { TitledSheet } from './TitledSheet';
 import { SheetHeader } from './SheetHeader';
 
 function FullScreen({ visible, title, subtitle, onClose, notice, footer, children }) {
@@ -46,7 +46,7 @@ export function FormPage({
   children,
   ...props
 }) {
-  const Frame = useLayout().wide ? Sheet : FullScreen;
+  const Frame = useLayout().wide ? TitledSheet : FullScreen;
   const navigation = useNavigation();
   const focused = useIsFocused();
   const goBack = useGoBack();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 
 /** An icon on a tinted disc, which stands where a row about a person has their avatar. */
 export function IconDisc({ icon, tone = 'neutral', size = 36 }) {
@@ -9,7 +9,7 @@ export function IconDisc({ icon, tone = 'neutral', size = 36 }) {
   const { fill } = useTheme().tones[tone];
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: fill }]}>
-      <Icon name={icon} size={size / 2} tone={tone} />
+      <FeatherIcon name={icon} size={size / 2} tone={tone} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { useBoxStyles } from './useBoxStyles';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -32,7 +32,7 @@ export function Input({
         style,
       ]}
     >
-      {icon ? <Icon name={icon} tone="faint" style={styles.icon} /> : null}
+      {icon ? <FeatherIcon name={icon} tone="faint" style={styles.icon} /> : null}
       <TextInput
         aria-label={label}
         aria-invalid={invalid}

@@ -4,9 +4,9 @@ import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { ButtonBar } from './ButtonBar';
 import { Card } from './Card';
-import { EmptyState } from './EmptyState';
+import { BlankSlate } from './BlankSlate';
 import { Scroller } from './Scroller';
-import { Sheet } from './Sheet';
+import { TitledSheet } from './TitledSheet';
 import { SheetHeader } from './SheetHeader';
 
 /** A list with its chosen item: beside it on a desktop, in a sheet over it on a phone. */
@@ -26,14 +26,14 @@ export function ListDetail({
     <View style={styles.panes}>
       <View style={styles.list}>{list}</View>
       {!wide && (
-        <Sheet
+        <TitledSheet
           visible={Boolean(detail) && focused}
           title={detailTitle}
           footer={detailFooter}
           onClose={onCloseDetail}
         >
           {detail}
-        </Sheet>
+        </TitledSheet>
       )}
       {wide && detail ? (
         <Card role="region" aria-label={detailTitle} style={styles.detail}>
@@ -47,7 +47,7 @@ export function ListDetail({
       {wide && !detail && (
         <Card style={[styles.detail, styles.vacant]}>
           {typeof placeholder === 'string' ? (
-            <EmptyState icon="sidebar" title={placeholder} />
+            <BlankSlate icon="sidebar" title={placeholder} />
           ) : (
             placeholder
           )}

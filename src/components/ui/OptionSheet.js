@@ -4,12 +4,12 @@ import { useLayout } from '../../hooks/useLayout';
 import { usePlatform } from '../../platform/PlatformContext';
 import { makeStyles } from '../../theme/makeStyles';
 import { Dot } from './Dot';
-import { EmptyState } from './EmptyState';
-import { Icon } from './Icon';
-import { Row } from './Row';
+import { BlankSlate } from './BlankSlate';
+import { FeatherIcon } from './FeatherIcon';
+import { ListItem } from './ListItem';
 import { Scroller } from './Scroller';
-import { SearchField } from './SearchField';
-import { Sheet } from './Sheet';
+import { SearchInput } from './SearchInput';
+import { TitledSheet } from './TitledSheet';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
@@ -56,7 +56,7 @@ function Options({ title, options, value, onChange, onClose, onSearch, loading, 
   const list = (
     <View role="radiogroup" aria-label={title} style={styles.list}>
       {firstOf(found, value).map(option => (
-        <Row
+        <ListItem
           key={String(option.value)}
           role="radio"
           aria-checked={option.value === value}
@@ -64,7 +64,7 @@ function Options({ title, options, value, onChange, onClose, onSearch, loading, 
           title={option.label}
           subtitle={option.note}
           left={option.color && <Dot color={option.color} />}
-          right={option.value === value && <Icon name="check" tone="accent" />}
+          right={option.value === value && <FeatherIcon name="check" tone="accent" />}
           chevron={false}
           onPress={() => choose(option)}
         />
@@ -73,7 +73,7 @@ function Options({ title, options, value, onChange, onClose, onSearch, loading, 
         (loading ? (
           <Spinner />
         ) : (
-          <EmptyState
+          <BlankSlate
             icon="search"
             title="Nothing found"
             message={search && 'Try fewer letters.'}
@@ -95,10 +95,10 @@ function Options({ title, options, value, onChange, onClose, onSearch, loading, 
     );
   }
   return (
-    <Sheet flush size="small" title={title} scroll={!searchable} onClose={onClose}>
+    <TitledSheet flush size="small" title={title} scroll={!searchable} onClose={onClose}>
       {searchable && (
         <View style={styles.padded}>
-          <SearchField
+          <SearchInput
             value={search}
             onChange={type}
             onSubmitEditing={() => search && !onSearch && found[0] && choose(found[0])}
@@ -106,7 +106,7 @@ function Options({ title, options, value, onChange, onClose, onSearch, loading, 
         </View>
       )}
       {searchable ? <Scroller>{list}</Scroller> : list}
-    </Sheet>
+    </TitledSheet>
   );
 }
 

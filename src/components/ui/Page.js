@@ -8,7 +8,7 @@ import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
 import { BareGround } from './BareGround';
 import { ButtonBar } from './ButtonBar';
-import { PageHeader } from './PageHeader';
+import { TitleBar } from './TitleBar';
 import { Scroller } from './Scroller';
 
 const WIDTHS = { narrow: 720, wide: 1120 };
@@ -50,10 +50,10 @@ export function Page({
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <View style={[column, wide ? styles.wideHeader : styles.header]}>
-        <PageHeader title={title} subtitle={subtitle} back={back} style={measure}>
+        <TitleBar title={title} subtitle={subtitle} back={back} style={measure}>
           {actions}
           {wide && footer}
-        </PageHeader>
+        </TitleBar>
       </View>
       {scroll ? (
         <Scroller

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Dot } from './Dot';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { FeatherIcon } from './FeatherIcon';
+import { IconAction } from './IconAction';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useBoxStyles } from './useBoxStyles';
@@ -31,9 +31,9 @@ export function PickerButton({
         <Text tone={text ? undefined : 'faint'} lines={2} style={styles.text}>
           {text || placeholder}
         </Text>
-        {!clearable && icon ? <Icon name={icon} tone="faint" /> : null}
+        {!clearable && icon ? <FeatherIcon name={icon} tone="faint" /> : null}
       </Touchable>
-      {clearable && <IconButton icon="x" size={18} label={`Clear ${label}`} onPress={onClear} />}
+      {clearable && <IconAction icon="x" size={18} label={`Clear ${label}`} onPress={onClear} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { messageOf } from '../../utils/messageOf';
 import { Callout } from './Callout';
-import { EmptyState } from './EmptyState';
+import { BlankSlate } from './BlankSlate';
 import { Spinner } from './Spinner';
 
 /**
@@ -31,7 +31,7 @@ export function QueryState({ query, offlineMessage, keepPrevious, children }) {
   if (offline) {
     const message = offlineMessage ?? 'It will load as soon as you are back online.';
     return (
-      <EmptyState
+      <BlankSlate
         icon="wifi-off"
         title="This needs a connection"
         message={message}
@@ -40,7 +40,7 @@ export function QueryState({ query, offlineMessage, keepPrevious, children }) {
     );
   }
   return (
-    <EmptyState
+    <BlankSlate
       icon="alert-circle"
       title="This could not be loaded"
       message={messageOf(error)}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
-import { IconButton } from './IconButton';
+import { IconAction } from './IconAction';
 import { Text } from './Text';
 
 export function SheetHeader({ title, subtitle, level = 2, onClose }) {
@@ -16,7 +16,7 @@ export function SheetHeader({ title, subtitle, level = 2, onClose }) {
         </Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
       </View>
-      {onClose && <IconButton icon="x" label="Close" onPress={onClose} />}
+      {onClose && <IconAction icon="x" label="Close" onPress={onClose} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { Button } from './Button';
-import { IconButton } from './IconButton';
+import { IconAction } from './IconAction';
 import { Text } from './Text';
 
 /** Steps through weeks, months or years. The arrows stay put, so they can be tapped repeatedly. */
@@ -23,14 +23,14 @@ export function Stepper({
         {caption ? <Text variant="small">{caption}</Text> : null}
       </View>
       {onReset ? <Button small variant="quiet" title={resetLabel} onPress={onReset} /> : null}
-      <IconButton
+      <IconAction
         icon="chevron-left"
         label={`Previous ${unit}`}
         onPress={onPrevious}
         disabled={!onPrevious}
         style={styles.arrow}
       />
-      <IconButton
+      <IconAction
         icon="chevron-right"
         label={`Next ${unit}`}
         onPress={onNext}

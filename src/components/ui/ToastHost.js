@@ -7,7 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET, themes } from '../../theme/tokens';
 import { TONE_ICONS } from './Callout';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { hideToast, resumeToast } from './toast';
 import { Touchable } from './Touchable';
@@ -18,7 +18,7 @@ const { colors, tones } = themes.dark;
 // Clears a phone's tab bar and the main button pinned above it.
 const ABOVE_BARS = 140;
 
-function Notice({ message, tone, action }) {
+function ToastCard({ message, tone, action }) {
   const styles = useStyles();
   useAnnouncement(message);
 
@@ -30,7 +30,7 @@ function Notice({ message, tone, action }) {
   return (
     <View style={styles.toast}>
       <View style={styles.words}>
-        <Icon name={TONE_ICONS[tone]} color={tones[tone].ink} />
+        <FeatherIcon name={TONE_ICONS[tone]} color={tones[tone].ink} />
         <Text variant="strong" style={styles.message}>
           {message}
         </Text>
@@ -49,7 +49,7 @@ function Notice({ message, tone, action }) {
 function LiveRegion({ isVisible, props }) {
   return (
     <View role="status" style={useStyles().region}>
-      {isVisible && <Notice {...props} />}
+      {isVisible && <ToastCard {...props} />}
     </View>
   );
 }

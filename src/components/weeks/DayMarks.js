@@ -1,5 +1,5 @@
 import { Dot } from '../ui/Dot';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useLineStyles } from './useLineStyles';
@@ -21,7 +21,7 @@ export function DayMarks({ day }) {
   const styles = useLineStyles();
   return marksOf(day).map(({ label, color }) => (
     <Stack key={label} row gap="sm">
-      {color ? <Dot color={color} /> : <Icon name="flag" size={14} />}
+      {color ? <Dot color={color} /> : <FeatherIcon name="flag" size={14} />}
       <Text tone="soft" style={styles.shrinking}>
         {label}
       </Text>

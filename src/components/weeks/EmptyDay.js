@@ -1,6 +1,6 @@
 import { formatAs } from '@awaybook/rules/format';
 import { View } from 'react-native';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -14,7 +14,7 @@ function Words({ day, invites }) {
   if (!invites) return <Text tone="faint">Nothing logged</Text>;
   return (
     <Stack row gap={6}>
-      <Icon name="plus" size={16} tone="accent" />
+      <FeatherIcon name="plus" size={16} tone="accent" />
       <Text variant="strong" tone="accent">
         Add hours
       </Text>
@@ -31,7 +31,7 @@ export function EmptyDay({ day, onAdd }) {
         <Words day={day} invites={Boolean(onAdd)} />
       </View>
       {day.targetMinutes > 0 && <DayHours minutes={0} targetMinutes={day.targetMinutes} />}
-      {!day.targetMinutes && onAdd ? <Icon name="plus" size={16} tone="faint" /> : null}
+      {!day.targetMinutes && onAdd ? <FeatherIcon name="plus" size={16} tone="faint" /> : null}
     </>
   );
   if (!onAdd) return <View style={styles.line}>{content}</View>;

@@ -8,7 +8,7 @@ import {
 } from '@awaybook/rules/hours/words';
 import { View } from 'react-native';
 import { Stack } from '../ui/Stack';
-import { Tag } from '../ui/Tag';
+import { Lozenge } from '../ui/Lozenge';
 import { Text } from '../ui/Text';
 import { DayHours } from './DayHours';
 import { useLineStyles } from './useLineStyles';
@@ -55,7 +55,7 @@ export function EntryLine({ entry, targetMinutes, noteLines }) {
         {tags.length > 0 && (
           <Stack row wrap gap="xs" style={styles.tags}>
             {tags.map(tag => (
-              <Tag key={tag.label} {...tag} />
+              <Lozenge key={tag.label} {...tag} />
             ))}
           </Stack>
         )}

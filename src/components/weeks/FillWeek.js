@@ -7,9 +7,9 @@ import { useAction } from '../../hooks/useAction';
 import { deleteEntry, saveEntry } from '../../store/queue/actions';
 import { withChanges } from '../../store/queue/changes';
 import { selectChanges } from '../../store/queue/slice';
-import { Group } from '../ui/Group';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { FeatherIcon } from '../ui/FeatherIcon';
+import { ListItem } from '../ui/ListItem';
 import { showToast } from '../ui/toast';
 
 function describeFill(days, { whose, hasHabit }) {
@@ -41,9 +41,9 @@ export function FillWeek({ week, known, memberId }) {
   if (days.length === 0) return null;
 
   return (
-    <Group>
-      <Row
-        left={<Icon name="zap" size={20} tone="accent" />}
+    <Section>
+      <ListItem
+        left={<FeatherIcon name="zap" size={20} tone="accent" />}
         title={`Fill ${formatCount(days.length, 'empty day')}`}
         subtitle={describeFill(days, {
           whose: memberId ? 'their' : 'your',
@@ -52,6 +52,6 @@ export function FillWeek({ week, known, memberId }) {
         chevron={false}
         onPress={fill}
       />
-    </Group>
+    </Section>
   );
 }

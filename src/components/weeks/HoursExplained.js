@@ -4,8 +4,8 @@ import { formatMinutes } from '@awaybook/rules/hours/words';
 import { distinct } from '@awaybook/rules/lists';
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
 import { useBankChange } from './useBankChange';
 
 function BankRow({ week, change, memberId }) {
@@ -15,7 +15,7 @@ function BankRow({ week, change, memberId }) {
   const underWay = !isLocked(week.status) && change < 0 && today <= week.days[6].date;
   const when = week.status === 'approved' ? 'It has been counted' : 'It counts once approved';
   return (
-    <Row
+    <ListItem
       title={underWay ? 'Time bank' : `Time bank: ${formatChange(change, 'hours')}`}
       subtitle={`The whole week’s hours minus its target, saved up for time off. ${when}.`}
       onPress={week.canEdit ? () => navigation.navigate('TimeBank', { memberId }) : undefined}
@@ -28,18 +28,18 @@ export function HoursExplained({ week, memberId }) {
   const change = useBankChange(week);
   const dailyHours = distinct(week.days.map(day => formatMinutes(day.dailyMinutes)));
   return (
-    <Group title="How this week counts">
-      <Row
+    <Section title="How this week counts">
+      <ListItem
         title={week.assumed ? 'Target' : `Target: ${formatMinutes(week.targetMinutes)}`}
         subtitle="The usual working hours, less holidays, leave and sickness."
       />
-      <Row
+      <ListItem
         title={`Overtime: ${formatMinutes(week.overtimeMinutes)}`}
         subtitle={`Time above ${dailyHours.join(
           ', later ',
         )} in one day. A short day does not lower it.`}
       />
       {change !== null && <BankRow week={week} change={change} memberId={memberId} />}
-    </Group>
+    </Section>
   );
 }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { itemsOf } from '../../services/api';
 import { useGetWeeksInfiniteQuery } from '../../services/weeks.service';
 import { Button } from '../ui/Button';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { timesheetRoute } from './timesheetRoute';
 import { WeekRow } from './WeekRow';
 
@@ -16,9 +16,11 @@ export function MemberWeeks({ memberId }) {
   const open = () => navigation.navigate(...timesheetRoute(undefined, memberId));
 
   return (
-    <Group title="Weeks" action={{ label: 'Open timesheet', onPress: open }}>
+    <Section title="Weeks" action={{ label: 'Open timesheet', onPress: open }}>
       {weeks.length === 0 && (
-        <QueryState query={query}>{() => <Row icon="clock" title="No entries yet" />}</QueryState>
+        <QueryState query={query}>
+          {() => <ListItem icon="clock" title="No entries yet" />}
+        </QueryState>
       )}
       {weeks.map(week => (
         <WeekRow key={week.id} week={week} memberId={memberId} />
@@ -32,6 +34,6 @@ export function MemberWeeks({ memberId }) {
           onPress={query.fetchNextPage}
         />
       )}
-    </Group>
+    </Section>
   );
 }

@@ -3,7 +3,7 @@ import { reopenWeekSchema } from '@awaybook/rules/schemas/hours';
 import { useMe } from '../../hooks/useMe';
 import { useReopenWeekMutation } from '../../services/weeks.service';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
@@ -30,7 +30,7 @@ export function ReopenWeekSheet({ week: { isoWeek, memberId, version }, onClose 
       onClose={onClose}
     >
       <Text tone="soft">Its entries can be changed again, and it has to be submitted afresh.</Text>
-      <TextField
+      <InputField
         name="comment"
         label="Comment"
         hint="Say why. It stays in the history."

@@ -5,7 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
 import { EntryLine, remarksOn, tagsOf } from './EntryLine';
 
@@ -27,7 +27,7 @@ function DeleteGround({ translation }) {
   const fadingIn = useAnimatedStyle(() => ({ opacity: -translation.value / SWIPE_TO_DELETE }));
   return (
     <Animated.View aria-hidden style={[styles.ground, fadingIn]}>
-      <Icon name="trash-2" color={colors.onAccent} />
+      <FeatherIcon name="trash-2" color={colors.onAccent} />
       <Text variant="label" style={{ color: colors.onAccent }}>
         Delete
       </Text>

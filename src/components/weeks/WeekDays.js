@@ -4,7 +4,7 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
-import { Group } from '../ui/Group';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { DateBlock } from './DateBlock';
 import { DayMarks, hasMarks } from './DayMarks';
@@ -50,7 +50,7 @@ export function WeekDays({ week, onAdd, renderEntry = renderReadOnly, note }) {
   const styles = useStyles();
   const { today } = useMe();
   return (
-    <Group note={note}>
+    <Section note={note}>
       {week.days.map(day => {
         const { date } = day;
         const entries = week.entries.filter(entry => entry.date === date);
@@ -73,7 +73,7 @@ export function WeekDays({ week, onAdd, renderEntry = renderReadOnly, note }) {
           </View>
         );
       })}
-    </Group>
+    </Section>
   );
 }
 

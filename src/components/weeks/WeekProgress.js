@@ -3,7 +3,7 @@ import { formatMinutes } from '@awaybook/rules/hours/words';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { Amount } from '../ui/Amount';
-import { Tag } from '../ui/Tag';
+import { Lozenge } from '../ui/Lozenge';
 import { Text } from '../ui/Text';
 import { UNSENT_TAG } from './EntryLine';
 import { WeekBars } from './WeekBars';
@@ -35,7 +35,9 @@ export function WeekProgress({ week }) {
         ) : (
           <WeekStatus status={week.status} />
         )}
-        {week.entries.some(entry => entry.unsent && !isRunning(entry)) && <Tag {...UNSENT_TAG} />}
+        {week.entries.some(entry => entry.unsent && !isRunning(entry)) && (
+          <Lozenge {...UNSENT_TAG} />
+        )}
       </View>
       <WeekBars days={week.days} />
     </View>

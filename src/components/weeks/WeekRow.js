@@ -2,7 +2,7 @@ import { formatWeek } from '@awaybook/rules/format';
 import { formatMinutes } from '@awaybook/rules/hours/words';
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
-import { Row } from '../ui/Row';
+import { ListItem } from '../ui/ListItem';
 import { timesheetRoute } from './timesheetRoute';
 import { WeekStatus } from './WeekStatus';
 
@@ -15,7 +15,7 @@ function hoursOf({ workedMinutes, targetMinutes, overtimeMinutes }) {
 export function WeekRow({ week, memberId }) {
   const navigation = useNavigation();
   return (
-    <Row
+    <ListItem
       title={formatWeek(week.isoWeek, useMe().today)}
       subtitle={week.status === 'rejected' ? `“${week.comment}”` : hoursOf(week)}
       right={<WeekStatus status={week.status} />}

@@ -4,9 +4,9 @@ import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useSetAllowanceMutation } from '../../services/balances.service';
 import { Button } from '../ui/Button';
-import { Group } from '../ui/Group';
-import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
+import { Section } from '../ui/Section';
+import { ListItem } from '../ui/ListItem';
+import { TitledSheet } from '../ui/TitledSheet';
 import { Text } from '../ui/Text';
 
 /** Offers the allowances that match a new pattern: see rules/allowanceShare.js. */
@@ -25,7 +25,7 @@ export function MatchAllowanceSheet({ memberId, offers, onClose }) {
   );
 
   return (
-    <Sheet
+    <TitledSheet
       title="Match the allowance?"
       onClose={onClose}
       footer={
@@ -40,9 +40,9 @@ export function MatchAllowanceSheet({ memberId, offers, onClose }) {
         weeks off as before.
       </Text>
       {offers.map(({ leaveTypeId, name, years }) => (
-        <Group key={leaveTypeId} title={name}>
+        <Section key={leaveTypeId} title={name}>
           {years.map(({ year, daysBefore, days }, index) => (
-            <Row
+            <ListItem
               key={year}
               title={`${years[index + 1]?.year === year + 1 ? 'In' : 'From'} ${leaveYearName(
                 year,
@@ -51,11 +51,11 @@ export function MatchAllowanceSheet({ memberId, offers, onClose }) {
               value={`${formatNumber(daysBefore)} → ${formatDays(days)}`}
             />
           ))}
-        </Group>
+        </Section>
       ))}
       <Text variant="caption">
         Rounded up to half a day. Someone who joins or leaves during a year gets their share.
       </Text>
-    </Sheet>
+    </TitledSheet>
   );
 }

@@ -3,11 +3,11 @@ import { formatDate, formatRange } from '@awaybook/rules/format';
 import { describePattern } from '@awaybook/rules/workPatterns';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
-import { Group } from '../ui/Group';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { IconAction } from '../ui/IconAction';
+import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
-import { Tag } from '../ui/Tag';
+import { Lozenge } from '../ui/Lozenge';
 import { Text } from '../ui/Text';
 import { WeekStrip } from './WeekStrip';
 
@@ -35,7 +35,7 @@ export function PatternTimeline({ periods, onTakeBack, ...group }) {
   const { today } = useMe();
   const current = periodOn(periods.slice(1), today) ?? periods[0];
   return (
-    <Group {...group}>
+    <Section {...group}>
       <Stack gap="md" style={styles.now}>
         <Stack gap={2}>
           <Text variant="strong">{describePattern(current.days)}</Text>
@@ -45,21 +45,21 @@ export function PatternTimeline({ periods, onTakeBack, ...group }) {
       </Stack>
       {periods.length > 1 &&
         periods.map((period, index) => (
-          <Row
+          <ListItem
             key={period.from ?? 'first'}
             title={describeSpan(periods, index, today)}
             subtitle={period.name ?? describePattern(period.days)}
             right={
               period === current && (
                 <Stack>
-                  <Tag label="Now" tone="accent" />
+                  <Lozenge label="Now" tone="accent" />
                 </Stack>
               )
             }
             actions={
               index > 0 &&
               onTakeBack && (
-                <IconButton
+                <IconAction
                   icon="trash-2"
                   label={`Take back the change of ${formatDate(period.from, today)}`}
                   onPress={() => onTakeBack(period.from)}
@@ -68,7 +68,7 @@ export function PatternTimeline({ periods, onTakeBack, ...group }) {
             }
           />
         ))}
-    </Group>
+    </Section>
   );
 }
 

@@ -7,11 +7,11 @@ export const accountRoutes = [
     load: () => import('../../screens/auth/SecondFactorScreen'),
   },
   {
-    name: 'ForgotPassword',
+    name: 'ForgottenPassword',
     path: 'forgot-password',
     title: 'Forgotten password',
     access: 'signedOut',
-    load: () => import('../../screens/auth/ForgotPasswordScreen'),
+    load: () => import('../../screens/auth/ForgottenPasswordScreen'),
   },
   {
     name: 'ResetPassword',

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { Sheet } from '../../components/ui/Sheet';
+import { TitledSheet } from '../../components/ui/TitledSheet';
 import { useTheme } from '../../theme/useTheme';
 
 /** Android has a dialog of its own. Opening it again on a later render would reset it. */
@@ -27,7 +27,7 @@ function IosPicker({ title, options, onPick, onClose }) {
   const { colors } = useTheme();
   const [moment, setMoment] = useState(options.value);
   return (
-    <Sheet
+    <TitledSheet
       size="small"
       title={title}
       onClose={onClose}
@@ -43,7 +43,7 @@ function IosPicker({ title, options, onPick, onClose }) {
         accentColor={colors.accent}
         style={styles.picker}
       />
-    </Sheet>
+    </TitledSheet>
   );
 }
 

@@ -2,13 +2,13 @@ import { dateOf, firstOfMonth, monthOf, yearOf } from '@awaybook/rules/dates';
 import { monthName } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Field } from '../../components/form/Field';
+import { FieldFrame } from '../../components/form/FieldFrame';
 import { DayCell } from '../../components/ui/DayCell';
-import { IconButton } from '../../components/ui/IconButton';
+import { IconAction } from '../../components/ui/IconAction';
 import { Input } from '../../components/ui/Input';
 import { MonthGrid } from '../../components/ui/MonthGrid';
 import { Select } from '../../components/ui/Select';
-import { Sheet } from '../../components/ui/Sheet';
+import { TitledSheet } from '../../components/ui/TitledSheet';
 import { Stack } from '../../components/ui/Stack';
 import { useLayout } from '../../hooks/useLayout';
 import { parseDate } from '../../utils/typedValues';
@@ -64,7 +64,7 @@ export default function DateSheet({ title, value, today, min, max, onPick, onClo
     );
 
   return (
-    <Sheet size="small" title={title} onClose={onClose}>
+    <TitledSheet size="small" title={title} onClose={onClose}>
       <View style={styles.month}>
         <Stack row gap={0}>
           <Stack row gap="xs" style={styles.jump}>
@@ -87,12 +87,12 @@ export default function DateSheet({ title, value, today, min, max, onPick, onClo
               />
             </View>
           </Stack>
-          <IconButton
+          <IconAction
             icon="chevron-left"
             label="Previous month"
             onPress={() => setShown(firstOfMonth(shown, -1))}
           />
-          <IconButton
+          <IconAction
             icon="chevron-right"
             label="Next month"
             onPress={() => setShown(firstOfMonth(shown, 1))}
@@ -100,7 +100,7 @@ export default function DateSheet({ title, value, today, min, max, onPick, onClo
         </Stack>
         <MonthGrid month={shown.slice(0, 7)} renderDay={renderDay} />
       </View>
-      <Field error={problem}>
+      <FieldFrame error={problem}>
         <Input
           label="Type a date"
           placeholder="Or type day/month/year"
@@ -111,8 +111,8 @@ export default function DateSheet({ title, value, today, min, max, onPick, onClo
           onChangeText={type}
           onSubmitEditing={pickTyped}
         />
-      </Field>
-    </Sheet>
+      </FieldFrame>
+    </TitledSheet>
   );
 }
 

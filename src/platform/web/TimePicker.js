@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { IconButton } from '../../components/ui/IconButton';
+import { IconAction } from '../../components/ui/IconAction';
 import { Input } from '../../components/ui/Input';
 import { useTypedText } from '../../hooks/useTypedText';
 import { parseTime } from '../../utils/typedValues';
@@ -24,7 +24,7 @@ export function TimePicker({ label, value, onChange, clearable, ...props }) {
         autoComplete="off"
         selectTextOnFocus
         after={
-          <IconButton
+          <IconAction
             icon="clock"
             size={18}
             label={`Pick a time for ${label}`}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { Sheet } from '../../components/ui/Sheet';
+import { TitledSheet } from '../../components/ui/TitledSheet';
 import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -51,7 +51,7 @@ export function TimeSheet({ title, value, onChange, onClose }) {
   }
 
   return (
-    <Sheet
+    <TitledSheet
       size="small"
       title={title}
       onClose={onClose}
@@ -64,7 +64,7 @@ export function TimeSheet({ title, value, onChange, onClose }) {
         onChange={chosen => onChange(`${chosen}:${minutes ?? '00'}`)}
       />
       <Numbers label="Minutes" numbers={MINUTES} value={minutes} onChange={finish} />
-    </Sheet>
+    </TitledSheet>
   );
 }
 

@@ -1,11 +1,11 @@
 import { AdminContacts } from '../../components/help/AdminContacts';
 import { SupportPage } from '../../components/help/SupportPage';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 import { useMe } from '../../hooks/useMe';
 import { useOffline } from '../../hooks/useOffline';
 
-const Advice = props => <EmptyState icon="life-buoy" {...props} />;
+const Advice = props => <BlankSlate icon="life-buoy" {...props} />;
 
 function Help({ me: { supportUrl, user, member } }) {
   const offline = useOffline();

@@ -5,7 +5,7 @@ import { ImportPreview } from '../../components/imports/ImportPreview';
 import { useImport } from '../../components/imports/useImport';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 import { usePlatform } from '../../platform/PlatformContext';
 import { messageOf } from '../../utils/messageOf';
@@ -14,7 +14,7 @@ function CurrentStep({ steps }) {
   const { pickFile, serverUrl } = usePlatform();
   if (!pickFile) {
     return (
-      <EmptyState
+      <BlankSlate
         icon="monitor"
         title="Import in a web browser"
         message={`Open ${serverUrl} on the computer that has the spreadsheet, and go to Settings.`}

@@ -5,10 +5,10 @@ import { NewTypeSheets } from '../../components/leaveTypes/NewTypeSheets';
 import { TypeList } from '../../components/leaveTypes/TypeList';
 import { TypeSheet } from '../../components/leaveTypes/TypeSheet';
 import { Button } from '../../components/ui/Button';
-import { Group } from '../../components/ui/Group';
+import { Section } from '../../components/ui/Section';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
-import { Row } from '../../components/ui/Row';
+import { ListItem } from '../../components/ui/ListItem';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 
@@ -35,14 +35,14 @@ export default function LeaveTypesScreen({ navigation, route }) {
         {({ items }) => (
           <>
             <TypeList types={inUse} onOpen={type => open(type.id)} />
-            <Group>
-              <Row
+            <Section>
+              <ListItem
                 icon="calendar"
                 title={`The leave year starts on 1 ${monthName(organization.leaveYearStartMonth)}`}
                 subtitle="Allowances begin afresh on that day"
                 onPress={() => navigation.navigate('Organization')}
               />
-            </Group>
+            </Section>
             <ArchivedTypes types={types.filter(type => type.archived)} />
             {edit === 'new' && <NewTypeSheets types={items} onClose={close} />}
             {editing && <TypeSheet key={editing.id} type={editing} onClose={close} />}

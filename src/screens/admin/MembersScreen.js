@@ -7,7 +7,7 @@ import { MemberList } from '../../components/members/MemberList';
 import { NewMemberSheet } from '../../components/members/NewMemberSheet';
 import { Button } from '../../components/ui/Button';
 import { Page } from '../../components/ui/Page';
-import { Segmented } from '../../components/ui/Segmented';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { showToast } from '../../components/ui/toast';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -55,7 +55,7 @@ export default function MembersScreen({ navigation, route }) {
         </>
       }
     >
-      <Segmented
+      <SegmentedControl
         label="Show"
         options={lists}
         value={shown}

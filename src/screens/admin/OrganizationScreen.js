@@ -7,10 +7,10 @@ import { cityOf } from '../../components/organization/TimeZoneField';
 import { useCheckedChange } from '../../components/organization/useCheckedChange';
 import { WorkWeekSheet } from '../../components/organization/WorkWeekSheet';
 import { Columns } from '../../components/ui/Columns';
-import { Group } from '../../components/ui/Group';
+import { Section } from '../../components/ui/Section';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
-import { Row } from '../../components/ui/Row';
+import { ListItem } from '../../components/ui/ListItem';
 import { PatternTimeline, takeBackQuestion } from '../../components/workPatterns/PatternTimeline';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
@@ -47,20 +47,20 @@ export default function OrganizationScreen({ navigation, route }) {
         {organization => (
           <>
             <Columns>
-              <Group title="General">
-                <Row title="Name" value={organization.name} onPress={edit('general')} />
-                <Row
+              <Section title="General">
+                <ListItem title="Name" value={organization.name} onPress={edit('general')} />
+                <ListItem
                   title="Time zone"
                   value={cityOf(organization.timeZone)}
                   onPress={edit('general')}
                 />
-                <Row
+                <ListItem
                   title="Leave year starts"
                   subtitle={organization.leaveYearFixed && 'Fixed, as leave has been booked'}
                   value={`1 ${monthName(organization.leaveYearStartMonth)}`}
                   onPress={organization.leaveYearFixed ? undefined : edit('leaveYear')}
                 />
-                <Row
+                <ListItem
                   title="Time bank"
                   subtitle="Extra hours become time off"
                   value={
@@ -70,7 +70,7 @@ export default function OrganizationScreen({ navigation, route }) {
                   }
                   onPress={edit('timeBank')}
                 />
-              </Group>
+              </Section>
               <PatternTimeline
                 title="Work week"
                 note="For everyone who has no work pattern of their own."

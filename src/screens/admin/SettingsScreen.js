@@ -1,7 +1,7 @@
 import { Columns } from '../../components/ui/Columns';
-import { Group } from '../../components/ui/Group';
+import { Section } from '../../components/ui/Section';
 import { Page } from '../../components/ui/Page';
-import { Row } from '../../components/ui/Row';
+import { ListItem } from '../../components/ui/ListItem';
 import { useMe } from '../../hooks/useMe';
 import { usePlatform } from '../../platform/PlatformContext';
 
@@ -13,15 +13,15 @@ export default function SettingsScreen({ navigation }) {
   return (
     <Page back title="Settings" subtitle={organization.name}>
       <Columns>
-        <Group title="People">
-          <Row
+        <Section title="People">
+          <ListItem
             icon="user"
             title="Members"
             subtitle="Invitations, roles, approvers and work patterns"
             onPress={open('Members')}
           />
           {!alone && (
-            <Row
+            <ListItem
               icon="users"
               title="Teams"
               subtitle="Leads, and how many must be present"
@@ -29,7 +29,7 @@ export default function SettingsScreen({ navigation }) {
             />
           )}
           {pickFile && (
-            <Row
+            <ListItem
               icon="upload"
               title="Import a spreadsheet"
               subtitle="Add many people at once, with their balances"
@@ -37,34 +37,34 @@ export default function SettingsScreen({ navigation }) {
             />
           )}
           {alone && (
-            <Row
+            <ListItem
               icon="log-in"
               title="Join another organization"
               subtitle="If you created this one by mistake"
               onPress={open('Join')}
             />
           )}
-        </Group>
-        <Group title="Days and hours">
-          <Row
+        </Section>
+        <Section title="Days and hours">
+          <ListItem
             icon="sun"
             title="Leave types"
             subtitle="Allowances, carry-over and what needs approval"
             onPress={open('LeaveTypes')}
           />
-          <Row
+          <ListItem
             icon="flag"
             title="Holidays"
             subtitle="Public holidays and days on which you close"
             onPress={open('Holidays')}
           />
-          <Row
+          <ListItem
             icon="briefcase"
             title="Organization"
             subtitle="Name, work week, leave year and time bank"
             onPress={open('Organization')}
           />
-        </Group>
+        </Section>
       </Columns>
     </Page>
   );

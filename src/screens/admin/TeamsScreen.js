@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { TeamDetail } from '../../components/teams/TeamDetail';
 import { TeamSheet } from '../../components/teams/TeamSheet';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { ListDetail } from '../../components/ui/ListDetail';
 import { Page } from '../../components/ui/Page';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
-import { Row } from '../../components/ui/Row';
+import { ListItem } from '../../components/ui/ListItem';
 import { useLayout } from '../../hooks/useLayout';
 import { useGetTeamsQuery } from '../../services/teams.service';
 
@@ -26,7 +26,7 @@ export default function TeamsScreen({ navigation, route }) {
   const closeDetail = () => navigation.setParams({ team: undefined });
 
   const renderRow = team => (
-    <Row
+    <ListItem
       title={team.name}
       subtitle={summaryOf(team)}
       selected={team === chosen}
@@ -44,7 +44,7 @@ export default function TeamsScreen({ navigation, route }) {
       <QueryState query={query}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState
+            <BlankSlate
               icon="users"
               title="No teams yet"
               message="A team has a lead who approves for it, and can warn when too few would be at work. A small organization does fine without."

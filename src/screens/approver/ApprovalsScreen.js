@@ -3,7 +3,7 @@ import { ApprovalsToolbar } from '../../components/approvals/ApprovalsToolbar';
 import { DecidedPane } from '../../components/approvals/DecidedPane';
 import { WaitingPane } from '../../components/approvals/WaitingPane';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 
 export default function ApprovalsScreen({ route, navigation }) {
@@ -12,7 +12,7 @@ export default function ApprovalsScreen({ route, navigation }) {
   const change = params => navigation.setParams({ ...params, item: undefined });
 
   const noMatch = (kind || teamId) && (
-    <EmptyState
+    <BlankSlate
       icon="filter"
       title="Nothing matches these filters"
       action={{

@@ -5,7 +5,7 @@ import { DeputySheet } from '../../components/deputies/DeputySheet';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Card } from '../../components/ui/Card';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
 import { useMe } from '../../hooks/useMe';
@@ -40,7 +40,7 @@ export default function DeputiesScreen({ route, navigation }) {
 
   const empty = () => (
     <Card>
-      <EmptyState icon="user-check" {...(canName ? NONE_NAMED : NOBODY_TO_NAME)} />
+      <BlankSlate icon="user-check" {...(canName ? NONE_NAMED : NOBODY_TO_NAME)} />
     </Card>
   );
 

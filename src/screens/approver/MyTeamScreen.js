@@ -6,11 +6,11 @@ import { TeamCounts } from '../../components/myTeam/TeamCounts';
 import { TeamRow } from '../../components/myTeam/TeamRow';
 import { TeamTable } from '../../components/myTeam/TeamTable';
 import { TeamFilter } from '../../components/teams/TeamFilter';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
-import { SearchField } from '../../components/ui/SearchField';
+import { SearchInput } from '../../components/ui/SearchInput';
 import { Stack } from '../../components/ui/Stack';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useLayout } from '../../hooks/useLayout';
@@ -33,13 +33,13 @@ export default function MyTeamScreen() {
 
   const empty =
     teamId || show || search ? (
-      <EmptyState
+      <BlankSlate
         icon="search"
         title="Nobody matches"
         action={{ label: 'Show everyone', onPress: () => setFilters(NO_FILTERS) }}
       />
     ) : (
-      <EmptyState
+      <BlankSlate
         icon="users"
         title="Nobody in your team yet"
         message={
@@ -64,7 +64,7 @@ export default function MyTeamScreen() {
           <TeamCounts summary={summary} show={show} onChange={change('show')} />
           <Stack row gap="sm">
             <View style={styles.search}>
-              <SearchField
+              <SearchInput
                 maxLength={LIMITS.nameLength}
                 value={filters.search}
                 onChange={change('search')}

@@ -5,7 +5,7 @@ import { QuickActions } from '../../components/home/QuickActions';
 import { MemberDetails } from '../../components/members/MemberDetails';
 import { MemberRequests } from '../../components/requests/MemberRequests';
 import { Columns } from '../../components/ui/Columns';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
 import { Stack } from '../../components/ui/Stack';
@@ -56,7 +56,7 @@ export default function PersonScreen({ route }) {
           isShownInFull(person) ? (
             <Records person={person} />
           ) : (
-            <EmptyState
+            <BlankSlate
               icon="lock"
               title="These records are private"
               message="Only this person, their approver and the admins can see them."

@@ -5,7 +5,7 @@ import { ReportCharts } from '../../components/reports/ReportCharts';
 import { ReportFilters } from '../../components/reports/ReportFilters';
 import { ReportPeople } from '../../components/reports/ReportPeople';
 import { UnapprovedWarning } from '../../components/reports/UnapprovedWarning';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
 import { useMe } from '../../hooks/useMe';
@@ -26,7 +26,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
         <ReportPeople key={report.rows.length} report={report} />
       </>
     ) : (
-      <EmptyState
+      <BlankSlate
         icon="bar-chart-2"
         title="Nobody to report on"
         message={

@@ -32,7 +32,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
         {signedIn ? (
           <Button title="Back to Awaybook" onPress={() => navigation.popToTop()} />
         ) : (
-          <Button title="Get a new link" onPress={() => navigation.replace('ForgotPassword')} />
+          <Button title="Get a new link" onPress={() => navigation.replace('ForgottenPassword')} />
         )}
       </AuthPage>
     );

@@ -5,7 +5,7 @@ import { AuthPage } from '../../components/auth/AuthPage';
 import { Form } from '../../components/form/Form';
 import { FormError } from '../../components/form/FormError';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
+import { InputField } from '../../components/form/InputField';
 import { useForm } from '../../components/form/useForm';
 import { LockCountdown } from '../../components/security/LockCountdown';
 import { Button } from '../../components/ui/Button';
@@ -53,7 +53,7 @@ export default function SecondFactorScreen({ navigation, route }) {
       footer={<Link title="Back to sign in" onPress={startAgain} />}
     >
       <Form form={form}>
-        <TextField autoFocus name="code" label="Code" kind="code" />
+        <InputField autoFocus name="code" label="Code" kind="code" />
         {lockedFor ? <LockCountdown seconds={lockedFor} /> : <FormError />}
         <SubmitButton title="Sign in" />
         <Button

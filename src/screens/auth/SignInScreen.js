@@ -6,7 +6,7 @@ import { Form } from '../../components/form/Form';
 import { FormError } from '../../components/form/FormError';
 import { PasswordField } from '../../components/form/PasswordField';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
+import { InputField } from '../../components/form/InputField';
 import { useForm } from '../../components/form/useForm';
 import { Callout } from '../../components/ui/Callout';
 import { Link } from '../../components/ui/Link';
@@ -48,12 +48,12 @@ export default function SignInScreen({ navigation, route }) {
         </Callout>
       )}
       <Form form={form}>
-        <TextField name="email" label="E-mail" kind="email" autoComplete="username" />
+        <InputField name="email" label="E-mail" kind="email" autoComplete="username" />
         <PasswordField name="password" label="Password" />
         <Link
           small
           title="Forgotten your password?"
-          screen="ForgotPassword"
+          screen="ForgottenPassword"
           style={styles.forgot}
         />
         <FormError />

@@ -5,7 +5,7 @@ import { Form } from '../../components/form/Form';
 import { FormError } from '../../components/form/FormError';
 import { PasswordField } from '../../components/form/PasswordField';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
+import { InputField } from '../../components/form/InputField';
 import { useForm } from '../../components/form/useForm';
 import { Link } from '../../components/ui/Link';
 import { Text } from '../../components/ui/Text';
@@ -40,8 +40,8 @@ export default function SignUpScreen({ route }) {
       }
     >
       <Form form={form}>
-        <TextField name="name" label="Your name" kind="name" />
-        <TextField name="email" label="E-mail" kind="email" autoComplete="username" />
+        <InputField name="name" label="Your name" kind="name" />
+        <InputField name="email" label="E-mail" kind="email" autoComplete="username" />
         <PasswordField isNew name="password" label="Password" hint="At least 8 characters." />
         <FormError />
         <SubmitButton title="Create account" />

@@ -5,7 +5,7 @@ import { SignedInAs } from '../../components/invites/SignedInAs';
 import { CreateOrganizationForm } from '../../components/organization/CreateOrganizationForm';
 import { Callout } from '../../components/ui/Callout';
 import { QueryState } from '../../components/ui/QueryState';
-import { Segmented } from '../../components/ui/Segmented';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import {
   useGetFormerOrganizationQuery,
   useGetTimeZonesQuery,
@@ -32,7 +32,7 @@ export default function StartScreen() {
           If that is a mistake, ask an admin there to reactivate you.
         </Callout>
       )}
-      <Segmented label="Create or join" options={WAYS} value={way} onChange={setWay} />
+      <SegmentedControl label="Create or join" options={WAYS} value={way} onChange={setWay} />
       {way === 'join' ? (
         <JoinForm />
       ) : (

@@ -1,6 +1,6 @@
 import { NoticeRow } from '../../components/inbox/NoticeRow';
 import { useReadOnSight } from '../../components/inbox/useReadOnSight';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
@@ -21,7 +21,7 @@ export default function InboxScreen() {
             label="Notices"
             renderItem={notice => <NoticeRow notice={notice} isNew={isNew(notice)} />}
             empty={
-              <EmptyState
+              <BlankSlate
                 icon="bell"
                 title="Nothing here yet"
                 message="Decisions, changes to your records and reminders will appear here."

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { EditEntryForm } from '../../components/entries/EditEntryForm';
 import { LockedEntry } from '../../components/entries/LockedEntry';
 import { NewEntryForm } from '../../components/entries/NewEntryForm';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { FormPage } from '../../components/ui/FormPage';
 import { QueryState } from '../../components/ui/QueryState';
 import { Spinner } from '../../components/ui/Spinner';
@@ -35,7 +35,7 @@ function ExistingEntry({ id, week, ...props }) {
   if (!entry) {
     return (
       <FormPage title="Edit entry">
-        <EmptyState
+        <BlankSlate
           icon="clock"
           title="This entry is no longer here"
           message="It has been moved to another week or deleted."

@@ -1,11 +1,11 @@
 import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { useSignOut } from '../../components/session/useSignOut';
 import { useBadgeCounts } from '../../components/shell/useBadgeCounts';
-import { Avatar } from '../../components/ui/Avatar';
+import { Monogram } from '../../components/ui/Monogram';
 import { CountBadge } from '../../components/ui/CountBadge';
-import { Group } from '../../components/ui/Group';
+import { Section } from '../../components/ui/Section';
 import { Page } from '../../components/ui/Page';
-import { Row } from '../../components/ui/Row';
+import { ListItem } from '../../components/ui/ListItem';
 import { useMe } from '../../hooks/useMe';
 import { sectionsFor } from '../../navigation/destinations';
 
@@ -16,17 +16,17 @@ export default function MoreScreen({ navigation }) {
 
   return (
     <Page title="More" width="narrow">
-      <Group>
-        <Row
-          left={<Avatar name={me.member.name} size={48} />}
+      <Section>
+        <ListItem
+          left={<Monogram name={me.member.name} size={48} />}
           title={me.member.name}
           subtitle={`${ROLE_NAMES[me.member.role]} at ${me.organization.name}`}
         />
-      </Group>
+      </Section>
       {sectionsFor(me).map(({ title, places }) => (
-        <Group key={title} title={title}>
+        <Section key={title} title={title}>
           {places.map(({ name, label, icon }) => (
-            <Row
+            <ListItem
               key={name}
               icon={icon}
               title={label}
@@ -34,11 +34,11 @@ export default function MoreScreen({ navigation }) {
               onPress={() => navigation.navigate(name)}
             />
           ))}
-        </Group>
+        </Section>
       ))}
-      <Group>
-        <Row danger icon="log-out" title="Sign out" chevron={false} onPress={signOut} />
-      </Group>
+      <Section>
+        <ListItem danger icon="log-out" title="Sign out" chevron={false} onPress={signOut} />
+      </Section>
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { RefusedChange } from '../../components/sync/RefusedChange';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Page } from '../../components/ui/Page';
 import { Text } from '../../components/ui/Text';
 import { selectRefusedChanges } from '../../store/queue/slice';
@@ -15,7 +15,7 @@ export default function NeedsAttentionScreen({ navigation }) {
           discard them.
         </Text>
       ) : (
-        <EmptyState
+        <BlankSlate
           icon="check"
           title="Nothing needs your attention"
           message="If an entry ever cannot be saved, it waits for you here."

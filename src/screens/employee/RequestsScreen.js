@@ -7,12 +7,12 @@ import { RequestDetail } from '../../components/requests/RequestDetail';
 import { RequestRow } from '../../components/requests/RequestRow';
 import { DRAFT_KIND } from '../../components/requests/useRequestForm';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { BlankSlate } from '../../components/ui/BlankSlate';
 import { ListDetail } from '../../components/ui/ListDetail';
 import { Page } from '../../components/ui/Page';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
-import { Segmented } from '../../components/ui/Segmented';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
@@ -30,13 +30,13 @@ const FILTERS = [
 function NoRequests({ status }) {
   const { label } = FILTERS.find(filter => filter.value === status);
   return status ? (
-    <EmptyState
+    <BlankSlate
       icon="filter"
       title={`No ${label.toLowerCase()} requests`}
       message="Choose All to see the others."
     />
   ) : (
-    <EmptyState
+    <BlankSlate
       icon="sun"
       title="No requests yet"
       message="Your leave, home days and sick reports will be listed here. Start with Request leave."
@@ -61,7 +61,7 @@ export default function RequestsScreen({ navigation, route }) {
   const rows = (
     <>
       {!hasNone && !alone && (
-        <Segmented label="Show" options={FILTERS} value={status} onChange={setStatus} />
+        <SegmentedControl label="Show" options={FILTERS} value={status} onChange={setStatus} />
       )}
       <PagedList
         {...pagingOf(list)}

@@ -6,11 +6,11 @@ import { BankStatement } from '../../components/balances/BankStatement';
 import { BookButton } from '../../components/balances/BookButton';
 import { StatementLayout } from '../../components/balances/StatementLayout';
 import { UncountedWeeks } from '../../components/balances/UncountedWeeks';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { Group } from '../../components/ui/Group';
+import { BlankSlate } from '../../components/ui/BlankSlate';
+import { Section } from '../../components/ui/Section';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
-import { Row } from '../../components/ui/Row';
+import { ListItem } from '../../components/ui/ListItem';
 import { useMe } from '../../hooks/useMe';
 import { useGetTimeBankQuery } from '../../services/balances.service';
 
@@ -21,18 +21,18 @@ function Bank({ bank }) {
   const aside = (
     <>
       {isAdmin && <BalanceTools member={bank} balances={[bank]} />}
-      <Group>
-        <Row
+      <Section>
+        <ListItem
           icon="book-open"
           title="How it works"
           subtitle={`From ${since}, each approved week adds the hours worked over its target. A short week takes hours out, and so does time off in lieu.`}
         />
-        <Row
+        <ListItem
           icon="help-circle"
           title="Is this overtime?"
           subtitle={`No. Overtime is the time past ${day} on a single day. The time bank looks at the whole week, so a long day and a short day cancel out.`}
         />
-      </Group>
+      </Section>
     </>
   );
   return (
@@ -49,7 +49,7 @@ export default function TimeBankScreen({ navigation, route }) {
   const { isAdmin } = useMe();
   const query = useGetTimeBankQuery({ memberId });
   const notStarted = (
-    <EmptyState
+    <BlankSlate
       icon="clock"
       title="The time bank has not been started"
       message="It saves the hours worked over each week’s target, to be taken as time off or paid out. An admin chooses the date it runs from."

@@ -6,7 +6,7 @@ import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { useLayout } from '../../../hooks/useLayout';
 import { useMe } from '../../../hooks/useMe';
 import { DraftKeeper } from '../../drafts/DraftKeeper';
-import { TextField } from '../../form/TextField';
+import { InputField } from '../../form/InputField';
 import { YearlyAllowanceSheet } from '../../leaveTypes/YearlyAllowanceSheet';
 import { TeamOutlook } from '../../staffing/TeamOutlook';
 import { Callout } from '../../ui/Callout';
@@ -106,7 +106,7 @@ export function LeaveForm({ draft, defaults, types, replaced, onSent }) {
         <Stack>
           <RangeFields form={form} />
           {!pinsCost && cost}
-          <TextField name="reason" label="Reason (optional)" />
+          <InputField name="reason" label="Reason (optional)" />
           <TeamOutlook outlook={preview?.outlook} />
         </Stack>
       </Columns>

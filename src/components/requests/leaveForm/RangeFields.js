@@ -5,7 +5,7 @@ import { useMe } from '../../../hooks/useMe';
 import { CheckboxField } from '../../form/CheckboxField';
 import { DateField } from '../../form/DateField';
 import { Columns } from '../../ui/Columns';
-import { Segmented } from '../../ui/Segmented';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Stack } from '../../ui/Stack';
 
 const PARTS = [
@@ -55,7 +55,7 @@ export function RangeFields({ form: { values, setValues } }) {
         </Columns>
       )}
       {Boolean(startDate) && !isRange && (
-        <Segmented
+        <SegmentedControl
           label="Part of the day"
           options={PARTS}
           value={partOf(!startHalf, !endHalf)}

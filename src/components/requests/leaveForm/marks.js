@@ -1,12 +1,12 @@
 // The marks on a day differ in shape as well as colour. The grid and its legend share them.
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../ui/Icon';
+import { FeatherIcon } from '../../ui/FeatherIcon';
 
 export const nameOfBooking = ({ leaveTypeName, status }) =>
   status === 'pending' ? `${leaveTypeName} (waiting)` : leaveTypeName;
 
 export function HolidayMark({ size = 11, color }) {
-  return <Icon name="flag" size={size} tone="warning" color={color} />;
+  return <FeatherIcon name="flag" size={size} tone="warning" color={color} />;
 }
 
 /** A bar in the type's colour, hollow while the request waits. */

@@ -7,7 +7,7 @@ import { Hairline } from './Hairline';
 import { Link } from './Link';
 import { Text } from './Text';
 
-export function Group({ title, action, note, padded, style, children }) {
+export function Section({ title, action, note, padded, style, children }) {
   const styles = useStyles();
   const rows = Children.toArray(children);
   return (

@@ -1,10 +1,10 @@
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
 import { CountBadge } from './CountBadge';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Touchable } from './Touchable';
 
-export function IconButton({ icon, count, tone, size = 20, onPress, style, ...props }) {
+export function IconAction({ icon, count, tone, size = 20, onPress, style, ...props }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -12,7 +12,7 @@ export function IconButton({ icon, count, tone, size = 20, onPress, style, ...pr
       onPress={() => onPress()}
       style={[styles.button, props.disabled && styles.disabled, style]}
     >
-      <Icon name={icon} size={size} tone={tone} />
+      <FeatherIcon name={icon} size={size} tone={tone} />
       <CountBadge count={count} style={styles.count} />
     </Touchable>
   );

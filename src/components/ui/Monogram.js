@@ -9,7 +9,7 @@ const TONES = ['accent', 'success', 'warning', 'info', 'neutral'];
 const toneOf = name =>
   TONES[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % TONES.length];
 
-export function Avatar({ name = '', size = 36 }) {
+export function Monogram({ name = '', size = 36 }) {
   const styles = useStyles();
   const { fill, ink } = useTheme().tones[toneOf(name)];
   return (

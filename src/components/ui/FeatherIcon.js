@@ -3,7 +3,7 @@ import { inkOf } from '../../theme/inkOf';
 import { useTheme } from '../../theme/useTheme';
 
 /** Always decoration: the control around it carries the label. */
-export function Icon({ name, size = 18, tone = 'soft', color, style }) {
+export function FeatherIcon({ name, size = 18, tone = 'soft', color, style }) {
   const theme = useTheme();
   return (
     <Feather

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Icon } from '../ui/Icon';
+import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useFormField } from './useFormField';
@@ -11,7 +11,7 @@ function Frame({ label, hint, error, noteId, children }) {
       {children}
       {error ? (
         <Stack row gap={6} align="flex-start" role="alert" aria-live="polite">
-          <Icon name="alert-circle" size={14} tone="danger" style={styles.icon} />
+          <FeatherIcon name="alert-circle" size={14} tone="danger" style={styles.icon} />
           <Text id={noteId} variant="small" tone="danger" style={styles.error}>
             {error}
           </Text>
@@ -31,6 +31,6 @@ function BoundFrame({ name, ...props }) {
 }
 
 /** A label above a control, and its error or hint below. With `name` it finds the error itself. */
-export const Field = props => (props.name ? <BoundFrame {...props} /> : <Frame {...props} />);
+export const FieldFrame = props => (props.name ? <BoundFrame {...props} /> : <Frame {...props} />);
 
 const styles = StyleSheet.create({ icon: { marginTop: 2 }, error: { flex: 1 } });

@@ -4,14 +4,14 @@ import { AuthPage } from '../../components/auth/AuthPage';
 import { Form } from '../../components/form/Form';
 import { FormError } from '../../components/form/FormError';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
+import { InputField } from '../../components/form/InputField';
 import { useForm } from '../../components/form/useForm';
 import { Button } from '../../components/ui/Button';
 import { Link } from '../../components/ui/Link';
 import { Text } from '../../components/ui/Text';
 import { useForgotPasswordMutation } from '../../services/account.service';
 
-export default function ForgotPasswordScreen({ navigation }) {
+export default function ForgottenPasswordScreen({ navigation }) {
   const [sentTo, setSentTo] = useState(null);
   const [sendLink] = useForgotPasswordMutation();
   const form = useForm({
@@ -43,7 +43,7 @@ export default function ForgotPasswordScreen({ navigation }) {
       footer={back}
     >
       <Form form={form}>
-        <TextField autoFocus name="email" label="E-mail" kind="email" />
+        <InputField autoFocus name="email" label="E-mail" kind="email" />
         <FormError />
         <SubmitButton title="Send the link" />
       </Form>

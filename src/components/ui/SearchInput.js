@@ -1,7 +1,7 @@
-import { IconButton } from './IconButton';
+import { IconAction } from './IconAction';
 import { Input } from './Input';
 
-export function SearchField({ label = 'Search', value, onChange, ...props }) {
+export function SearchInput({ label = 'Search', value, onChange, ...props }) {
   return (
     <Input
       label={label}
@@ -15,7 +15,7 @@ export function SearchField({ label = 'Search', value, onChange, ...props }) {
       value={value}
       onChangeText={onChange}
       after={
-        value ? <IconButton icon="x" size={18} label="Clear" onPress={() => onChange('')} /> : null
+        value ? <IconAction icon="x" size={18} label="Clear" onPress={() => onChange('')} /> : null
       }
       {...props}
     />

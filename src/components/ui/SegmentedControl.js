@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
 import { CountBadge } from './CountBadge';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Segmented({ label, options, value, onChange, disabled, style }) {
+export function SegmentedControl({ label, options, value, onChange, disabled, style }) {
   const styles = useStyles();
   return (
     <View
@@ -26,7 +26,7 @@ export function Segmented({ label, options, value, onChange, disabled, style }) 
             style={styles.segment}
           >
             <View style={[styles.face, chosen && styles.chosenFace]}>
-              {option.icon ? <Icon name={option.icon} size={15} /> : null}
+              {option.icon ? <FeatherIcon name={option.icon} size={15} /> : null}
               <Text style={[styles.label, chosen && styles.chosenLabel]}>{option.label}</Text>
               <CountBadge count={option.count} />
             </View>

@@ -2,17 +2,17 @@ import { View } from 'react-native';
 import { inkOn } from '../../theme/contrast';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 
-export function Tag({ label, tone = 'neutral', color, icon }) {
+export function Lozenge({ label, tone = 'neutral', color, icon }) {
   const styles = useStyles();
   const { tones } = useTheme();
   const { fill, ink } = color ? { fill: color, ink: inkOn(color) } : tones[tone];
   return (
     <View style={styles.line}>
       <View style={[styles.tag, { backgroundColor: fill }]}>
-        {icon ? <Icon name={icon} size={12} color={ink} /> : null}
+        {icon ? <FeatherIcon name={icon} size={12} color={ink} /> : null}
         <Text variant="caption" lines={1} style={[styles.label, { color: ink }]}>
           {label}
         </Text>

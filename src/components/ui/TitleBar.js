@@ -5,7 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { isDestination } from '../../navigation/destinations';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
-import { IconButton } from './IconButton';
+import { IconAction } from './IconAction';
 import { Text } from './Text';
 
 function BackButton({ onPress }) {
@@ -16,11 +16,11 @@ function BackButton({ onPress }) {
   // The side navigation already leads to and from these.
   if (sideNavigation && !onPress && isDestination(route.name)) return null;
   return (
-    <IconButton icon="arrow-left" label="Back" onPress={onPress ?? goBack} style={styles.back} />
+    <IconAction icon="arrow-left" label="Back" onPress={onPress ?? goBack} style={styles.back} />
   );
 }
 
-export function PageHeader({ title, subtitle, back, style, children }) {
+export function TitleBar({ title, subtitle, back, style, children }) {
   const styles = useStyles();
   const { wide } = useLayout();
   const variant = back && !wide ? 'title' : 'display';

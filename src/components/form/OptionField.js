@@ -1,4 +1,4 @@
 import { Select } from '../ui/Select';
 import { asField } from './asField';
 
-export const SelectField = asField(Select);
+export const OptionField = asField(Select);

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
-import { Icon } from './Icon';
+import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A line of a list. `leading` and `actions` hold controls, so they stay outside its button. */
-export function Row({
+export function ListItem({
   title,
   titleLines = 2,
   subtitle,
@@ -28,7 +28,7 @@ export function Row({
   const style = [styles.main, leading && styles.afterControl, actions && styles.beforeControl];
   const content = (
     <>
-      {left ?? (icon ? <Icon name={icon} size={20} tone={tone} /> : null)}
+      {left ?? (icon ? <FeatherIcon name={icon} size={20} tone={tone} /> : null)}
       <View style={styles.middle}>
         <View style={styles.words}>
           <Text variant="strong" tone={tone} lines={titleLines || undefined}>
@@ -44,7 +44,7 @@ export function Row({
         ) : null}
       </View>
       {right}
-      {chevron ? <Icon name="chevron-right" tone="faint" style={styles.chevron} /> : null}
+      {chevron ? <FeatherIcon name="chevron-right" tone="faint" style={styles.chevron} /> : null}
     </>
   );
   return (

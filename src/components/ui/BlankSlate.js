@@ -7,7 +7,7 @@ import { Card } from './Card';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 
-export function EmptyState({ icon = 'inbox', title, message, action, children }) {
+export function BlankSlate({ icon = 'inbox', title, message, action, children }) {
   const styles = useStyles();
   const Ground = useContext(BareGround) ? Card : View;
   return (

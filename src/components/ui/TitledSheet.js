@@ -12,7 +12,7 @@ import { SheetHeader } from './SheetHeader';
  * A bottom sheet on a phone and a dialog on a desktop. One opened from another must be among its
  * children. With `scroll` off it has a fixed height, for a list that scrolls by itself.
  */
-export function Sheet({
+export function TitledSheet({
   visible = true,
   onClose,
   title,

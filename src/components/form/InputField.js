@@ -1,5 +1,5 @@
 import { Input } from '../ui/Input';
-import { Field } from './Field';
+import { FieldFrame } from './FieldFrame';
 import { useFormField } from './useFormField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
@@ -10,10 +10,10 @@ const KINDS = {
   password: VERBATIM,
 };
 
-export function TextField({ name, label, hint, onChange, kind, ...props }) {
+export function InputField({ name, label, hint, onChange, kind, ...props }) {
   const field = useFormField(name, { label, hint, onChange, typed: true });
   return (
-    <Field {...field.frame}>
+    <FieldFrame {...field.frame}>
       <Input
         {...field.control}
         autoComplete="off"
@@ -23,6 +23,6 @@ export function TextField({ name, label, hint, onChange, kind, ...props }) {
         {...(!props.multiline && field.returnKey)}
         {...props}
       />
-    </Field>
+    </FieldFrame>
   );
 }
