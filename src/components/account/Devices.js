@@ -1,5 +1,4 @@
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useSignOutOthersMutation } from '../../services/account.service';
 import { useSignOut } from '../session/useSignOut';
 import { Section } from '../ui/Section';
@@ -12,10 +11,12 @@ const QUESTION = {
 };
 
 export function Devices() {
-  const confirm = useConfirm();
   const [signOut] = useSignOut();
   const [revoke] = useSignOutOthersMutation();
-  const [signOutOthers] = useAction(() => revoke().unwrap(), { done: 'Other devices signed out' });
+  const [signOutOthers] = useAction(() => revoke().unwrap(), {
+    ask: QUESTION,
+    done: 'Other devices signed out',
+  });
   return (
     <Section title="Devices">
       <ListItem icon="log-out" title="Sign out here" chevron={false} onPress={signOut} />
@@ -24,7 +25,7 @@ export function Devices() {
         title="Sign out all other devices"
         subtitle="For a lost phone or a shared computer"
         chevron={false}
-        onPress={async () => (await confirm(QUESTION)) && signOutOthers()}
+        onPress={signOutOthers}
       />
     </Section>
   );

@@ -1,7 +1,6 @@
 import { formatRange } from '@awaybook/rules/format';
 import { groupBy } from '@awaybook/rules/lists';
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { useOffline } from '../../hooks/useOffline';
 import { useRemoveDeputyMutation } from '../../services/deputies.service';
@@ -19,22 +18,23 @@ function partIn({ memberId, deputyId }, member) {
 }
 
 function RemoveButton({ cover, dates }) {
-  const confirm = useConfirm();
   const offline = useOffline();
   const [removeDeputy] = useRemoveDeputyMutation();
-  const [remove] = useAction(() => removeDeputy(cover.id).unwrap(), { done: 'Deputy removed' });
-  const question = {
-    title: 'Remove this deputy?',
-    message: `${cover.deputyName} will no longer stand in on ${dates}.`,
-    confirmLabel: 'Remove',
-    danger: true,
-  };
+  const [remove] = useAction(() => removeDeputy(cover.id).unwrap(), {
+    ask: {
+      title: 'Remove this deputy?',
+      message: `${cover.deputyName} will no longer stand in on ${dates}.`,
+      confirmLabel: 'Remove',
+      danger: true,
+    },
+    done: 'Deputy removed',
+  });
   return (
     <IconAction
       icon="trash-2"
       label={`Remove ${cover.deputyName} as deputy, ${dates}`}
       disabled={offline}
-      onPress={async () => (await confirm(question)) && remove()}
+      onPress={remove}
     />
   );
 }

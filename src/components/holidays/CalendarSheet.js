@@ -1,6 +1,5 @@
 import { calendarSchema } from '@awaybook/rules/schemas/holidays';
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import {
   useDeleteHolidayCalendarMutation,
   useSaveHolidayCalendarMutation,
@@ -15,7 +14,6 @@ const NEW_HINT = 'For people in another country or region.';
 /** Renames a holiday calendar, or with none adds one. */
 export function CalendarSheet({ calendar, onSaved, onClose }) {
   const { id, name = '', inUse } = calendar ?? {};
-  const confirm = useConfirm();
   const [save] = useSaveHolidayCalendarMutation();
   const [sendDelete] = useDeleteHolidayCalendarMutation();
   const form = useForm({
@@ -27,14 +25,14 @@ export function CalendarSheet({ calendar, onSaved, onClose }) {
         .then(onSaved),
   });
   const [remove, removing] = useAction(() => sendDelete({ id }).unwrap().then(onClose), {
+    ask: {
+      title: `Delete ${name}?`,
+      message: 'Its holidays are deleted with it.',
+      confirmLabel: 'Delete calendar',
+      danger: true,
+    },
     done: 'Calendar deleted',
   });
-  const question = {
-    title: `Delete ${name}?`,
-    message: 'Its holidays are deleted with it.',
-    confirmLabel: 'Delete calendar',
-    danger: true,
-  };
 
   return (
     <FormSheet
@@ -43,15 +41,7 @@ export function CalendarSheet({ calendar, onSaved, onClose }) {
       form={form}
       submitLabel="Save"
       footer={
-        id &&
-        !inUse && (
-          <Button
-            variant="danger"
-            title="Delete"
-            busy={removing}
-            onPress={async () => (await confirm(question)) && remove()}
-          />
-        )
+        id && !inUse && <Button variant="danger" title="Delete" busy={removing} onPress={remove} />
       }
       onClose={onClose}
     >

@@ -6,17 +6,15 @@ import { FormSheet } from '../form/FormSheet';
 import { SegmentedField } from '../form/SegmentedField';
 import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
-import { useCheckedChange } from '../organization/useCheckedChange';
+import { useCheckedChange } from '../recounts/useCheckedChange';
 import { Button } from '../ui/Button';
 import { PART_OPTIONS } from '../workPatterns/partOptions';
 
 /** Edits a holiday, or with none adds one to the calendar. */
 export function HolidaySheet({ calendar, holiday, onSaved, onClose }) {
   const { id, name = '', date = null, part = 'full' } = holiday ?? {};
-  const [sendSave] = useSaveHolidayMutation();
-  const [sendDelete] = useDeleteHolidayMutation();
-  const save = useCheckedChange(sendSave);
-  const checkedDelete = useCheckedChange(sendDelete);
+  const save = useCheckedChange(useSaveHolidayMutation());
+  const checkedDelete = useCheckedChange(useDeleteHolidayMutation());
 
   const form = useForm({
     schema: holidaySchema,

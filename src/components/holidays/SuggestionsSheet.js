@@ -14,7 +14,7 @@ import {
 import { FieldFrame } from '../form/FieldFrame';
 import { FormSheet } from '../form/FormSheet';
 import { useForm } from '../form/useForm';
-import { useCheckedChange } from '../organization/useCheckedChange';
+import { useCheckedChange } from '../recounts/useCheckedChange';
 import { Columns } from '../ui/Columns';
 import { QueryState } from '../ui/QueryState';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -88,8 +88,7 @@ export function SuggestionsSheet({ calendar, year, onYearChange, onClose }) {
   const holidays = days.filter(day => day.ticked && !day.added);
   const counted = formatCount(holidays.length, 'holiday');
 
-  const [send] = useAddHolidaysMutation();
-  const add = useCheckedChange(send);
+  const add = useCheckedChange(useAddHolidaysMutation());
   const form = useForm({
     schema: holidayBatchSchema,
     initialValues: { calendarId: calendar.id },

@@ -1,7 +1,6 @@
 import { formatInviteCode, invitationText } from '@awaybook/rules/invites';
 import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { useResendInviteMutation, useRevokeInviteMutation } from '../../services/invites.service';
 import { CodeText } from '../security/CodeText';
@@ -30,13 +29,13 @@ function explain({ expired, code }) {
 
 export function Invitation({ invite, onRevoked }) {
   const { member, organization } = useMe();
-  const confirm = useConfirm();
   const [sendAgain] = useResendInviteMutation();
   const [sendRevoke] = useRevokeInviteMutation();
   const [resend, resending] = useAction(() => sendAgain(invite).unwrap(), {
     done: 'Sent again, with a new code',
   });
   const [revoke, revoking] = useAction(() => sendRevoke(invite).unwrap().then(onRevoked), {
+    ask: REVOKE_QUESTION,
     done: 'Invitation revoked',
   });
   const canBeCopied = !invite.expired && invite.code !== null;
@@ -68,12 +67,7 @@ export function Invitation({ invite, onRevoked }) {
         )}
         <Columns always>
           <Button variant="secondary" title="Send again" busy={resending} onPress={resend} />
-          <Button
-            variant="danger"
-            title="Revoke"
-            busy={revoking}
-            onPress={async () => (await confirm(REVOKE_QUESTION)) && revoke()}
-          />
+          <Button variant="danger" title="Revoke" busy={revoking} onPress={revoke} />
         </Columns>
       </Stack>
     </>

@@ -1,5 +1,4 @@
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import {
   useChangeLeaveTypeMutation,
   useDeleteLeaveTypeMutation,
@@ -10,7 +9,6 @@ import { Text } from '../ui/Text';
 
 /** Archives a type, or deletes one that has never been used. */
 export function RetireButtons({ type: { id, name, used }, onDone }) {
-  const confirm = useConfirm();
   const [changeType] = useChangeLeaveTypeMutation();
   const [deleteType] = useDeleteLeaveTypeMutation();
   const [archive, archiving] = useAction(
@@ -18,18 +16,14 @@ export function RetireButtons({ type: { id, name, used }, onDone }) {
     { done: `${name} archived` },
   );
   const [remove, removing] = useAction(() => deleteType(id).unwrap().then(onDone), {
-    done: `${name} deleted`,
-  });
-
-  async function askToDelete() {
-    const agreed = await confirm({
+    ask: {
       title: `Delete ${name}?`,
       message: 'Nobody has used it. Its allowances go with it.',
       confirmLabel: 'Delete type',
       danger: true,
-    });
-    if (agreed) await remove();
-  }
+    },
+    done: `${name} deleted`,
+  });
 
   return (
     <Stack gap="sm">
@@ -49,7 +43,7 @@ export function RetireButtons({ type: { id, name, used }, onDone }) {
             icon="trash-2"
             title="Delete"
             busy={removing}
-            onPress={askToDelete}
+            onPress={remove}
           />
         )}
       </Stack>

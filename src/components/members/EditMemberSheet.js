@@ -4,7 +4,7 @@ import { useSaveMemberMutation } from '../../services/members.service';
 import { FormSheet } from '../form/FormSheet';
 import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
-import { useCheckedChange } from '../organization/useCheckedChange';
+import { useCheckedChange } from '../recounts/useCheckedChange';
 import { PLACEMENT_FIELDS, PlacementFields } from './PlacementFields';
 import { RoleField } from './RoleField';
 
@@ -21,8 +21,7 @@ const pick = (record, fields) => Object.fromEntries(fields.map(field => [field, 
 
 export function EditMemberSheet({ member, onClose }) {
   const isMe = useMe().member.id === member.id;
-  const [send] = useSaveMemberMutation();
-  const save = useCheckedChange(send);
+  const save = useCheckedChange(useSaveMemberMutation());
   const form = useForm({
     schema: memberSchema,
     initialValues: pick(member, FIELDS),

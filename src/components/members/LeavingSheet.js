@@ -6,7 +6,7 @@ import { useSaveMemberMutation } from '../../services/members.service';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { useForm } from '../form/useForm';
-import { useCheckedChange } from '../organization/useCheckedChange';
+import { useCheckedChange } from '../recounts/useCheckedChange';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -15,8 +15,7 @@ const HAND_OVER =
 
 export function LeavingSheet({ member: { id, name, role, endDate: present }, onClose }) {
   const { today } = useMe();
-  const [send] = useSaveMemberMutation();
-  const change = useCheckedChange(send);
+  const change = useCheckedChange(useSaveMemberMutation());
   const save = async (endDate, options) => (await change({ id, endDate }, options)) && onClose();
 
   const [keepOn, keeping] = useAction(() => save(null, { done: 'Leaving date removed' }));

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useMoveMembersMutation } from '../../services/members.service';
 import { FormSheet } from '../form/FormSheet';
 import { useForm } from '../form/useForm';
-import { useCheckedChange } from '../organization/useCheckedChange';
+import { useCheckedChange } from '../recounts/useCheckedChange';
 import { Stack } from '../ui/Stack';
 import { MemberChecklist } from './MemberChecklist';
 import { MemberFinder } from './MemberFinder';
@@ -13,8 +13,7 @@ const NAME_FIELDS = { teamId: 'team', holidayCalendarId: 'holidayCalendar' };
 
 /** Moves the people ticked `to` a team or a holiday calendar. `field` says which of the two. */
 export function MoveMembersSheet({ field, to, onClose, ...sheet }) {
-  const [send] = useMoveMembersMutation();
-  const move = useCheckedChange(send);
+  const move = useCheckedChange(useMoveMembersMutation());
   const count = ({ memberIds }) => formatCount(memberIds.length, 'person', 'people');
   const form = useForm({
     schema: moveMembersSchema,

@@ -1,17 +1,13 @@
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRemoveMemberMutation, useSaveMemberMutation } from '../../services/members.service';
-import { useCheckedChange } from '../organization/useCheckedChange';
-import { showToast } from '../ui/toast';
+import { useCheckedChange } from '../recounts/useCheckedChange';
 
 /** Ending and resuming a membership. Each asks first. */
 export function useMembershipActions({ id, name }) {
-  const confirm = useConfirm();
   const goBack = useGoBack();
-  const [sendChange] = useSaveMemberMutation();
   const [sendRemoval] = useRemoveMemberMutation();
-  const change = useCheckedChange(sendChange);
+  const change = useCheckedChange(useSaveMemberMutation());
 
   const [deactivate] = useAction(() => {
     const question = {
@@ -34,17 +30,14 @@ export function useMembershipActions({ id, name }) {
     return change({ id, active: true }, { question, done: `${name} reactivated` });
   });
 
-  const [remove] = useAction(async () => {
-    const agreed = await confirm({
+  const [remove] = useAction(() => sendRemoval({ id }).unwrap().then(goBack), {
+    ask: {
       title: `Remove ${name}?`,
       message: 'This is for someone who was added by mistake. It cannot be undone.',
       confirmLabel: 'Remove',
       danger: true,
-    });
-    if (!agreed) return;
-    await sendRemoval({ id }).unwrap();
-    showToast(`${name} removed`);
-    goBack();
+    },
+    done: `${name} removed`,
   });
 
   return { deactivate, reactivate, remove };

@@ -1,7 +1,6 @@
 import { describeDates } from '@awaybook/rules/requests/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import {
   useDeleteRequestMutation,
@@ -12,28 +11,31 @@ import { StillSickSheet } from '../sickness/StillSickSheet';
 import { CancelSheet } from './CancelSheet';
 import { cancelWords } from './cancelWords';
 
-function useDeletion(request, onDeleted) {
-  const { today } = useMe();
-  const confirm = useConfirm();
-  const [deleteRequest] = useDeleteRequestMutation();
-  const [run] = useAction(() => deleteRequest(request.id).unwrap(), { done: 'Request deleted' });
-  const question = {
-    title: 'Delete this request?',
-    message: `${request.leaveTypeName}, ${describeDates(request, today)}, will be gone for good.`,
-    confirmLabel: 'Delete',
-    cancelLabel: 'Keep it',
-    danger: true,
-  };
-  return async () => {
-    if ((await confirm(question)) && (await run())) onDeleted();
-  };
-}
-
 /** The actions that the server offers on a request, each with an `onPress` or a `Sheet` to open. */
 export function useRequestActions(request, onDeleted) {
   const me = useMe();
+  const { today } = me;
   const { navigate } = useNavigation();
-  const askAndDelete = useDeletion(request, onDeleted);
+  const [deleteRequest] = useDeleteRequestMutation();
+  const [remove] = useAction(
+    () =>
+      deleteRequest(request.id)
+        .unwrap()
+        .then(() => onDeleted()),
+    {
+      ask: {
+        title: 'Delete this request?',
+        message: `${request.leaveTypeName}, ${describeDates(
+          request,
+          today,
+        )}, will be gone for good.`,
+        confirmLabel: 'Delete',
+        cancelLabel: 'Keep it',
+        danger: true,
+      },
+      done: 'Request deleted',
+    },
+  );
   const [withdrawCancellation] = useWithdrawCancellationMutation();
   const [withdraw] = useAction(() => withdrawCancellation({ request }).unwrap(), {
     done: 'Cancellation withdrawn',
@@ -71,7 +73,7 @@ export function useRequestActions(request, onDeleted) {
       subtitle: 'Keep these days after all.',
       onPress: withdraw,
     },
-    delete: { icon: 'trash-2', title: 'Delete request', danger: true, onPress: askAndDelete },
+    delete: { icon: 'trash-2', title: 'Delete request', danger: true, onPress: remove },
   };
   return request.actions.filter(name => name in actions).map(name => ({ name, ...actions[name] }));
 }

@@ -1,5 +1,4 @@
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import {
   useGetMemberTwoFactorQuery,
@@ -10,23 +9,18 @@ import { Button } from '../ui/Button';
 /** Lets an admin help a colleague who is locked out. Shows only where there is something to turn off. */
 export function TurnOffTwoFactorButton({ member, ...props }) {
   const me = useMe();
-  const confirm = useConfirm();
   const skip = !me.isAdmin || member.id === me.member.id;
   const twoFactor = useGetMemberTwoFactorQuery(member.id, { skip }).currentData;
   const [send] = useTurnOffMemberTwoFactorMutation();
   const [turnOff, busy] = useAction(() => send(member.id).unwrap(), {
-    done: 'Two-factor turned off',
-  });
-
-  async function ask() {
-    const agreed = await confirm({
+    ask: {
       title: 'Turn off two-factor?',
       message: `Do this only if ${member.name} is locked out and has asked you in person. Their password alone will sign them in, and they will be told by e-mail.`,
       confirmLabel: 'Turn off',
       danger: true,
-    });
-    if (agreed) await turnOff();
-  }
+    },
+    done: 'Two-factor turned off',
+  });
 
   if (!twoFactor?.enabled) return null;
   return (
@@ -35,7 +29,7 @@ export function TurnOffTwoFactorButton({ member, ...props }) {
       icon="shield-off"
       title="Turn off two-factor"
       busy={busy}
-      onPress={ask}
+      onPress={turnOff}
       {...props}
     />
   );

@@ -3,7 +3,6 @@ import { formatDate } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { applyAgain, discardChange, turnIntoDraft } from '../../store/queue/actions';
 import { Button } from '../ui/Button';
@@ -26,12 +25,9 @@ export function RefusedChange({ change }) {
   const { member, today } = useMe();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const confirm = useConfirm();
 
   const [apply, applying] = useAction(() => dispatch(applyAgain(change)));
-  const [discard] = useAction(async () => {
-    if (await confirm(DISCARD_QUESTION)) await dispatch(discardChange(change));
-  });
+  const [discard] = useAction(() => dispatch(discardChange(change)), { ask: DISCARD_QUESTION });
 
   const colleagueId = memberId === member.id ? undefined : memberId;
   const openWeek = () =>

@@ -1,7 +1,6 @@
 import { formatCount } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useDeleteTeamMutation } from '../../services/teams.service';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -12,19 +11,18 @@ import { TeamMembers } from './TeamMembers';
 import { TeamSheet } from './TeamSheet';
 
 export function TeamDetail({ team, onDeleted }) {
-  const confirm = useConfirm();
   const [editing, setEditing] = useState(false);
   const [sendDelete] = useDeleteTeamMutation();
   const [remove, removing] = useAction(() => sendDelete(team).unwrap().then(onDeleted), {
+    ask: {
+      title: `Delete ${team.name}?`,
+      message:
+        'Its members stay, with no team. What its lead would have approved goes to the admins.',
+      confirmLabel: 'Delete team',
+      danger: true,
+    },
     done: 'Team deleted',
   });
-  const question = {
-    title: `Delete ${team.name}?`,
-    message:
-      'Its members stay, with no team. What its lead would have approved goes to the admins.',
-    confirmLabel: 'Delete team',
-    danger: true,
-  };
 
   return (
     <>
@@ -55,13 +53,7 @@ export function TeamDetail({ team, onDeleted }) {
             title="Edit team"
             onPress={() => setEditing(true)}
           />
-          <Button
-            small
-            variant="danger"
-            title="Delete"
-            busy={removing}
-            onPress={async () => (await confirm(question)) && remove()}
-          />
+          <Button small variant="danger" title="Delete" busy={removing} onPress={remove} />
         </Stack>
       </Stack>
       <TeamMembers team={team} />

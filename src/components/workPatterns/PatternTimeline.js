@@ -18,14 +18,6 @@ function describeSpan(periods, index, today) {
   return index === 0 ? `Until ${formatDate(to, today)}` : formatRange(from, to, today);
 }
 
-/** What to ask before the change on a date is taken back. */
-export const takeBackQuestion = (from, today) => ({
-  title: `Take back the change of ${formatDate(from, today)}?`,
-  message: 'The days and hours from before it run on instead.',
-  confirmLabel: 'Take it back',
-  danger: true,
-});
-
 /**
  * The days worked now and, once they have changed, each period: [{ from, days, name? }]. The first
  * has held from the beginning.

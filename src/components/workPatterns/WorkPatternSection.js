@@ -9,10 +9,10 @@ import {
   useDeleteWorkPatternMutation,
   useGetWorkPatternsQuery,
 } from '../../services/workPatterns.service';
-import { useCheckedChange } from '../organization/useCheckedChange';
 import { QueryState } from '../ui/QueryState';
 import { MatchAllowanceSheet } from './MatchAllowanceSheet';
-import { PatternTimeline, takeBackQuestion } from './PatternTimeline';
+import { PatternTimeline } from './PatternTimeline';
+import { useTakeBack } from './useTakeBack';
 import { WorkPatternSheet } from './WorkPatternSheet';
 
 function Patterns({ memberId, patterns }) {
@@ -20,19 +20,13 @@ function Patterns({ memberId, patterns }) {
   const member = useGetMemberQuery(memberId).currentData;
   const [editing, setEditing] = useState(false);
   const [offers, setOffers] = useState([]);
-  const [sendDelete] = useDeleteWorkPatternMutation();
-  const remove = useCheckedChange(sendDelete);
+  const remove = useTakeBack(useDeleteWorkPatternMutation());
 
   function offerAllowances(answer) {
     setEditing(false);
     setOffers(answer?.matchingAllowances ?? []);
   }
-  const [takeBack] = useAction(from =>
-    remove(
-      { memberId, from },
-      { question: takeBackQuestion(from, today), done: 'Change taken back' },
-    ).then(offerAllowances),
-  );
+  const [takeBack] = useAction(from => remove({ memberId, from }).then(offerAllowances));
 
   const workWeekFrom = from => ({
     from,

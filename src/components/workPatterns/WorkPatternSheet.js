@@ -8,7 +8,7 @@ import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
 import { useForm } from '../form/useForm';
 import { WeekdaysField } from '../form/WeekdaysField';
-import { useCheckedChange } from '../organization/useCheckedChange';
+import { useCheckedChange } from '../recounts/useCheckedChange';
 import { Stack } from '../ui/Stack';
 import { AppliesFields, isBeingSetUp } from './AppliesFields';
 import { DayFields } from './DayFields';
@@ -21,8 +21,7 @@ export function WorkPatternSheet({ member, days: present, isFirst, onSaved, onCl
   const { organization, today } = useMe();
   const month = organization.leaveYearStartMonth;
   const outset = leaveYearRange(leaveYearOf(member.addedOn, month), month).from;
-  const [send] = useSetWorkPatternMutation();
-  const save = useCheckedChange(send);
+  const save = useCheckedChange(useSetWorkPatternMutation());
   const form = useForm({
     schema: workPatternSchema,
     initialValues: {

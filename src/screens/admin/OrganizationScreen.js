@@ -4,14 +4,14 @@ import { GeneralSheet } from '../../components/organization/GeneralSheet';
 import { LeaveYearSheet } from '../../components/organization/LeaveYearSheet';
 import { TimeBankSheet } from '../../components/organization/TimeBankSheet';
 import { cityOf } from '../../components/organization/TimeZoneField';
-import { useCheckedChange } from '../../components/organization/useCheckedChange';
 import { WorkWeekSheet } from '../../components/organization/WorkWeekSheet';
 import { Columns } from '../../components/ui/Columns';
 import { Section } from '../../components/ui/Section';
 import { Page } from '../../components/ui/Page';
 import { QueryState } from '../../components/ui/QueryState';
 import { ListItem } from '../../components/ui/ListItem';
-import { PatternTimeline, takeBackQuestion } from '../../components/workPatterns/PatternTimeline';
+import { PatternTimeline } from '../../components/workPatterns/PatternTimeline';
+import { useTakeBack } from '../../components/workPatterns/useTakeBack';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import {
@@ -32,14 +32,8 @@ export default function OrganizationScreen({ navigation, route }) {
   const OpenSheet = SHEETS.get(route.params?.edit);
   const edit = sheet => () => navigation.setParams({ edit: sheet });
 
-  const [sendDelete] = useDeleteWorkWeekMutation();
-  const deleteWorkWeek = useCheckedChange(sendDelete);
-  const [takeBack] = useAction(from =>
-    deleteWorkWeek(
-      { from },
-      { question: takeBackQuestion(from, today), done: 'Change taken back' },
-    ),
-  );
+  const remove = useTakeBack(useDeleteWorkWeekMutation());
+  const [takeBack] = useAction(from => remove({ from }));
 
   return (
     <Page back title="Organization" onRefresh={query.refetch}>

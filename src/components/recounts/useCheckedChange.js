@@ -10,10 +10,11 @@ const RECOUNT_QUESTION = {
 };
 
 /**
- * Tries a change as a dry run, and asks before making one that cancels or recounts requests. Given
- * a `question`, it always asks. Resolves to the server's answer, or to null if the admin declines.
+ * Takes a mutation hook's result. A change is tried as a dry run, and the admin is asked before one
+ * that cancels or recounts requests, or always where there is a `question`. Resolves to the server's
+ * answer, or to null if they decline.
  */
-export function useCheckedChange(send) {
+export function useCheckedChange([send]) {
   const confirm = useConfirm();
 
   return async (change, { question, done }) => {
