@@ -75,7 +75,7 @@ export function CalendarDay({
         <AbsenceChip
           key={keyOfItem(item)}
           text={roomy ? shortName(item.name) : initials(item.name)}
-          mark={roomy && item.mark}
+          mark={item.mark}
           color={item.color}
           working={item.working}
           half={item.part !== 'full'}

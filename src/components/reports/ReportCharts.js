@@ -36,7 +36,7 @@ export function ReportCharts({ report: { leaveTypes, totals } }) {
       <BarChart
         title="Hours"
         bars={barsIn('hours')}
-        note="Worked includes the rest. 0.25 h is 15 minutes."
+        note="Overtime and unapproved hours are part of those worked. 0.25 h is 15 minutes."
       />
     </Columns>
   );
