@@ -15,15 +15,7 @@ function baseQuery(request, { dispatch, signal, type }, { keepOffline } = {}) {
 /** Each subject's service adds its endpoints. Tags are the kinds that live updates name. */
 export const api = createApi({ baseQuery, tagTypes: LIVE_KINDS, endpoints: () => ({}) });
 
+/** The tags of everything in which a request shows or counts. */
+export const SHOWS_REQUESTS = ['requests', 'balances', 'weeks', 'approvals', 'calendar', 'reports'];
+
 export const readEverythingAgain = () => api.util.invalidateTags(LIVE_KINDS);
-
-/** The body of an infinite query over a `{items, nextCursor}` list; its argument is the params. */
-export const pagedQuery = url => ({
-  query: ({ queryArg, pageParam }) => ({
-    url,
-    params: { ...queryArg, cursor: pageParam || undefined },
-  }),
-  infiniteQueryOptions: { initialPageParam: '', getNextPageParam: page => page.nextCursor },
-});
-
-export const itemsOf = data => data?.pages.flatMap(page => page.items) ?? [];

@@ -1,5 +1,6 @@
-import { api, pagedQuery } from './api';
-import { postTo } from './postTo';
+import { api, SHOWS_REQUESTS } from './api';
+import { getFrom, postTo } from './calls';
+import { pagedQuery } from './paging';
 
 // An item shows its owner's balance and who else is out, which change without it.
 const SHOWN_IN_QUEUE = ['approvals', 'balances', 'teams'];
@@ -16,7 +17,7 @@ export const {
       providesTags: SHOWN_IN_QUEUE,
     }),
     getWaitingCount: build.query({
-      query: params => ({ url: '/approvals/count', params }),
+      query: getFrom('/approvals/count'),
       providesTags: ['approvals'],
     }),
     getPastDecisions: build.infiniteQuery({
@@ -25,7 +26,7 @@ export const {
     }),
     approveSeveral: build.mutation({
       query: postTo('/approvals/approve'),
-      invalidatesTags: ['approvals', 'requests', 'weeks', 'balances', 'calendar', 'reports'],
+      invalidatesTags: SHOWS_REQUESTS,
     }),
   }),
 });

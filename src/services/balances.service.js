@@ -1,7 +1,8 @@
 import { api } from './api';
+import { getFrom, postTo } from './calls';
 
-const reading = url => ({
-  query: ({ leaveTypeId, ...params } = {}) => ({ url: url(leaveTypeId), params }),
+const reading = query => ({
+  query,
   providesTags: ['balances'],
   extraOptions: { keepOffline: true },
 });
@@ -17,9 +18,11 @@ export const {
   useReverseAdjustmentMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    getBalances: build.query(reading(() => '/balances')),
-    getBalance: build.query(reading(leaveTypeId => `/balances/${leaveTypeId}`)),
-    getTimeBank: build.query(reading(() => '/time-bank')),
+    getBalances: build.query(reading(getFrom('/balances'))),
+    getBalance: build.query(
+      reading(({ leaveTypeId, ...params }) => ({ url: `/balances/${leaveTypeId}`, params })),
+    ),
+    getTimeBank: build.query(reading(getFrom('/time-bank'))),
     setAllowance: build.mutation({
       query: ({ memberId, ...data }) => ({
         url: `/members/${memberId}/allowances`,
@@ -28,10 +31,7 @@ export const {
       }),
       invalidatesTags: CHANGES,
     }),
-    addAdjustment: build.mutation({
-      query: data => ({ url: '/adjustments', method: 'POST', data }),
-      invalidatesTags: CHANGES,
-    }),
+    addAdjustment: build.mutation({ query: postTo('/adjustments'), invalidatesTags: CHANGES }),
     reverseAdjustment: build.mutation({
       query: id => ({ url: `/adjustments/${id}/reverse`, method: 'POST' }),
       invalidatesTags: CHANGES,

@@ -1,9 +1,7 @@
 import { api } from './api';
+import { getFrom } from './calls';
 
-const readCalendar = {
-  query: params => ({ url: '/calendar', params }),
-  providesTags: ['calendar'],
-};
+const readCalendar = { query: getFrom('/calendar'), providesTags: ['calendar'] };
 
 export const { useGetCalendarQuery, useGetAwayTodayQuery } = api.injectEndpoints({
   endpoints: build => ({

@@ -1,5 +1,5 @@
 import { api } from './api';
-import { postTo } from './postTo';
+import { deleteFrom, getFrom, postTo } from './calls';
 
 const invalidatesTags = ['deputies', 'approvals'];
 
@@ -12,13 +12,10 @@ export const {
   endpoints: build => ({
     getDeputies: build.query({ query: () => '/deputies', providesTags: ['deputies', 'members'] }),
     getDeputyCandidates: build.query({
-      query: params => ({ url: '/deputies/candidates', params }),
+      query: getFrom('/deputies/candidates'),
       providesTags: ['members', 'calendar'],
     }),
     nameDeputy: build.mutation({ query: postTo('/deputies'), invalidatesTags }),
-    removeDeputy: build.mutation({
-      query: id => ({ url: `/deputies/${id}`, method: 'DELETE' }),
-      invalidatesTags,
-    }),
+    removeDeputy: build.mutation({ query: deleteFrom('/deputies'), invalidatesTags }),
   }),
 });

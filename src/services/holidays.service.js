@@ -1,5 +1,6 @@
-import { api, pagedQuery } from './api';
-import { postTo } from './postTo';
+import { api } from './api';
+import { getFrom, postTo } from './calls';
+import { pagedQuery } from './paging';
 import { deletingAt, savingAt, sweepingChange } from './sweepingChange';
 
 export const {
@@ -15,16 +16,14 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     getHolidayCalendars: build.query({
-      query: params => ({ url: '/holiday-calendars', params }),
+      query: getFrom('/holiday-calendars'),
       providesTags: ['holidays'],
     }),
     saveHolidayCalendar: build.mutation(savingAt('/holiday-calendars')),
     deleteHolidayCalendar: build.mutation(deletingAt('/holiday-calendars')),
     getHolidays: build.infiniteQuery({ ...pagedQuery('/holidays'), providesTags: ['holidays'] }),
     getHolidayCountries: build.query({ query: () => '/holidays/countries' }),
-    getHolidaySuggestions: build.query({
-      query: params => ({ url: '/holidays/suggestions', params }),
-    }),
+    getHolidaySuggestions: build.query({ query: getFrom('/holidays/suggestions') }),
     saveHoliday: build.mutation(savingAt('/holidays')),
     addHolidays: build.mutation(sweepingChange(postTo('/holidays/batch'))),
     deleteHoliday: build.mutation(deletingAt('/holidays')),

@@ -1,6 +1,6 @@
 import { LIVE_KINDS } from '@awaybook/rules/liveKinds';
-import { BYTE_ORDER_MARK } from '@awaybook/rules/reports/files';
 import { api } from './api';
+import { csvDownload } from './csvDownload';
 
 const LARGE_IMPORT_MS = 120_000;
 
@@ -18,10 +18,6 @@ export const { usePreviewImportMutation, useImportMembersMutation, useGetImportT
     endpoints: build => ({
       previewImport: build.mutation({ query: file => sendFile({ ...file, dryRun: true }) }),
       importMembers: build.mutation({ query: sendFile, invalidatesTags: LIVE_KINDS }),
-      getImportTemplate: build.mutation({
-        query: () => ({ url: '/members/import/template', responseType: 'text' }),
-        // The browser drops the mark that tells Excel how the text is encoded.
-        transformResponse: text => BYTE_ORDER_MARK + text,
-      }),
+      getImportTemplate: build.mutation(csvDownload(() => ({ url: '/members/import/template' }))),
     }),
   });

@@ -1,30 +1,20 @@
-import { api } from './api';
+import { api, SHOWS_REQUESTS } from './api';
+import { deleteFrom, saveTo } from './calls';
 
-const CHANGES = ['leaveTypes', 'balances', 'requests', 'approvals', 'calendar', 'reports'];
+const CHANGES = ['leaveTypes', ...SHOWS_REQUESTS];
 
-export const {
-  useGetLeaveTypesQuery,
-  useAddLeaveTypeMutation,
-  useChangeLeaveTypeMutation,
-  useDeleteLeaveTypeMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    getLeaveTypes: build.query({
-      query: () => '/leave-types',
-      providesTags: ['leaveTypes'],
-      extraOptions: { keepOffline: true },
+export const { useGetLeaveTypesQuery, useSaveLeaveTypeMutation, useDeleteLeaveTypeMutation } =
+  api.injectEndpoints({
+    endpoints: build => ({
+      getLeaveTypes: build.query({
+        query: () => '/leave-types',
+        providesTags: ['leaveTypes'],
+        extraOptions: { keepOffline: true },
+      }),
+      saveLeaveType: build.mutation({ query: saveTo('/leave-types'), invalidatesTags: CHANGES }),
+      deleteLeaveType: build.mutation({
+        query: deleteFrom('/leave-types'),
+        invalidatesTags: CHANGES,
+      }),
     }),
-    addLeaveType: build.mutation({
-      query: data => ({ url: '/leave-types', method: 'POST', data }),
-      invalidatesTags: CHANGES,
-    }),
-    changeLeaveType: build.mutation({
-      query: ({ id, ...data }) => ({ url: `/leave-types/${id}`, method: 'PATCH', data }),
-      invalidatesTags: CHANGES,
-    }),
-    deleteLeaveType: build.mutation({
-      query: id => ({ url: `/leave-types/${id}`, method: 'DELETE' }),
-      invalidatesTags: CHANGES,
-    }),
-  }),
-});
+  });

@@ -1,5 +1,6 @@
-import { api, pagedQuery } from './api';
-import { postTo } from './postTo';
+import { api } from './api';
+import { postTo } from './calls';
+import { pagedQuery } from './paging';
 
 export const { useGetNoticesInfiniteQuery, useGetUnreadCountQuery, useReadNoticesMutation } =
   api.injectEndpoints({

@@ -1,5 +1,5 @@
 import { api } from './api';
-import { postTo } from './postTo';
+import { postTo } from './calls';
 import { sweepingChange } from './sweepingChange';
 
 export const {

@@ -1,7 +1,8 @@
 import { LIVE_STATUSES } from '@awaybook/rules/requests/states';
-import { api, pagedQuery } from './api';
+import { api, SHOWS_REQUESTS } from './api';
+import { deleteFrom, postTo } from './calls';
+import { pagedQuery } from './paging';
 
-const CHANGES = ['requests', 'balances', 'weeks', 'approvals', 'calendar', 'reports'];
 const READING = { providesTags: ['requests'], extraOptions: { keepOffline: true } };
 
 const asShown = request => ({ expectedStatus: request.status, expectedVersion: request.version });
@@ -13,7 +14,7 @@ const step = (name, seenOf = () => ({})) => ({
     method: 'POST',
     data: { ...seenOf(request), ...fields },
   }),
-  invalidatesTags: CHANGES,
+  invalidatesTags: SHOWS_REQUESTS,
 });
 
 export const {
@@ -52,17 +53,14 @@ export const {
     }),
     getRequest: build.query({ query: id => `/requests/${encodeURIComponent(id)}`, ...READING }),
     previewRequest: build.query({
-      query: data => ({ url: '/requests/preview', method: 'POST', data }),
+      query: postTo('/requests/preview'),
       providesTags: ['requests', 'balances', 'calendar'],
       keepUnusedDataFor: 0,
     }),
-    createRequest: build.mutation({
-      query: data => ({ url: '/requests', method: 'POST', data }),
-      invalidatesTags: CHANGES,
-    }),
+    createRequest: build.mutation({ query: postTo('/requests'), invalidatesTags: SHOWS_REQUESTS }),
     deleteRequest: build.mutation({
-      query: id => ({ url: `/requests/${id}`, method: 'DELETE' }),
-      invalidatesTags: CHANGES,
+      query: deleteFrom('/requests'),
+      invalidatesTags: SHOWS_REQUESTS,
     }),
     approveRequest: build.mutation(step('approve', asShown)),
     rejectRequest: build.mutation(step('reject', asShown)),

@@ -1,5 +1,5 @@
 import { api } from './api';
-import { postTo } from './postTo';
+import { postTo } from './calls';
 
 export const sessionApi = api.injectEndpoints({
   endpoints: build => ({

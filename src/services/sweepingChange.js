@@ -1,4 +1,5 @@
 import { LIVE_KINDS } from '@awaybook/rules/liveKinds';
+import { deleteFrom, saveTo } from './calls';
 
 /**
  * The body of a mutation that may change anybody's figures, so everything on screen is read again.
@@ -9,11 +10,6 @@ export const sweepingChange = toRequest => ({
   invalidatesTags: (_answer, error, { dryRun }) => (error || dryRun ? [] : LIVE_KINDS),
 });
 
-/** Adds a record at `url`, or changes the one whose `id` is in the argument. */
-export const savingAt = url =>
-  sweepingChange(({ id, ...data }) =>
-    id ? { url: `${url}/${id}`, method: 'PATCH', data } : { url, method: 'POST', data },
-  );
+export const savingAt = url => sweepingChange(saveTo(url));
 
-export const deletingAt = url =>
-  sweepingChange(({ id }) => ({ url: `${url}/${id}`, method: 'DELETE' }));
+export const deletingAt = url => sweepingChange(({ id }) => deleteFrom(url)(id));

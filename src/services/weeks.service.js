@@ -1,4 +1,5 @@
-import { api, pagedQuery } from './api';
+import { api } from './api';
+import { pagedQuery } from './paging';
 
 const weekStep = (build, step) =>
   build.mutation({

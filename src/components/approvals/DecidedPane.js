@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useLayout } from '../../hooks/useLayout';
 import { useGetPastDecisionsInfiniteQuery } from '../../services/approvals.service';
-import { pagingOf } from '../../services/pagingOf';
+import { pagingOf } from '../../services/paging';
 import { lookOfAction } from '../history/historyActions';
 import { BlankSlate } from '../ui/BlankSlate';
 import { ListDetail } from '../ui/ListDetail';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { itemsOf } from '../../services/api';
 import { useGetPastDecisionsInfiniteQuery } from '../../services/approvals.service';
+import { itemsOf } from '../../services/paging';
 import { HistoryList } from '../history/HistoryList';
 import { BlankSlate } from '../ui/BlankSlate';
 import { QueryState } from '../ui/QueryState';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useGetApprovalsInfiniteQuery } from '../../services/approvals.service';
-import { pagingOf } from '../../services/pagingOf';
+import { pagingOf } from '../../services/paging';
 import { ListDetail } from '../ui/ListDetail';
 import { QueryState } from '../ui/QueryState';
 import { ApproveSeveralSheet } from './ApproveSeveralSheet';

@@ -2,8 +2,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useLayout } from '../../hooks/useLayout';
-import { itemsOf } from '../../services/api';
 import { useGetApprovalsInfiniteQuery } from '../../services/approvals.service';
+import { itemsOf } from '../../services/paging';
 import { keyOf } from './asSeen';
 
 const DOUBLE_CLICK_MS = 500;

@@ -1,10 +1,10 @@
 import { addDays, lastOfMonth, mondayOf } from '@awaybook/rules/dates';
 import { groupBy, indexById } from '@awaybook/rules/lists';
-import { itemsOf } from '../../services/api';
 import {
   useGetHolidayCalendarsQuery,
   useGetHolidaysInfiniteQuery,
 } from '../../services/holidays.service';
+import { itemsOf } from '../../services/paging';
 
 /** For a month's grid, `date => [{ name, part, calendar }]`: the holidays that only some have. */
 export function useLocalHolidays(month) {

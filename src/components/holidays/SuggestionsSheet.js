@@ -4,13 +4,13 @@ import { distinct } from '@awaybook/rules/lists';
 import { holidayBatchSchema } from '@awaybook/rules/schemas/holidays';
 import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
-import { itemsOf } from '../../services/api';
 import {
   useAddHolidaysMutation,
   useGetHolidayCountriesQuery,
   useGetHolidaysInfiniteQuery,
   useGetHolidaySuggestionsQuery,
 } from '../../services/holidays.service';
+import { itemsOf } from '../../services/paging';
 import { FieldFrame } from '../form/FieldFrame';
 import { FormSheet } from '../form/FormSheet';
 import { useForm } from '../form/useForm';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWaitingCount } from '../../hooks/useWaitingCount';
-import { itemsOf } from '../../services/api';
 import { useGetApprovalsInfiniteQuery } from '../../services/approvals.service';
+import { itemsOf } from '../../services/paging';
 import { keyOf } from '../approvals/asSeen';
 import { WaitingRow } from '../approvals/ItemRow';
 import { Section } from '../ui/Section';

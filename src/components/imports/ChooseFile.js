@@ -1,5 +1,4 @@
-import { useAction } from '../../hooks/useAction';
-import { usePlatform } from '../../platform/PlatformContext';
+import { useCsvDownload } from '../../hooks/useCsvDownload';
 import { useGetImportTemplateMutation } from '../../services/imports.service';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -24,12 +23,8 @@ const COLUMNS = [
 ];
 
 export function ChooseFile({ onChoose, busy }) {
-  const { saveFile } = usePlatform();
   const [getTemplate] = useGetImportTemplateMutation();
-  const [download, downloading] = useAction(async () => {
-    const text = await getTemplate().unwrap();
-    await saveFile({ name: 'awaybook-members.csv', mimeType: 'text/csv', text });
-  });
+  const [download, downloading] = useCsvDownload('awaybook-members.csv', getTemplate);
 
   return (
     <Columns>

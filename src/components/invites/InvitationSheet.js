@@ -1,5 +1,5 @@
-import { itemsOf } from '../../services/api';
 import { useGetInvitesInfiniteQuery } from '../../services/invites.service';
+import { itemsOf } from '../../services/paging';
 import { Button } from '../ui/Button';
 import { BlankSlate } from '../ui/BlankSlate';
 import { QueryState } from '../ui/QueryState';

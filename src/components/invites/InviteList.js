@@ -1,4 +1,4 @@
-import { pagingOf } from '../../services/pagingOf';
+import { pagingOf } from '../../services/paging';
 import { Monogram } from '../ui/Monogram';
 import { BlankSlate } from '../ui/BlankSlate';
 import { PagedList } from '../ui/PagedList';

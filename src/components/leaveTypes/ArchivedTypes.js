@@ -1,12 +1,12 @@
 import { useAction } from '../../hooks/useAction';
-import { useChangeLeaveTypeMutation } from '../../services/leaveTypes.service';
+import { useSaveLeaveTypeMutation } from '../../services/leaveTypes.service';
 import { Button } from '../ui/Button';
 import { Dot } from '../ui/Dot';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
 
 function RestoreButton({ type: { id, name } }) {
-  const [changeType] = useChangeLeaveTypeMutation();
+  const [changeType] = useSaveLeaveTypeMutation();
   const [restore, busy] = useAction(() => changeType({ id, archived: false }).unwrap(), {
     done: `${name} restored`,
   });

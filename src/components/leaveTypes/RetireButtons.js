@@ -1,6 +1,6 @@
 import { useAction } from '../../hooks/useAction';
 import {
-  useChangeLeaveTypeMutation,
+  useSaveLeaveTypeMutation,
   useDeleteLeaveTypeMutation,
 } from '../../services/leaveTypes.service';
 import { Button } from '../ui/Button';
@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 
 /** Archives a type, or deletes one that has never been used. */
 export function RetireButtons({ type: { id, name, used }, onDone }) {
-  const [changeType] = useChangeLeaveTypeMutation();
+  const [changeType] = useSaveLeaveTypeMutation();
   const [deleteType] = useDeleteLeaveTypeMutation();
   const [archive, archiving] = useAction(
     () => changeType({ id, archived: true }).unwrap().then(onDone),

@@ -3,10 +3,7 @@ import { changePolicies } from '@awaybook/rules/balances/policies';
 import { describePolicy, describeType } from '@awaybook/rules/balances/wording';
 import { leaveTypeSchema } from '@awaybook/rules/schemas/leaveTypes';
 import { useMe } from '../../hooks/useMe';
-import {
-  useAddLeaveTypeMutation,
-  useChangeLeaveTypeMutation,
-} from '../../services/leaveTypes.service';
+import { useSaveLeaveTypeMutation } from '../../services/leaveTypes.service';
 import { ColorField } from '../form/ColorField';
 import { FoldAway } from '../form/FoldAway';
 import { FormSheet } from '../form/FormSheet';
@@ -48,14 +45,13 @@ function restate(type, changed, startMonth) {
 export function TypeSheet({ type, onClose }) {
   const { today, organization } = useMe();
   const startMonth = organization.leaveYearStartMonth;
-  const [addType] = useAddLeaveTypeMutation();
-  const [changeType] = useChangeLeaveTypeMutation();
+  const [saveType] = useSaveLeaveTypeMutation();
   const form = useForm({
     schema: leaveTypeSchema,
     initialValues: toValues(type, leaveYearOf(today, startMonth)),
     toInput: toType,
     async onSubmit(fields) {
-      await (type.id ? changeType({ id: type.id, ...fields }) : addType(fields)).unwrap();
+      await saveType({ id: type.id, ...fields }).unwrap();
       showToast(`${fields.name} ${type.id ? 'saved' : 'added'}`);
       onClose();
     },

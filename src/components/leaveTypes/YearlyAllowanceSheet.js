@@ -1,6 +1,6 @@
 import { allowanceDays } from '@awaybook/rules/schemas/balances';
 import * as z from 'zod/mini';
-import { useChangeLeaveTypeMutation } from '../../services/leaveTypes.service';
+import { useSaveLeaveTypeMutation } from '../../services/leaveTypes.service';
 import { FormSheet } from '../form/FormSheet';
 import { NumberField } from '../form/NumberField';
 import { useForm } from '../form/useForm';
@@ -10,7 +10,7 @@ const schema = z.object({ yearlyAllowanceDays: allowanceDays() });
 
 /** Asks only for a type's first allowance, where its lack is met. TypeSheet has all the rest. */
 export function YearlyAllowanceSheet({ type, onClose }) {
-  const [change] = useChangeLeaveTypeMutation();
+  const [change] = useSaveLeaveTypeMutation();
   const form = useForm({
     schema,
     initialValues: { yearlyAllowanceDays: null },

@@ -1,6 +1,6 @@
 import { distinct } from '@awaybook/rules/lists';
-import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery } from '../../services/members.service';
+import { itemsOf } from '../../services/paging';
 import { Checkbox } from '../ui/Checkbox';
 import { BlankSlate } from '../ui/BlankSlate';
 import { Hairline } from '../ui/Hairline';

@@ -1,9 +1,8 @@
 import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { useNavigation } from '@react-navigation/native';
 import { useLayout } from '../../hooks/useLayout';
-import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery } from '../../services/members.service';
-import { pagingOf } from '../../services/pagingOf';
+import { itemsOf, pagingOf } from '../../services/paging';
 import { Monogram } from '../ui/Monogram';
 import { BlankSlate } from '../ui/BlankSlate';
 import { PagedList } from '../ui/PagedList';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
-import { itemsOf } from '../../services/api';
 import { useGetMembersInfiniteQuery } from '../../services/members.service';
+import { itemsOf } from '../../services/paging';
 import { OptionSheet } from '../ui/OptionSheet';
 import { QueryState } from '../ui/QueryState';
 import { TitledSheet } from '../ui/TitledSheet';

@@ -1,21 +1,16 @@
 import { reportFileName } from '@awaybook/rules/reports/files';
 import { StyleSheet } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { usePlatform } from '../../platform/PlatformContext';
+import { useCsvDownload } from '../../hooks/useCsvDownload';
 import { useDownloadReportMutation } from '../../services/reports.service';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';
 
 function ExportButton({ kind, filters, ...props }) {
-  const { saveFile } = usePlatform();
   const [download] = useDownloadReportMutation();
 
-  const [save, busy] = useAction(async () => {
-    const request = download({ kind, ...filters });
-    // The file can be large, so the store lets go of it at once.
-    const text = await request.unwrap().finally(request.reset);
-    await saveFile({ name: reportFileName(kind, filters), mimeType: 'text/csv', text });
-  });
+  const [save, busy] = useCsvDownload(reportFileName(kind, filters), () =>
+    download({ kind, ...filters }),
+  );
 
   return <Button {...props} icon="download" busy={busy} onPress={save} style={styles.button} />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { itemsOf } from '../../services/api';
+import { itemsOf } from '../../services/paging';
 import { useGetRequestsInfiniteQuery } from '../../services/requests.service';
 import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { itemsOf } from '../../services/api';
+import { itemsOf } from '../../services/paging';
 import { useGetWeeksInfiniteQuery } from '../../services/weeks.service';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';

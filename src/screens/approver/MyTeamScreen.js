@@ -16,7 +16,7 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useGetMyTeamInfiniteQuery, useGetMyTeamSummaryQuery } from '../../services/myTeam.service';
-import { pagingOf } from '../../services/pagingOf';
+import { pagingOf } from '../../services/paging';
 
 const NO_FILTERS = { search: '', teamId: undefined, show: undefined };
 

@@ -5,7 +5,7 @@ import { Page } from '../../components/ui/Page';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
 import { useGetNoticesInfiniteQuery } from '../../services/notices.service';
-import { pagingOf } from '../../services/pagingOf';
+import { pagingOf } from '../../services/paging';
 
 export default function InboxScreen() {
   const query = useGetNoticesInfiniteQuery();

@@ -16,8 +16,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
-import { itemsOf } from '../../services/api';
-import { pagingOf } from '../../services/pagingOf';
+import { itemsOf, pagingOf } from '../../services/paging';
 import { useGetRequestQuery, useGetRequestsInfiniteQuery } from '../../services/requests.service';
 
 const FILTERS = [
