@@ -1,7 +1,8 @@
 import { api } from './api';
 import { deleteFrom, getFrom, postTo } from './calls';
 
-const invalidatesTags = ['deputies', 'approvals'];
+// Requests and weeks name their reviewers, and an approver's leave asks for a deputy until it has one.
+const invalidatesTags = ['deputies', 'approvals', 'requests', 'weeks'];
 
 export const {
   useGetDeputiesQuery,

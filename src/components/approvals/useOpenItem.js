@@ -31,7 +31,7 @@ export function useOpenItem(items) {
 
   function leaveFor(nextOffer) {
     setOffer(nextOffer);
-    navigation.setParams({ item: undefined, kind: undefined });
+    navigation.setParams({ item: undefined });
   }
 
   return {

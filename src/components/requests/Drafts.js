@@ -1,6 +1,7 @@
 import { describeDates } from '@awaybook/rules/requests/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
+import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { discardDraft, keepDraft } from '../../store/drafts';
@@ -21,12 +22,11 @@ function DraftRow({ draft }) {
   const title = values.startDate ? describeDates(values, today) : 'No dates yet';
   const screen = type?.kind === 'sick' ? 'ReportSick' : 'RequestLeave';
 
-  function discard() {
-    dispatch(discardDraft(draft.id));
-    showToast('Draft deleted', {
-      action: { label: 'Undo', onPress: () => dispatch(keepDraft(draft)) },
-    });
-  }
+  const [restore] = useAction(() => dispatch(keepDraft(draft)));
+  const [discard] = useAction(async () => {
+    await dispatch(discardDraft(draft.id));
+    showToast('Draft deleted', { action: { label: 'Undo', onPress: restore } });
+  });
 
   return (
     <ListItem
