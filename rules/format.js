@@ -15,6 +15,12 @@ const yearUnlessCurrent = (date, today) => (today && yearOf(date) === yearOf(tod
 export const formatDate = (date, today) =>
   formatAs(date, `EEE d MMM${yearUnlessCurrent(date, today)}`);
 
+/** "Friday 16 April" */
+export const formatLongDate = date => formatAs(date, 'EEEE d MMMM');
+
+/** "Annual leave", or "Annual leave, morning" for half a day. */
+export const formatWithPart = (text, part) => (part === 'full' ? text : `${text}, ${part}`);
+
 /** "Fri 16 Apr – Mon 19 Apr" */
 export const formatRange = (from, to, today) =>
   from === to ? formatDate(from, today) : `${formatDate(from, to)} – ${formatDate(to, today)}`;
@@ -36,6 +42,7 @@ export const formatNumber = amount => String(toHundredths(amount)).replace('-', 
 export const formatCount = (amount, one, many = `${one}s`) =>
   `${formatNumber(amount)} ${Math.abs(amount) === 1 ? one : many}`;
 
+export const formatPeople = count => formatCount(count, 'person', 'people');
 export const formatDays = days => formatCount(days, 'day');
 
 /** Hours as payroll multiplies them: "8.73 h". */

@@ -1,9 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useGetWaitingCountQuery } from '../../services/approvals.service';
-import { makeStyles } from '../../theme/makeStyles';
 import { TeamFilter } from '../teams/TeamFilter';
-import { Scroller } from '../ui/Scroller';
+import { ChipStrip } from '../ui/ChipStrip';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Select } from '../ui/Select';
 import { Stack } from '../ui/Stack';
@@ -22,7 +22,6 @@ const SCOPES = [
 ];
 
 export function ApprovalsToolbar({ view, filters, onChange }) {
-  const styles = useStyles();
   const { wide } = useLayout();
   const { isAdmin } = useMe();
   const { data: waiting } = useGetWaitingCountQuery(filters);
@@ -43,20 +42,13 @@ export function ApprovalsToolbar({ view, filters, onChange }) {
         ]}
         style={wide && styles.views}
       />
-      <Scroller horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
-        <Stack row gap="sm" style={styles.chips}>
-          {isAdmin && <Select compact label="Whose" options={SCOPES} {...filter('scope')} />}
-          <Select compact label="Kind" options={KINDS} {...filter('kind')} />
-          {isAdmin && <TeamFilter {...filter('teamId')} />}
-        </Stack>
-      </Scroller>
+      <ChipStrip>
+        {isAdmin && <Select compact label="Whose" options={SCOPES} {...filter('scope')} />}
+        <Select compact label="Kind" options={KINDS} {...filter('kind')} />
+        {isAdmin && <TeamFilter {...filter('teamId')} />}
+      </ChipStrip>
     </Stack>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  views: { minWidth: 260 },
-  // Filters that do not fit slide under the screen's edge, not under the page's margin.
-  filters: { flexGrow: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
-  chips: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-}));
+const styles = StyleSheet.create({ views: { minWidth: 260 } });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useApproveSeveralMutation } from '../../services/approvals.service';
+import { putFirst } from '../../utils/putFirst';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { TitledSheet } from '../ui/TitledSheet';
@@ -9,8 +10,6 @@ import { Text } from '../ui/Text';
 import { asSeen, keyOf } from './asSeen';
 import { ItemRow, WaitingRow } from './ItemRow';
 import { warningsOf } from './itemWords';
-
-const firstThose = (list, test) => [...list.filter(test), ...list.filter(each => !test(each))];
 
 /** A last look at the ticked items, and then how each of them fared. Whatever needs care leads. */
 export function ApproveSeveralSheet({ items, onClose }) {
@@ -24,14 +23,14 @@ export function ApproveSeveralSheet({ items, onClose }) {
   const asking = () => ({
     title: items.length === 1 ? 'Approve this one?' : `Approve these ${items.length}?`,
     footer: <Button title={`Approve ${items.length}`} busy={approving} onPress={approve} />,
-    rows: firstThose(items, item => warningsOf(item).length > 0).map(item => (
+    rows: putFirst(items, item => warningsOf(item).length > 0).map(item => (
       <WaitingRow key={keyOf(item)} item={item} />
     )),
   });
   const reporting = () => ({
     title: `${outcomes.filter(({ approved }) => approved).length} of ${items.length} approved`,
     footer: <Button variant="secondary" title="Done" onPress={onClose} />,
-    rows: firstThose(outcomes, ({ error }) => error).map(({ item, error }) => (
+    rows: putFirst(outcomes, ({ error }) => error).map(({ item, error }) => (
       <ItemRow key={keyOf(item)} item={item}>
         <Status label={error ? 'Not approved' : 'Approved'} tone={error ? 'danger' : 'success'} />
         {error && <Text variant="small">{error.message}</Text>}

@@ -4,8 +4,7 @@ import { formatCount, formatDays, formatHours, formatWeek } from '@awaybook/rule
 import { distinct } from '@awaybook/rules/lists';
 import { describeDates, describeHalves } from '@awaybook/rules/requests/wording';
 import { deviceDate } from '../../utils/deviceDate';
-
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
+import { joinFacts } from '../../utils/joinFacts';
 
 function hoursOf({ totalHours, targetHours }) {
   if (totalHours === null) return null;
@@ -14,12 +13,12 @@ function hoursOf({ totalHours, targetHours }) {
 
 /** "Annual leave · 2 days" */
 export function whatOf({ kind, request, week }) {
-  if (week) return joined('Week', hoursOf(week));
+  if (week) return joinFacts('Week', hoursOf(week));
   const { leaveTypeName, days, replaces, giveBack } = request;
   if (kind === 'giveBack')
-    return joined('Sick during leave', giveBack && formatDays(giveBack.days));
+    return joinFacts('Sick during leave', giveBack && formatDays(giveBack.days));
   const purpose = kind === 'cancellation' ? 'Cancellation' : replaces && 'New dates';
-  return joined(purpose, leaveTypeName, !purpose && formatDays(days));
+  return joinFacts(purpose, leaveTypeName, !purpose && formatDays(days));
 }
 
 export function whenOf({ kind, request, isoWeek }, today) {

@@ -1,6 +1,7 @@
 import { formatAmount, formatChange, formatDays, formatNumber } from '@awaybook/rules/format';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
+import { joinFacts } from '../../utils/joinFacts';
 import { Dot } from '../ui/Dot';
 import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
@@ -26,14 +27,12 @@ function summaryOf(balance) {
   }
   const total = remaining + used + pending;
   if (!total && !used && !pending) return 'No allowance yet';
-  return [
+  return joinFacts(
     `${formatNumber(total)} in all`,
     released < allowance && `${formatNumber(allowance - released)} still to build up`,
     used && `${formatNumber(used)} approved`,
     pending && `${formatNumber(pending)} waiting`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function BalanceRow({ balance, onPress }) {

@@ -1,3 +1,4 @@
+import { formatWithPart } from '@awaybook/rules/format';
 import { StyleSheet } from 'react-native';
 import { Monogram } from '../ui/Monogram';
 import { Dot } from '../ui/Dot';
@@ -5,7 +6,6 @@ import { FeatherIcon } from '../ui/FeatherIcon';
 import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { withPart } from './calendarDays';
 
 export function AbsenceRow({ item: { name, label, part, color, working } }) {
   return (
@@ -13,7 +13,7 @@ export function AbsenceRow({ item: { name, label, part, color, working } }) {
       <Stack row gap={6}>
         {working ? <FeatherIcon name="home" size={12} /> : <Dot color={color} size={8} />}
         <Text variant="small" style={styles.label}>
-          {withPart(label, part)}
+          {formatWithPart(label, part)}
         </Text>
       </Stack>
     </ListItem>

@@ -1,4 +1,5 @@
 import { dayOf } from '@awaybook/rules/dates';
+import { formatWithPart } from '@awaybook/rules/format';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { initials } from '../../utils/initials';
@@ -7,7 +8,7 @@ import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { AbsenceChip } from './AbsenceChip';
-import { calendarsOf, keyOfItem, withPart } from './calendarDays';
+import { calendarsOf, keyOfItem } from './calendarDays';
 
 const LINES = 3;
 
@@ -31,12 +32,12 @@ export function CalendarDay({
   const shown = items.length > lines ? items.slice(0, lines - 1) : items;
   const hidden = items.length - shown.length;
   // One's own holiday goes by its name, and other people's by whose it is.
-  const note = holiday ? withPart(holiday.name, holiday.part) : calendarsOf(localHolidays);
+  const note = holiday ? formatWithPart(holiday.name, holiday.part) : calendarsOf(localHolidays);
   const noteTone = holiday ? 'warning' : 'soft';
   const label = spokenDay(
     date,
     holiday ? note : note && `Holiday for ${note}`,
-    ...shown.map(item => `${item.name}: ${withPart(item.label, item.part)}`),
+    ...shown.map(item => `${item.name}: ${formatWithPart(item.label, item.part)}`),
     hidden > 0 && `and ${hidden} more`,
   );
 

@@ -1,10 +1,11 @@
+import { formatWithPart } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { Callout } from '../ui/Callout';
 import { BlankSlate } from '../ui/BlankSlate';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
 import { AbsenceRow } from './AbsenceRow';
-import { calendarsOf, keyOfItem, withPart } from './calendarDays';
+import { calendarsOf, keyOfItem } from './calendarDays';
 
 const AT_ONCE = 30;
 
@@ -32,13 +33,13 @@ function People({ title, items }) {
 function Holidays({ own, local }) {
   if (own) {
     return (
-      <Callout tone="warning" icon="flag" title={withPart(own.name, own.part)}>
+      <Callout tone="warning" icon="flag" title={formatWithPart(own.name, own.part)}>
         {local.length > 0 ? `A holiday for ${calendarsOf(local)}` : 'A holiday'}
       </Callout>
     );
   }
   return local.map(({ name, part, calendar }) => (
-    <Callout key={calendar} tone="neutral" icon="flag" title={withPart(name, part)}>
+    <Callout key={calendar} tone="neutral" icon="flag" title={formatWithPart(name, part)}>
       A holiday for {calendar}
     </Callout>
   ));

@@ -1,4 +1,4 @@
-import { formatAs } from '@awaybook/rules/format';
+import { formatLongDate } from '@awaybook/rules/format';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -29,7 +29,7 @@ export function TeamMonth({ month, calendar, loading, filtered }) {
 
   const beside = width >= LIST_BESIDE_FROM_WIDTH;
   const chosen = tapped ?? (today.startsWith(month) ? today : `${month}-01`);
-  const title = formatAs(chosen, 'EEEE d MMMM');
+  const title = formatLongDate(chosen);
   const list = loading ? (
     <Spinner />
   ) : (

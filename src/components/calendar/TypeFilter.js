@@ -1,6 +1,7 @@
 import { isOfferedType } from '@awaybook/rules/balances/leaveTypes';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
+import { optionOf } from '../../utils/options';
 import { Select } from '../ui/Select';
 
 export function TypeFilter({ value, onChange }) {
@@ -9,7 +10,7 @@ export function TypeFilter({ value, onChange }) {
   // Filtering by a private type would find nobody else, so those are not offered.
   const options = types
     .filter(type => type.id === value || (!type.private && isOfferedType(type, organization)))
-    .map(({ id, name, color }) => ({ value: id, label: name, color }));
+    .map(optionOf);
   return (
     <Select
       compact

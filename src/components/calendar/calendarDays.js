@@ -1,8 +1,6 @@
 import { groupBy } from '@awaybook/rules/lists';
 import { initials } from '../../utils/initials';
-
-/** "Annual leave", or "Annual leave, morning" for half a day. */
-export const withPart = (label, part) => (part === 'full' ? label : `${label}, ${part}`);
+import { putFirst } from '../../utils/putFirst';
 
 export const calendarsOf = holidays => holidays.map(holiday => holiday.calendar).join(', ');
 
@@ -23,17 +21,14 @@ export function typeMarks(items) {
   return ({ label, working }) => (working || label === commonest ? null : initials(label));
 }
 
-/** Those who are away come before those working at home. */
-const awayFirst = items => [
-  ...items.filter(item => !item.working),
-  ...items.filter(item => item.working),
-];
-
 /** Turns the server's answer into `date => ({ date, items, holiday })`. */
 export function daysOf({ items, holidays }) {
   const markOf = typeMarks(items);
   const marked = items.map(item => ({ ...item, mark: markOf(item) }));
-  const byDate = groupBy(awayFirst(marked), item => item.date);
+  const byDate = groupBy(
+    putFirst(marked, item => !item.working),
+    item => item.date,
+  );
   return date => ({
     date,
     items: byDate.get(date) ?? [],

@@ -1,21 +1,17 @@
-import { addDays, lastOfMonth, mondayOf } from '@awaybook/rules/dates';
 import { groupBy, indexById } from '@awaybook/rules/lists';
 import {
   useGetHolidayCalendarsQuery,
   useGetHolidaysInfiniteQuery,
 } from '../../services/holidays.service';
 import { itemsOf } from '../../services/paging';
+import { gridRange } from '../../utils/months';
 
 /** For a month's grid, `date => [{ name, part, calendar }]`: the holidays that only some have. */
 export function useLocalHolidays(month) {
   const inUse = indexById(
     useGetHolidayCalendarsQuery().data?.items.filter(each => each.inUse) ?? [],
   );
-  const first = `${month}-01`;
-  const { currentData } = useGetHolidaysInfiniteQuery(
-    { from: mondayOf(first), to: addDays(lastOfMonth(first), 6) },
-    { skip: inUse.size < 2 },
-  );
+  const { currentData } = useGetHolidaysInfiniteQuery(gridRange(month), { skip: inUse.size < 2 });
   const byDate = groupBy(
     itemsOf(currentData)
       .filter(({ calendarId }) => inUse.has(calendarId))

@@ -4,6 +4,7 @@ import {
   useGetDeputyCandidatesQuery,
   useNameDeputyMutation,
 } from '../../services/deputies.service';
+import { joinFacts } from '../../utils/joinFacts';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { OptionField } from '../form/OptionField';
@@ -67,7 +68,7 @@ export function DeputySheet({ reviewers, startDate, endDate, onClose }) {
         options={candidates.map(({ id, name, team, away }) => ({
           value: id,
           label: name,
-          note: [team, away && `Also ${AWAY}`].filter(Boolean).join(' · '),
+          note: joinFacts(team, away && `Also ${AWAY}`),
         }))}
       />
       {chosen?.away && (

@@ -2,6 +2,7 @@ import { LOCATION_NAMES } from '@awaybook/rules/hours/words';
 import { reachFrom } from '@awaybook/rules/limits';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../hooks/useMe';
+import { optionsNamed } from '../../utils/options';
 import { DateField } from '../form/DateField';
 import { NumberField } from '../form/NumberField';
 import { SegmentedField } from '../form/SegmentedField';
@@ -14,7 +15,7 @@ import { EntryFigures } from './EntryFigures';
 import { NightFields } from './NightFields';
 
 const TYPING_PAUSE_MS = 400;
-const LOCATIONS = Object.entries(LOCATION_NAMES).map(([value, label]) => ({ value, label }));
+const LOCATIONS = optionsNamed(LOCATION_NAMES);
 
 /** Takes what useEntryForm gives. */
 export function EntryFields({ form, day, problem, tally, others, offersNextDay, mayKeepRunning }) {

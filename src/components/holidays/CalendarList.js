@@ -1,4 +1,4 @@
-import { formatCount } from '@awaybook/rules/format';
+import { formatPeople } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { MoveMembersSheet } from '../members/MoveMembersSheet';
 import { Button } from '../ui/Button';
@@ -10,7 +10,7 @@ import { CalendarSheet } from './CalendarSheet';
 
 function describeUse({ isDefault, size }, isOnlyOne) {
   if (isOnlyOne) return 'For everyone';
-  const people = size > 0 ? formatCount(size, 'person', 'people') : 'Nobody yet';
+  const people = size > 0 ? formatPeople(size) : 'Nobody yet';
   return isDefault ? `${people} · new members start here` : people;
 }
 

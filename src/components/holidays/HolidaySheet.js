@@ -1,6 +1,7 @@
 import { holidaySchema } from '@awaybook/rules/schemas/holidays';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteHolidayMutation, useSaveHolidayMutation } from '../../services/holidays.service';
+import { PART_OPTIONS } from '../../utils/options';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { SegmentedField } from '../form/SegmentedField';
@@ -8,7 +9,6 @@ import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { useCheckedChange } from '../recounts/useCheckedChange';
 import { Button } from '../ui/Button';
-import { PART_OPTIONS } from '../workPatterns/partOptions';
 
 /** Edits a holiday, or with none adds one to the calendar. */
 export function HolidaySheet({ calendar, holiday, onSaved, onClose }) {

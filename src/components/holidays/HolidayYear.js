@@ -5,6 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useGetHolidaysInfiniteQuery } from '../../services/holidays.service';
 import { itemsOf } from '../../services/paging';
+import { joinFacts } from '../../utils/joinFacts';
 import { ShowMore } from '../ui/ShowMore';
 import { BlankSlate } from '../ui/BlankSlate';
 import { Section } from '../ui/Section';
@@ -27,9 +28,10 @@ export function HolidayYear({ calendar, year, onYearChange, onOpen }) {
       <Stepper
         unit="year"
         title={String(year)}
-        caption={[calendar.name, holidays.length > 0 && formatCount(holidays.length, 'day')]
-          .filter(Boolean)
-          .join(' · ')}
+        caption={joinFacts(
+          calendar.name,
+          holidays.length > 0 && formatCount(holidays.length, 'day'),
+        )}
         onPrevious={stepTo(year - 1)}
         onNext={stepTo(year + 1)}
       />

@@ -1,5 +1,4 @@
-import { formatDate } from '@awaybook/rules/format';
+import { formatDate, formatWithPart } from '@awaybook/rules/format';
 
 /** "Fri 24 Dec" or "Fri 24 Dec, afternoon". The year stands above each list. */
-export const holidayWhen = ({ date, part }) =>
-  formatDate(date, date) + (part === 'full' ? '' : `, ${part}`);
+export const holidayWhen = ({ date, part }) => formatWithPart(formatDate(date, date), part);

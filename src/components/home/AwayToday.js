@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
 import { useGetAwayTodayQuery } from '../../services/calendar.service';
+import { yearMonthOf } from '../../utils/months';
 import { AbsenceRow } from '../calendar/AbsenceRow';
 import { keyOfItem } from '../calendar/calendarDays';
 import { Section } from '../ui/Section';
@@ -28,7 +29,7 @@ export function AwayToday() {
   );
   if (alone || query.isLoading) return null;
 
-  const openCalendar = () => navigation.navigate('Calendar', { month: today.slice(0, 7) });
+  const openCalendar = () => navigation.navigate('Calendar', { month: yearMonthOf(today) });
 
   function list({ items }) {
     const colleagues = items.filter(item => item.memberId !== member.id);

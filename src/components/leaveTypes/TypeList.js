@@ -4,6 +4,7 @@ import { formatDays } from '@awaybook/rules/format';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
+import { joinFacts } from '../../utils/joinFacts';
 import { Dot } from '../ui/Dot';
 import { Section } from '../ui/Section';
 import { FeatherIcon } from '../ui/FeatherIcon';
@@ -27,14 +28,12 @@ function carryOverOf(type, startMonth) {
 }
 
 const summaryOf = type =>
-  [
+  joinFacts(
     limitOf(type),
     hasAllowance(type) && type.carryOverMaxDays > 0 && 'Carries over',
     !type.requiresApproval && 'No approval',
     type.private && 'Private',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
 const nameOf = ({ name, color }) => (
   <Stack row gap="sm">

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayout } from '../../hooks/useLayout';
 import { useGetMembersInfiniteQuery } from '../../services/members.service';
 import { itemsOf, pagingOf } from '../../services/paging';
+import { joinFacts } from '../../utils/joinFacts';
 import { Monogram } from '../ui/Monogram';
 import { BlankSlate } from '../ui/BlankSlate';
 import { PagedList } from '../ui/PagedList';
@@ -37,7 +38,7 @@ export function MemberList({ filter }) {
     <ListItem
       left={<Monogram name={member.name} />}
       title={member.name}
-      subtitle={[ROLE_NAMES[member.role], member.team].filter(Boolean).join(' · ')}
+      subtitle={joinFacts(ROLE_NAMES[member.role], member.team)}
       onPress={() => open(member)}
     >
       <MemberStatus unusualOnly member={member} />

@@ -1,4 +1,4 @@
-import { formatCount } from '@awaybook/rules/format';
+import { formatPeople } from '@awaybook/rules/format';
 import { moveMembersSchema } from '@awaybook/rules/schemas/members';
 import { StyleSheet } from 'react-native';
 import { useMoveMembersMutation } from '../../services/members.service';
@@ -14,7 +14,7 @@ const NAME_FIELDS = { teamId: 'team', holidayCalendarId: 'holidayCalendar' };
 /** Moves the people ticked `to` a team or a holiday calendar. `field` says which of the two. */
 export function MoveMembersSheet({ field, to, onClose, ...sheet }) {
   const move = useCheckedChange(useMoveMembersMutation());
-  const count = ({ memberIds }) => formatCount(memberIds.length, 'person', 'people');
+  const count = ({ memberIds }) => formatPeople(memberIds.length);
   const form = useForm({
     schema: moveMembersSchema,
     initialValues: { memberIds: [], [field]: to.id },

@@ -1,10 +1,9 @@
 import { useGetHolidayCalendarsQuery } from '../../services/holidays.service';
 import { useGetTeamsQuery } from '../../services/teams.service';
+import { optionOf } from '../../utils/options';
 import { DateField } from '../form/DateField';
 import { OptionField } from '../form/OptionField';
 import { MemberField } from './MemberField';
-
-const toOption = ({ id, name }) => ({ value: id, label: name });
 
 export const PLACEMENT_FIELDS = ['teamId', 'approverId', 'holidayCalendarId', 'startDate'];
 
@@ -20,7 +19,7 @@ export function PlacementFields({ memberId, teamId }) {
         <OptionField
           name="teamId"
           label="Team"
-          options={[{ value: null, label: 'No team' }, ...teams.map(toOption)]}
+          options={[{ value: null, label: 'No team' }, ...teams.map(optionOf)]}
         />
       )}
       <MemberField
@@ -34,7 +33,7 @@ export function PlacementFields({ memberId, teamId }) {
         <OptionField
           name="holidayCalendarId"
           label="Holidays"
-          options={calendars.map(toOption)}
+          options={calendars.map(optionOf)}
           hint={memberId && 'A move to another calendar applies from today.'}
         />
       )}

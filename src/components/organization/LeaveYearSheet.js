@@ -1,15 +1,11 @@
 import { leaveYearOf, leaveYearRange } from '@awaybook/rules/balances/leaveYears';
-import { formatAs, monthName } from '@awaybook/rules/format';
+import { formatAs } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
+import { MONTH_OPTIONS } from '../../utils/options';
 import { FormSheet } from '../form/FormSheet';
 import { OptionField } from '../form/OptionField';
 import { Text } from '../ui/Text';
 import { useOrganizationForm } from './useOrganizationForm';
-
-const MONTHS = Array.from({ length: 12 }, (_, index) => ({
-  value: index + 1,
-  label: monthName(index + 1),
-}));
 
 const inFull = date => formatAs(date, 'd MMMM yyyy');
 
@@ -31,7 +27,7 @@ export function LeaveYearSheet({ organization: { leaveYearStartMonth }, onClose 
       <OptionField
         name="leaveYearStartMonth"
         label="Starts in"
-        options={MONTHS}
+        options={MONTH_OPTIONS}
         hint={`This one runs from ${inFull(from)} to ${inFull(to)}.`}
       />
     </FormSheet>

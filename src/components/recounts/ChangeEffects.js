@@ -1,6 +1,7 @@
 import { formatCount, formatDays, formatNumber, formatRange } from '@awaybook/rules/format';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/useMe';
+import { joinFacts } from '../../utils/joinFacts';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
@@ -20,9 +21,10 @@ function Requests({ title, requests, figureOf }) {
         <ListItem
           key={request.id}
           title={request.memberName}
-          subtitle={[request.leaveTypeName, formatRange(request.startDate, request.endDate, today)]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinFacts(
+            request.leaveTypeName,
+            formatRange(request.startDate, request.endDate, today),
+          )}
           value={figureOf(request)}
         />
       ))}

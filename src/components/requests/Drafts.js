@@ -5,6 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { discardDraft, keepDraft } from '../../store/drafts';
+import { joinFacts } from '../../utils/joinFacts';
 import { Section } from '../ui/Section';
 import { IconAction } from '../ui/IconAction';
 import { ListItem } from '../ui/ListItem';
@@ -32,9 +33,11 @@ function DraftRow({ draft }) {
     <ListItem
       left={<KindBadge kind="draft" />}
       title={title}
-      subtitle={[values.replacesId ? 'New dates' : type?.name, name && `for ${name}`, 'Not sent']
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinFacts(
+        values.replacesId ? 'New dates' : type?.name,
+        name && `for ${name}`,
+        'Not sent',
+      )}
       chevron={false}
       onPress={() => navigation.navigate(screen, { draftId: draft.id })}
       actions={<IconAction icon="trash-2" label={`Delete draft: ${title}`} onPress={discard} />}

@@ -1,14 +1,15 @@
 import { formatAmount } from '@awaybook/rules/format';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useGetBalancesQuery } from '../../services/balances.service';
-import { makeStyles } from '../../theme/makeStyles';
+import { optionOf } from '../../utils/options';
+import { putFirst } from '../../utils/putFirst';
 import { ChipsField } from '../form/ChipsField';
 import { FieldFrame } from '../form/FieldFrame';
 import { OptionField } from '../form/OptionField';
 import { useFormField } from '../form/useFormField';
 import { Chips } from '../ui/Chips';
+import { ChipStrip } from '../ui/ChipStrip';
 
 const MOST_CHIPS = { phone: 4, desktop: 8 };
 
@@ -25,19 +26,12 @@ function TypeList({ options, memberId }) {
 function TypeStrip({ options }) {
   const field = useFormField('leaveTypeId');
   const [first] = useState(field.value);
-  const inOrder = [...options].sort((a, b) => (b.value === first) - (a.value === first));
-  const styles = useStyles();
+  const inOrder = putFirst(options, option => option.value === first);
   return (
     <FieldFrame error={field.error}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipStrip>
         <Chips label="Type" options={inOrder} value={field.value} onChange={field.setValue} />
-      </ScrollView>
+      </ChipStrip>
     </FieldFrame>
   );
 }
@@ -45,7 +39,7 @@ function TypeStrip({ options }) {
 /** A few types are chips, one tap away; many are a list. */
 export function TypeField({ types, memberId }) {
   const { wide } = useLayout();
-  const options = types.map(({ id, name, color }) => ({ value: id, label: name, color }));
+  const options = types.map(optionOf);
   if (types.length > MOST_CHIPS[wide ? 'desktop' : 'phone']) {
     return <TypeList options={options} memberId={memberId} />;
   }
@@ -55,8 +49,3 @@ export function TypeField({ types, memberId }) {
     <TypeStrip options={options} />
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  strip: { flexGrow: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
-  chips: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-}));

@@ -1,4 +1,4 @@
-import { formatCount } from '@awaybook/rules/format';
+import { formatPeople } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteTeamMutation } from '../../services/teams.service';
@@ -38,9 +38,7 @@ export function TeamDetail({ team, onDeleted }) {
               { label: 'Lead', value: team.leadName ?? 'No lead' },
               {
                 label: 'Fewest present',
-                value: team.minPresent
-                  ? formatCount(team.minPresent, 'person', 'people')
-                  : 'No minimum',
+                value: team.minPresent ? formatPeople(team.minPresent) : 'No minimum',
               },
             ]}
           />

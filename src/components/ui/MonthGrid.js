@@ -4,6 +4,7 @@ import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { makeStyles } from '../../theme/makeStyles';
+import { yearMonthOf } from '../../utils/months';
 import { Stepper } from './Stepper';
 import { Text } from './Text';
 
@@ -47,7 +48,7 @@ function WeekdayNames() {
 export function MonthGrid({ month, onMonthChange, renderDay, lines }) {
   const styles = useStyles();
   const first = `${month}-01`;
-  const step = months => () => onMonthChange(firstOfMonth(first, months).slice(0, 7));
+  const step = months => () => onMonthChange(yearMonthOf(firstOfMonth(first, months)));
   return (
     <View>
       {onMonthChange && (

@@ -1,15 +1,14 @@
+import { formatWithPart } from '@awaybook/rules/format';
 import { Dot } from '../ui/Dot';
 import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useLineStyles } from './useLineStyles';
 
-const withPart = (name, part) => (part === 'full' ? name : `${name}, ${part}`);
-
 export const marksOf = ({ holiday, bookings }) => [
-  ...(holiday ? [{ label: withPart(holiday.name, holiday.part) }] : []),
+  ...(holiday ? [{ label: formatWithPart(holiday.name, holiday.part) }] : []),
   ...bookings.map(({ label, part, color, waiting }) => ({
-    label: withPart(label, part) + (waiting ? ' (waiting)' : ''),
+    label: formatWithPart(label, part) + (waiting ? ' (waiting)' : ''),
     color,
   })),
 ];

@@ -1,4 +1,4 @@
-import { formatAs } from '@awaybook/rules/format';
+import { formatLongDate } from '@awaybook/rules/format';
 import { View } from 'react-native';
 import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
@@ -38,7 +38,7 @@ export function EmptyDay({ day, onAdd }) {
   const markLabels = marksOf(day).map(mark => mark.label);
   return (
     <Touchable
-      label={[`Add hours for ${formatAs(day.date, 'EEEE d MMMM')}`, ...markLabels].join('. ')}
+      label={[`Add hours for ${formatLongDate(day.date)}`, ...markLabels].join('. ')}
       onPress={() => onAdd(day.date)}
       style={styles.line}
     >

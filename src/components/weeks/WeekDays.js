@@ -1,4 +1,4 @@
-import { formatAs } from '@awaybook/rules/format';
+import { formatLongDate } from '@awaybook/rules/format';
 import { formatMinutes } from '@awaybook/rules/hours/words';
 import { Fragment } from 'react';
 import { View } from 'react-native';
@@ -56,12 +56,7 @@ export function WeekDays({ week, onAdd, renderEntry = renderReadOnly, note }) {
         const entries = week.entries.filter(entry => entry.date === date);
         const isEmpty = entries.length === 0;
         return (
-          <View
-            key={date}
-            role="group"
-            aria-label={formatAs(date, 'EEEE d MMMM')}
-            style={styles.day}
-          >
+          <View key={date} role="group" aria-label={formatLongDate(date)} style={styles.day}>
             <DateBlock date={date} isToday={date === today} muted={isEmpty && !day.targetMinutes} />
             <View style={styles.lines}>
               {isEmpty ? (

@@ -1,11 +1,11 @@
 import { weekdayName } from '@awaybook/rules/format';
 import { withPart } from '@awaybook/rules/workPatterns';
 import { StyleSheet, View } from 'react-native';
+import { PART_OPTIONS } from '../../utils/options';
 import { NumberField } from '../form/NumberField';
 import { Select } from '../ui/Select';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { PART_OPTIONS } from './partOptions';
 
 /** One working day's part and hours. `name` is its path in the form. */
 export function DayFields({ name, day, onChange }) {

@@ -11,16 +11,13 @@ import { Select } from '../../components/ui/Select';
 import { TitledSheet } from '../../components/ui/TitledSheet';
 import { Stack } from '../../components/ui/Stack';
 import { useLayout } from '../../hooks/useLayout';
+import { yearMonthOf } from '../../utils/months';
+import { MONTH_OPTIONS } from '../../utils/options';
 import { parseDate } from '../../utils/typedValues';
 
 const YEARS_AHEAD = 10;
 const YEARS_BACK = 49;
 const WHOLE_MONTH_FROM_WIDTH = 380;
-
-const MONTHS = Array.from({ length: 12 }, (_, index) => ({
-  value: index + 1,
-  label: monthName(index + 1),
-}));
 
 function yearOptions({ today, min, max }) {
   const last = max ? yearOf(max) : yearOf(today) + YEARS_AHEAD;
@@ -71,7 +68,7 @@ export default function DateSheet({ title, value, today, min, max, onPick, onClo
             <Select
               compact
               label="Month"
-              options={MONTHS}
+              options={MONTH_OPTIONS}
               text={cramped ? month.slice(0, 3) : month}
               value={monthOf(shown)}
               onChange={picked => setShown(dateOf(yearOf(shown), picked, 1))}
@@ -98,7 +95,7 @@ export default function DateSheet({ title, value, today, min, max, onPick, onClo
             onPress={() => setShown(firstOfMonth(shown, 1))}
           />
         </Stack>
-        <MonthGrid month={shown.slice(0, 7)} renderDay={renderDay} />
+        <MonthGrid month={yearMonthOf(shown)} renderDay={renderDay} />
       </View>
       <FieldFrame error={problem}>
         <Input

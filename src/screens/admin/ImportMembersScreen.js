@@ -1,4 +1,4 @@
-import { formatCount } from '@awaybook/rules/format';
+import { formatPeople } from '@awaybook/rules/format';
 import { ChooseFile } from '../../components/imports/ChooseFile';
 import { ImportDone } from '../../components/imports/ImportDone';
 import { ImportPreview } from '../../components/imports/ImportPreview';
@@ -37,7 +37,7 @@ function buttonsFor({ preview: { counts, rows }, reading, saving, chooseFile, sa
         onPress={chooseFile}
       />
       <Button
-        title={`Import ${formatCount(rows.length, 'person', 'people')}`}
+        title={`Import ${formatPeople(rows.length)}`}
         disabled={counts.problem > 0 || counts.unchanged === rows.length || reading}
         busy={saving}
         onPress={save}

@@ -1,4 +1,4 @@
-import { formatAs, formatCount } from '@awaybook/rules/format';
+import { formatLongDate, formatPeople } from '@awaybook/rules/format';
 import { LIMITS } from '@awaybook/rules/limits';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,15 +50,10 @@ export default function MyTeamScreen() {
       />
     );
   const list = { ...pagingOf(people), empty };
-  const size = summary ? ` · ${formatCount(summary.people, 'person', 'people')}` : '';
+  const size = summary ? ` · ${formatPeople(summary.people)}` : '';
 
   return (
-    <Page
-      title="My team"
-      subtitle={formatAs(today, 'EEEE d MMMM') + size}
-      back
-      scroll={roomForTables}
-    >
+    <Page title="My team" subtitle={formatLongDate(today) + size} back scroll={roomForTables}>
       {!hasNobody && (
         <>
           <TeamCounts summary={summary} show={show} onChange={change('show')} />

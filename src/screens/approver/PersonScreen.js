@@ -14,6 +14,7 @@ import { WorkPatternSection } from '../../components/workPatterns/WorkPatternSec
 import { useMe } from '../../hooks/useMe';
 import { useReadEverythingAgain } from '../../hooks/useReadEverythingAgain';
 import { useGetMemberQuery } from '../../services/members.service';
+import { joinFacts } from '../../utils/joinFacts';
 
 // A colleague is sent only who the person is.
 const isShownInFull = person => 'login' in person;
@@ -47,7 +48,7 @@ export default function PersonScreen({ route }) {
   return (
     <Page
       title={person?.name ?? 'Person'}
-      subtitle={person && [ROLE_NAMES[person.role], person.team].filter(Boolean).join(' · ')}
+      subtitle={person && joinFacts(ROLE_NAMES[person.role], person.team)}
       back
       onRefresh={useReadEverythingAgain()}
     >

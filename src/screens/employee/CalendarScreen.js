@@ -1,4 +1,4 @@
-import { addDays, firstOfMonth, isDate, lastOfMonth, mondayOf } from '@awaybook/rules/dates';
+import { firstOfMonth, isDate } from '@awaybook/rules/dates';
 import { formatAs } from '@awaybook/rules/format';
 import { StyleSheet } from 'react-native';
 import { TeamMonth } from '../../components/calendar/TeamMonth';
@@ -11,6 +11,7 @@ import { Stepper } from '../../components/ui/Stepper';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { useGetCalendarQuery } from '../../services/calendar.service';
+import { gridRange, yearMonthOf } from '../../utils/months';
 
 // With no team in its address the calendar opens on one's own, so everyone needs a word.
 const ALL_TEAMS = 'all';
@@ -20,16 +21,11 @@ export default function CalendarScreen({ navigation, route: { params = {} } }) {
   const { wide } = useLayout();
   const { team = member.teamId ?? ALL_TEAMS, leaveTypeId } = params;
   const teamId = team === ALL_TEAMS ? undefined : team;
-  const month = isDate(`${params.month}-01`) ? params.month : today.slice(0, 7);
+  const month = isDate(`${params.month}-01`) ? params.month : yearMonthOf(today);
   const first = `${month}-01`;
-  const showMonthOf = date => navigation.setParams({ month: date.slice(0, 7) });
+  const showMonthOf = date => navigation.setParams({ month: yearMonthOf(date) });
 
-  const query = useGetCalendarQuery({
-    from: mondayOf(first),
-    to: addDays(mondayOf(lastOfMonth(first)), 6),
-    teamId,
-    leaveTypeId,
-  });
+  const query = useGetCalendarQuery({ ...gridRange(month), teamId, leaveTypeId });
 
   const filters = (
     <Stack row gap="sm" style={wide && styles.besideTitle}>

@@ -1,4 +1,4 @@
-import { formatAs } from '@awaybook/rules/format';
+import { formatLongDate } from '@awaybook/rules/format';
 import { BalanceList } from '../../components/balances/BalanceList';
 import { AwayToday } from '../../components/home/AwayToday';
 import { ExpiryWarnings } from '../../components/home/ExpiryWarnings';
@@ -33,7 +33,7 @@ export default function HomeScreen() {
   return (
     <Page
       title={`${greetingAt(new Date().getHours())}, ${firstName}`}
-      subtitle={formatAs(today, 'EEEE d MMMM')}
+      subtitle={formatLongDate(today)}
       actions={!sideNavigation && <InboxButton />}
       onRefresh={useReadEverythingAgain()}
     >

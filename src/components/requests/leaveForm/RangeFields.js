@@ -2,17 +2,12 @@ import { earlier, later } from '@awaybook/rules/dates';
 import { reachFrom } from '@awaybook/rules/limits';
 import { partOf } from '@awaybook/rules/schedule';
 import { useMe } from '../../../hooks/useMe';
+import { PART_OPTIONS } from '../../../utils/options';
 import { CheckboxField } from '../../form/CheckboxField';
 import { DateField } from '../../form/DateField';
 import { Columns } from '../../ui/Columns';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Stack } from '../../ui/Stack';
-
-const PARTS = [
-  { value: 'full', label: 'Full day' },
-  { value: 'morning', label: 'Morning' },
-  { value: 'afternoon', label: 'Afternoon' },
-];
 
 /** The form's values with a new range. A half day is kept only while its own date stays. */
 export function withRange(values, startDate, endDate) {
@@ -57,7 +52,7 @@ export function RangeFields({ form: { values, setValues } }) {
       {Boolean(startDate) && !isRange && (
         <SegmentedControl
           label="Part of the day"
-          options={PARTS}
+          options={PART_OPTIONS}
           value={partOf(!startHalf, !endHalf)}
           onChange={setPart}
         />

@@ -1,24 +1,23 @@
 import { useState } from 'react';
 import { useMe } from '../../../hooks/useMe';
+import { yearMonthOf } from '../../../utils/months';
 import { MonthGrid } from '../../ui/MonthGrid';
 import { Stack } from '../../ui/Stack';
 import { MarkedDay } from './MarkedDay';
 import { MonthLegend } from './MonthLegend';
 import { useMonthMarks } from './useMonthMarks';
 
-const monthOf = date => date.slice(0, 7);
-
 /** One tap picks a day, a second tap on a later one makes it a range, and a third starts again. */
 export function RangeGrid({ memberId, startDate, endDate, onChange }) {
   const { today } = useMe();
-  const [month, setMonth] = useState(monthOf(startDate ?? today));
+  const [month, setMonth] = useState(yearMonthOf(startDate ?? today));
   const [picked, setPicked] = useState({ startDate, awaitsEnd: false });
   const marks = useMonthMarks(month, memberId);
 
   // A first day that was chosen elsewhere in the form is brought into view.
   if (startDate !== picked.startDate) {
     setPicked({ startDate, awaitsEnd: startDate === endDate });
-    setMonth(monthOf(startDate));
+    setMonth(yearMonthOf(startDate));
   }
 
   function pick(date) {

@@ -1,10 +1,10 @@
 import { coversHalf } from '@awaybook/rules/coverage';
-import { addDays, lastOfMonth, mondayOf } from '@awaybook/rules/dates';
 import { HALVES, partIncludes } from '@awaybook/rules/schedule';
 import { useMemo } from 'react';
 import { useMe } from '../../../hooks/useMe';
 import { useGetBookingsQuery } from '../../../services/requests.service';
 import { useGetScheduleQuery } from '../../../services/schedule.service';
+import { gridRange } from '../../../utils/months';
 
 function bookingOn(bookings, { date, part }, half, today) {
   if (!partIncludes(part, half)) return undefined;
@@ -19,8 +19,7 @@ function bookingOn(bookings, { date, part }, half, today) {
  */
 export function useMonthMarks(month, memberId) {
   const { today } = useMe();
-  const first = `${month}-01`;
-  const range = { memberId, from: mondayOf(first), to: addDays(mondayOf(lastOfMonth(first)), 6) };
+  const range = { memberId, ...gridRange(month) };
   const days = useGetScheduleQuery(range).data?.items;
   const bookings = useGetBookingsQuery(range).data?.items;
 
