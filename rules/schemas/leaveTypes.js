@@ -26,3 +26,5 @@ export const leaveTypeChangesSchema = z.partial(
 );
 
 export const leaveTypeSchema = z.extend(leaveTypeChangesSchema, { name: typeName });
+
+export const yearlyAllowanceSchema = z.object({ yearlyAllowanceDays: allowanceDays() });

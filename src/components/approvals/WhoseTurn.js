@@ -1,6 +1,6 @@
 import { useMe } from '../../hooks/useMe';
-import { namesOf, whyThem } from '../requests/namesOf';
 import { Callout } from '../ui/Callout';
+import { namesOf, whyThem } from './reviewerWords';
 
 function explain(reviewers, { member, isAdmin }) {
   const own = reviewers.find(({ id }) => id === member.id);

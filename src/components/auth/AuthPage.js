@@ -3,7 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
-import { Wordmark } from '../shell/Wordmark';
+import { Wordmark } from '../brand/Wordmark';
 import { Scroller } from '../ui/Scroller';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';

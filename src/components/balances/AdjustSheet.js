@@ -14,7 +14,7 @@ import { InputField } from '../form/InputField';
 import { useForm } from '../form/useForm';
 import { showToast } from '../ui/toast';
 import { BalanceField, chosenBalance } from './BalanceField';
-import { balanceName, isTimeBank } from './BalanceRow';
+import { balanceName, isTimeBank } from './balanceWords';
 
 const directionsFor = balance => [
   { value: 1, label: 'Add' },

@@ -1,5 +1,5 @@
 import { OptionField } from '../form/OptionField';
-import { balanceName } from './BalanceRow';
+import { balanceName } from './balanceWords';
 
 export const chosenBalance = (balances, leaveTypeId) =>
   balances.find(balance => balance.leaveTypeId === leaveTypeId) ?? balances[0];

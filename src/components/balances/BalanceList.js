@@ -1,20 +1,14 @@
 import { leaveYearName } from '@awaybook/rules/balances/leaveYears';
-import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
 import { useGetBalancesQuery } from '../../services/balances.service';
 import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
-import { BalanceRow, isTimeBank } from './BalanceRow';
+import { BalanceRow } from './BalanceRow';
 
 /** This leave year's balances, each leading to its statement. With no `memberId`, one's own. */
 export function BalanceList({ memberId }) {
-  const navigation = useNavigation();
   const { organization } = useMe();
   const query = useGetBalancesQuery({ memberId });
-  const open = balance =>
-    isTimeBank(balance)
-      ? navigation.navigate('TimeBank', { memberId })
-      : navigation.navigate('Balance', { leaveTypeId: balance.leaveTypeId, memberId });
 
   return (
     <QueryState query={query}>
@@ -22,11 +16,7 @@ export function BalanceList({ memberId }) {
         items.length > 0 && (
           <Section title={`Balances for ${leaveYearName(year, organization.leaveYearStartMonth)}`}>
             {items.map(balance => (
-              <BalanceRow
-                key={balance.leaveTypeId}
-                balance={balance}
-                onPress={() => open(balance)}
-              />
+              <BalanceRow key={balance.leaveTypeId} balance={balance} memberId={memberId} />
             ))}
           </Section>
         )

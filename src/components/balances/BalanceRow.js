@@ -1,4 +1,5 @@
-import { formatAmount, formatChange, formatDays, formatNumber } from '@awaybook/rules/format';
+import { formatAmount, formatNumber } from '@awaybook/rules/format';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { joinFacts } from '../../utils/joinFacts';
@@ -8,16 +9,7 @@ import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { BalanceBar } from './BalanceBar';
-
-export const isTimeBank = balance => balance.unit === 'hours';
-
-export const balanceName = balance => (isTimeBank(balance) ? 'Time bank' : balance.name);
-
-/** "18 days left", or "+8 h" for the time bank. */
-export const headlineOf = balance =>
-  isTimeBank(balance)
-    ? formatChange(balance.remaining, 'hours')
-    : `${formatDays(balance.remaining)} left`;
+import { balanceName, headlineOf, isTimeBank } from './balanceWords';
 
 function summaryOf(balance) {
   const { remaining, used, pending, unit, allowance, released } = balance;
@@ -35,10 +27,21 @@ function summaryOf(balance) {
   );
 }
 
-export function BalanceRow({ balance, onPress }) {
+/** A balance that leads to its statement: by default one's own, for this leave year. */
+export function BalanceRow({ balance, memberId, year }) {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const open = () =>
+    isTimeBank(balance)
+      ? navigation.navigate('TimeBank', { memberId })
+      : navigation.navigate('Balance', {
+          leaveTypeId: balance.leaveTypeId,
+          memberId,
+          year: year?.toString(),
+        });
+
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={open} style={styles.row}>
       <View style={styles.body}>
         <Stack row gap="sm">
           <Dot color={balance.color} />

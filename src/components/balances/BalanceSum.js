@@ -6,7 +6,7 @@ import { Amount } from '../ui/Amount';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { BalanceBar } from './BalanceBar';
-import { headlineOf, isTimeBank } from './BalanceRow';
+import { headlineOf, isTimeBank } from './balanceWords';
 
 function termsOf(balance) {
   const bank = isTimeBank(balance);

@@ -3,7 +3,7 @@ import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
 import { AdjustSheet } from './AdjustSheet';
 import { AllowanceSheet } from './AllowanceSheet';
-import { isTimeBank } from './BalanceRow';
+import { isTimeBank } from './balanceWords';
 
 /** What an admin can do to one member's balances. `member` is { memberId, memberName }. */
 export function BalanceTools({ member, balances }) {

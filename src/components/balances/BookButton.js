@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMe } from '../../hooks/useMe';
+import { useColleagueId } from '../../hooks/useColleagueId';
 import { Button } from '../ui/Button';
-import { isTimeBank } from './BalanceRow';
+import { isTimeBank } from './balanceWords';
 
 /** Opens the request form for a balance's type: one's own, or on its member's behalf. */
 export function BookButton({ balance }) {
   const navigation = useNavigation();
-  const { leaveTypeId, memberId } = balance;
-  const own = memberId === useMe().member.id;
+  const memberId = useColleagueId(balance.memberId);
   return (
     <Button
       icon="plus"
-      title={`${own ? 'Request' : 'Record'} ${isTimeBank(balance) ? 'time off' : 'leave'}`}
+      title={`${memberId ? 'Record' : 'Request'} ${isTimeBank(balance) ? 'time off' : 'leave'}`}
       onPress={() =>
-        navigation.navigate('RequestLeave', { leaveTypeId, ...(!own && { memberId }) })
+        navigation.navigate('RequestLeave', { leaveTypeId: balance.leaveTypeId, memberId })
       }
     />
   );

@@ -1,17 +1,21 @@
 import { formatChange, formatCount, formatWeek } from '@awaybook/rules/format';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useColleagueId } from '../../hooks/useColleagueId';
 import { useMe } from '../../hooks/useMe';
+import { MoreItem } from '../ui/MoreItem';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
-import { Status } from '../ui/Status';
-import { useOpenWeek } from './useOpenWeek';
+import { timesheetRoute } from '../weeks/timesheetRoute';
+import { WeekStatus } from '../weeks/WeekStatus';
 
 const AT_A_TIME = 8;
 
 /** The weeks that the time bank does not count yet, newest first. */
 export function UncountedWeeks({ bank: { memberId, waitingWeeks, unsubmittedWeeks } }) {
   const { today } = useMe();
-  const openWeek = useOpenWeek(memberId);
+  const navigation = useNavigation();
+  const colleagueId = useColleagueId(memberId);
   const [shown, setShown] = useState(AT_A_TIME);
   const weeks = [...waitingWeeks, ...unsubmittedWeeks.map(isoWeek => ({ isoWeek }))].sort((a, b) =>
     b.isoWeek.localeCompare(a.isoWeek),
@@ -27,23 +31,13 @@ export function UncountedWeeks({ bank: { memberId, waitingWeeks, unsubmittedWeek
             key={isoWeek}
             title={formatWeek(isoWeek, today)}
             subtitle={waiting && `${formatChange(hours, 'hours')} once approved`}
-            right={
-              <Status
-                label={waiting ? 'Waiting' : 'Not submitted'}
-                tone={waiting ? 'warning' : 'neutral'}
-              />
-            }
-            onPress={() => openWeek(isoWeek)}
+            right={<WeekStatus status={waiting ? 'submitted' : 'draft'} />}
+            onPress={() => navigation.navigate(...timesheetRoute(isoWeek, colleagueId))}
           />
         );
       })}
       {weeks.length > shown && (
-        <ListItem
-          icon="chevron-down"
-          title="Show earlier weeks"
-          chevron={false}
-          onPress={() => setShown(shown * 2)}
-        />
+        <MoreItem title="Show earlier weeks" onPress={() => setShown(shown * 2)} />
       )}
     </Section>
   );

@@ -1,21 +1,22 @@
 import { formatAmount, formatChange } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
+import { useColleagueId } from '../../hooks/useColleagueId';
 import { useMe } from '../../hooks/useMe';
+import { timesheetRoute } from '../weeks/timesheetRoute';
 import { wordsFor } from './statementWords';
-import { useOpenWeek } from './useOpenWeek';
 
 /** A balance's statement as rows to show, each with its words and what pressing it opens. */
 export function useStatementRows(balance) {
   const navigation = useNavigation();
   const { organization, today, isAdmin } = useMe();
-  const { memberId, unit, statement } = balance;
-  const openWeek = useOpenWeek(memberId);
+  const { unit, statement } = balance;
+  const memberId = useColleagueId(balance.memberId);
   const context = { balance, today, startMonth: organization.leaveYearStartMonth };
   const reversed = new Set(statement.map(line => line.reversesId));
 
   function openerOf({ requestId, isoWeek }) {
     if (requestId) return () => navigation.navigate('Request', { id: requestId });
-    return isoWeek && (() => openWeek(isoWeek));
+    return isoWeek && (() => navigation.navigate(...timesheetRoute(isoWeek, memberId)));
   }
 
   return statement.map(line => ({

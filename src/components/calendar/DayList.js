@@ -2,8 +2,8 @@ import { formatWithPart } from '@awaybook/rules/format';
 import { useState } from 'react';
 import { Callout } from '../ui/Callout';
 import { BlankSlate } from '../ui/BlankSlate';
+import { MoreItem } from '../ui/MoreItem';
 import { Section } from '../ui/Section';
-import { ListItem } from '../ui/ListItem';
 import { AbsenceRow } from './AbsenceRow';
 import { calendarsOf, keyOfItem } from './calendarDays';
 
@@ -18,11 +18,9 @@ function People({ title, items }) {
         <AbsenceRow key={keyOfItem(item)} item={item} />
       ))}
       {items.length > limit && (
-        <ListItem
-          icon="chevron-down"
+        <MoreItem
           title="Show more"
           value={items.length - limit}
-          chevron={false}
           onPress={() => setLimit(limit * 3)}
         />
       )}

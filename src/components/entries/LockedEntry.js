@@ -1,8 +1,8 @@
 import { weekLocked } from '@awaybook/rules/errors/hours';
 import { formatDate } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
+import { FormPage } from '../form/FormPage';
 import { Callout } from '../ui/Callout';
-import { FormPage } from '../ui/FormPage';
 import { Section } from '../ui/Section';
 import { EntryLine } from '../weeks/EntryLine';
 

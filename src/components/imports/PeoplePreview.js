@@ -1,12 +1,12 @@
 import { formatAs, formatNumber } from '@awaybook/rules/format';
 import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { useLayout } from '../../hooks/useLayout';
+import { InPages } from '../ui/InPages';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
 import { Status } from '../ui/Status';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
-import { InPages } from './InPages';
 
 const OUTCOMES = {
   added: { label: 'New', tone: 'success' },

@@ -1,7 +1,7 @@
+import { InPages } from '../ui/InPages';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
 import { Text } from '../ui/Text';
-import { InPages } from './InPages';
 
 export function ProblemList({ rows, columns }) {
   function describe({ field, message }) {

@@ -1,18 +1,15 @@
-import { allowanceDays } from '@awaybook/rules/schemas/balances';
-import * as z from 'zod/mini';
+import { yearlyAllowanceSchema } from '@awaybook/rules/schemas/leaveTypes';
 import { useSaveLeaveTypeMutation } from '../../services/leaveTypes.service';
 import { FormSheet } from '../form/FormSheet';
 import { NumberField } from '../form/NumberField';
 import { useForm } from '../form/useForm';
 import { showToast } from '../ui/toast';
 
-const schema = z.object({ yearlyAllowanceDays: allowanceDays() });
-
 /** Asks only for a type's first allowance, where its lack is met. TypeSheet has all the rest. */
 export function YearlyAllowanceSheet({ type, onClose }) {
   const [change] = useSaveLeaveTypeMutation();
   const form = useForm({
-    schema,
+    schema: yearlyAllowanceSchema,
     initialValues: { yearlyAllowanceDays: null },
     async onSubmit(allowance) {
       await change({ id: type.id, ...allowance }).unwrap();

@@ -10,16 +10,10 @@ import { TitledSheet } from '../ui/TitledSheet';
 const FETCHED = 70;
 
 /** A sheet of current members, searched on the server. `role` is the least that they must have. */
-export function MemberOptions({ role, scope, excludeIds = [], noneLabel, ...sheet }) {
+export function MemberOptions({ role, excludeId, noneLabel, ...sheet }) {
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim()) || undefined;
-  const members = useGetMembersInfiniteQuery({
-    status: 'current',
-    role,
-    scope,
-    search,
-    limit: FETCHED,
-  });
+  const members = useGetMembersInfiniteQuery({ status: 'current', role, search, limit: FETCHED });
 
   if (members.error && !members.data) {
     return (
@@ -29,9 +23,9 @@ export function MemberOptions({ role, scope, excludeIds = [], noneLabel, ...shee
     );
   }
 
-  const nobody = noneLabel && members.data && !search ? [{ value: null, label: noneLabel }] : [];
+  const nobody = members.data && !search ? [{ value: null, label: noneLabel }] : [];
   const people = itemsOf(members.data)
-    .filter(member => !excludeIds.includes(member.id))
+    .filter(member => member.id !== excludeId)
     .map(({ id, name, team }) => ({ value: id, label: name, note: team }));
   return (
     <OptionSheet

@@ -9,6 +9,8 @@ import { useMembershipActions } from './useMembershipActions';
 
 const IN_GRID = { small: true, style: { flexGrow: 1, flexBasis: '45%' } };
 
+const Action = props => <Button {...IN_GRID} variant="secondary" {...props} />;
+
 /** What an admin can do about a member's access. */
 export function MembershipActions({ member }) {
   const [sheet, setSheet] = useState(null);
@@ -25,44 +27,16 @@ export function MembershipActions({ member }) {
   return (
     <Stack row wrap gap="sm">
       {current && login === 'no' && (
-        <Button
-          {...IN_GRID}
-          variant="secondary"
-          icon="send"
-          title="Invite"
-          onPress={() => setSheet('invite')}
-        />
+        <Action icon="send" title="Invite" onPress={() => setSheet('invite')} />
       )}
       {current && ['invited', 'expired'].includes(login) && (
-        <Button
-          {...IN_GRID}
-          variant="secondary"
-          icon="mail"
-          title="Invitation"
-          onPress={() => showInvitation(member)}
-        />
+        <Action icon="mail" title="Invitation" onPress={() => showInvitation(member)} />
       )}
-      {!current && (
-        <Button
-          {...IN_GRID}
-          variant="secondary"
-          icon="rotate-ccw"
-          title="Reactivate"
-          onPress={reactivate}
-        />
-      )}
-      <Button
-        {...IN_GRID}
-        variant="secondary"
-        icon="calendar"
-        title="Leaving date"
-        onPress={() => setSheet('leaving')}
-      />
+      {!current && <Action icon="rotate-ccw" title="Reactivate" onPress={reactivate} />}
+      <Action icon="calendar" title="Leaving date" onPress={() => setSheet('leaving')} />
       {current && login === 'yes' && <TurnOffTwoFactorButton {...IN_GRID} member={member} />}
-      {current && <Button {...IN_GRID} variant="danger" title="Deactivate" onPress={deactivate} />}
-      {login !== 'yes' && !joinedOn && (
-        <Button {...IN_GRID} variant="danger" title="Remove" onPress={remove} />
-      )}
+      {current && <Action variant="danger" title="Deactivate" onPress={deactivate} />}
+      {login !== 'yes' && !joinedOn && <Action variant="danger" title="Remove" onPress={remove} />}
 
       {sheet === 'invite' && (
         <InviteMemberSheet member={member} onSent={showInvitation} onClose={close} />

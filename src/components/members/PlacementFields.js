@@ -26,7 +26,7 @@ export function PlacementFields({ memberId, teamId }) {
         name="approverId"
         label="Approver"
         role="approver"
-        excludeIds={[memberId]}
+        excludeId={memberId}
         noneLabel={hasLead ? `The team’s lead (${team.leadName})` : 'The admins'}
       />
       {calendars.length > 1 && (

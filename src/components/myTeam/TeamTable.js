@@ -1,8 +1,9 @@
 import { formatHours } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { itemsOf } from '../../services/paging';
 import { Monogram } from '../ui/Monogram';
-import { Button } from '../ui/Button';
+import { ShowMore } from '../ui/ShowMore';
 import { Stack } from '../ui/Stack';
 import { Table } from '../ui/Table';
 import { Lozenge } from '../ui/Lozenge';
@@ -42,7 +43,8 @@ const COLUMNS = [
 ];
 
 /** My people, on a desktop. */
-export function TeamTable({ items, hasMore, loadingMore, onMore, empty }) {
+export function TeamTable({ query, empty }) {
+  const items = itemsOf(query.data);
   const navigation = useNavigation();
   if (items.length === 0) return empty;
   const hasTeams = items.some(person => person.team);
@@ -55,9 +57,7 @@ export function TeamTable({ items, hasMore, loadingMore, onMore, empty }) {
         minWidth={760}
         onRowPress={({ id }) => navigation.navigate('Person', { memberId: id })}
       />
-      {hasMore && (
-        <Button variant="secondary" title="Show more people" busy={loadingMore} onPress={onMore} />
-      )}
+      <ShowMore query={query} />
     </>
   );
 }

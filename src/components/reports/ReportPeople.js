@@ -1,12 +1,11 @@
 import { formatDecimalHours, formatNumber } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { InPages } from '../ui/InPages';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
-import { Stepper } from '../ui/Stepper';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { formatMeasure } from './formatMeasure';
@@ -86,26 +85,12 @@ export function ReportPeople({ report: { leaveTypes, rows } }) {
   const navigation = useNavigation();
   const People = useLayout().roomForTables ? PeopleTable : PeopleList;
   const measures = useMeasures(leaveTypes);
-  const [start, setStart] = useState(0);
-  const end = Math.min(start + PAGE_SIZE, rows.length);
+  const open = ({ memberId }) => navigation.navigate('Person', { memberId });
   return (
     <Stack gap="sm">
-      {rows.length > PAGE_SIZE ? (
-        <Stepper
-          unit="page"
-          title="By person"
-          caption={`${start + 1} to ${end} of ${rows.length}`}
-          onPrevious={start > 0 ? () => setStart(start - PAGE_SIZE) : undefined}
-          onNext={end < rows.length ? () => setStart(end) : undefined}
-        />
-      ) : (
-        <Section title="By person" />
-      )}
-      <People
-        rows={rows.slice(start, end)}
-        measures={measures}
-        onOpen={({ memberId }) => navigation.navigate('Person', { memberId })}
-      />
+      <InPages title="By person" unit="page" items={rows} size={PAGE_SIZE}>
+        {page => <People rows={page} measures={measures} onOpen={open} />}
+      </InPages>
       <Section note="Export CSV has these totals for each person. Payroll CSV lists every entry, with its times." />
     </Stack>
   );

@@ -2,6 +2,7 @@ import { describeDates } from '@awaybook/rules/requests/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
+import { useColleagueName } from '../../hooks/useColleagueName';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { discardDraft, keepDraft } from '../../store/drafts';
@@ -11,14 +12,13 @@ import { IconAction } from '../ui/IconAction';
 import { ListItem } from '../ui/ListItem';
 import { showToast } from '../ui/toast';
 import { KindBadge } from './KindBadge';
-import { useOtherName } from './useOtherName';
 
 function DraftRow({ draft }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { today } = useMe();
   const { values } = draft;
-  const name = useOtherName(values.memberId);
+  const name = useColleagueName(values.memberId);
   const type = useGetLeaveTypesQuery().data?.items.find(({ id }) => id === values.leaveTypeId);
   const title = values.startDate ? describeDates(values, today) : 'No dates yet';
   const screen = type?.kind === 'sick' ? 'ReportSick' : 'RequestLeave';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { itemsOf } from '../../services/paging';
 import { useGetRequestsInfiniteQuery } from '../../services/requests.service';
+import { MoreItem } from '../ui/MoreItem';
 import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
 import { ListItem } from '../ui/ListItem';
@@ -25,12 +26,7 @@ export function MemberRequests({ memberId }) {
             />
           ))}
           {query.hasNextPage && (
-            <ListItem
-              icon="chevron-down"
-              title="Show earlier requests"
-              chevron={false}
-              onPress={query.fetchNextPage}
-            />
+            <MoreItem title="Show earlier requests" onPress={query.fetchNextPage} />
           )}
         </Section>
       )}

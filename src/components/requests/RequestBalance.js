@@ -1,30 +1,24 @@
 import { leaveYearName, leaveYearOf } from '@awaybook/rules/balances/leaveYears';
-import { useNavigation } from '@react-navigation/native';
+import { useColleagueId } from '../../hooks/useColleagueId';
 import { useMe } from '../../hooks/useMe';
 import { useGetBalancesQuery } from '../../services/balances.service';
-import { BalanceRow, isTimeBank } from '../balances/BalanceRow';
+import { BalanceRow } from '../balances/BalanceRow';
+import { isTimeBank } from '../balances/balanceWords';
 import { Section } from '../ui/Section';
 
 /** The balance that a request draws on, in the leave year in which it starts. */
 export function RequestBalance({ request: { leaveTypeId, startDate, ...request } }) {
-  const navigation = useNavigation();
-  const { member, organization } = useMe();
-  const memberId = request.memberId === member.id ? undefined : request.memberId;
-  const year = leaveYearOf(startDate, organization.leaveYearStartMonth);
+  const startMonth = useMe().organization.leaveYearStartMonth;
+  const memberId = useColleagueId(request.memberId);
+  const year = leaveYearOf(startDate, startMonth);
   const { currentData } = useGetBalancesQuery({ memberId, year });
   const balance = currentData?.items.find(each => each.leaveTypeId === leaveTypeId);
   if (!balance) return null;
 
-  const [title, ...destination] = isTimeBank(balance)
-    ? ['Balance', 'TimeBank', { memberId }]
-    : [
-        `Balance for ${leaveYearName(year, organization.leaveYearStartMonth)}`,
-        'Balance',
-        { leaveTypeId, memberId, year: String(year) },
-      ];
+  const title = isTimeBank(balance) ? 'Balance' : `Balance for ${leaveYearName(year, startMonth)}`;
   return (
     <Section title={title}>
-      <BalanceRow balance={balance} onPress={() => navigation.navigate(...destination)} />
+      <BalanceRow balance={balance} memberId={memberId} year={year} />
     </Section>
   );
 }

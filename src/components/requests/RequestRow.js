@@ -1,17 +1,13 @@
 import { isLive } from '@awaybook/rules/coverage';
-import { formatDays } from '@awaybook/rules/format';
-import { isGrowing } from '@awaybook/rules/requests/states';
 import { describeDates } from '@awaybook/rules/requests/wording';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
 import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { describeLength } from './describeLength';
 import { KindBadge } from './KindBadge';
 import { RequestStatus } from './RequestStatus';
-
-export const describeDays = request =>
-  formatDays(request.days) + (isGrowing(request) ? ' so far' : '');
 
 export function RequestRow({ request, ...props }) {
   const styles = useStyles();
@@ -19,7 +15,7 @@ export function RequestRow({ request, ...props }) {
   const { kind, color, status, leaveTypeName, replacesId, reviewComment } = request;
   const facts = [
     replacesId && status === 'pending' ? 'New dates' : leaveTypeName,
-    describeDays(request),
+    describeLength(request),
   ];
   return (
     <ListItem

@@ -4,13 +4,13 @@ import { isOpenSickness } from '@awaybook/rules/requests/states';
 import { describeDates } from '@awaybook/rules/requests/wording';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
-import { NO_END_LABEL } from '../sickness/noEnd';
+import { NO_END_LABEL } from '../sickness/expectedEnd';
 import { Facts } from '../ui/Facts';
 import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { describeLength } from './describeLength';
 import { KindBadge } from './KindBadge';
-import { describeDays } from './RequestRow';
 import { RequestStatus } from './RequestStatus';
 
 function factsOf(request, { member, today }) {
@@ -37,7 +37,7 @@ export function RequestSummary({ request }) {
         <Stack gap="xs" style={styles.words}>
           <Text variant="title">{describeDates(request, me.today)}</Text>
           <Stack row wrap gap="md">
-            <Text tone="soft">{describeDays(request)}</Text>
+            <Text tone="soft">{describeLength(request)}</Text>
             <RequestStatus request={request} />
           </Stack>
         </Stack>

@@ -1,10 +1,11 @@
 // What a request's page says first: where the request stands, and anything that needs a look.
 import { formatDays } from '@awaybook/rules/format';
 import { describeDates, describeHalves } from '@awaybook/rules/requests/wording';
-import { namesOf, whyThem } from './namesOf';
+import { isWaiting } from '../../store/queue/changes';
+import { namesOf, whyThem } from '../approvals/reviewerWords';
 
 function waiting({ status, reviewers, replaces }) {
-  if (status !== 'pending' && status !== 'cancel_requested') return null;
+  if (!isWaiting({ status })) return null;
   const meanwhile =
     status === 'pending'
       ? replaces && 'The old dates stay booked until these are approved.'

@@ -2,12 +2,12 @@ import { requestSchema } from '@awaybook/rules/schemas/requests';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { v4 as makeUuid } from 'uuid';
+import { useColleagueName } from '../../hooks/useColleagueName';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOffline } from '../../hooks/useOffline';
 import { useCreateRequestMutation, usePreviewRequestQuery } from '../../services/requests.service';
 import { useForm } from '../form/useForm';
 import { showToast } from '../ui/toast';
-import { useOtherName } from './useOtherName';
 
 export const DRAFT_KIND = 'request';
 
@@ -63,7 +63,7 @@ export function useRequestForm({ draft, defaults, toInput = values => values, on
     },
   });
   const { preview, isCounting, problem, retry } = usePreview(inputOf(form.values));
-  const forName = useOtherName(form.values.memberId);
+  const forName = useColleagueName(form.values.memberId);
 
   function close() {
     // A sick report is complete as it opens, so offline it is worth keeping untouched too.

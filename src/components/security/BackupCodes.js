@@ -3,11 +3,11 @@ import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { CodeText } from '../ui/CodeText';
+import { CopyButton } from '../ui/CopyButton';
 import { Section } from '../ui/Section';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
-import { CodeText } from './CodeText';
-import { CopyButton } from './CopyButton';
 
 export function BackupCodes({ codes, onDone }) {
   const styles = useStyles();

@@ -3,11 +3,11 @@ import QRCode from 'react-native-qrcode-svg';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { Button } from '../ui/Button';
+import { CodeText } from '../ui/CodeText';
+import { CopyButton } from '../ui/CopyButton';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
-import { CodeText } from './CodeText';
-import { CopyButton } from './CopyButton';
 
 const inTwoLinesOfFours = key =>
   key

@@ -7,13 +7,13 @@ import { useMe } from '../../hooks/useMe';
 import { destinationOf, sectionsFor, TABS } from '../../navigation/destinations';
 import { routeNamed } from '../../navigation/routes';
 import { makeStyles } from '../../theme/makeStyles';
+import { Wordmark } from '../brand/Wordmark';
 import { useSignOut } from '../session/useSignOut';
 import { Monogram } from '../ui/Monogram';
 import { IconAction } from '../ui/IconAction';
 import { Text } from '../ui/Text';
 import { SideLink } from './SideLink';
 import { useBadgeCounts } from './useBadgeCounts';
-import { Wordmark } from './Wordmark';
 
 const EVERYDAY = { title: '', places: TABS.filter(tab => tab.name !== 'More') };
 

@@ -38,12 +38,7 @@ export function RecoverySheet({ request, onClose }) {
       onClose={onClose}
     >
       <DateField name="endDate" label="Last sick day" min={request.startDate} />
-      <NearbyDays
-        days={['Yesterday', 'Today']}
-        min={request.startDate}
-        value={form.values.endDate}
-        onChange={date => form.setFieldValue('endDate', date)}
-      />
+      <NearbyDays days={['Yesterday', 'Today']} min={request.startDate} name="endDate" />
       <CheckboxField name="endHalf" label="Until midday" hint="Back at work that afternoon." />
     </FormSheet>
   );

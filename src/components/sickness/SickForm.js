@@ -2,26 +2,24 @@ import { formatDays } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { useLayout } from '../../hooks/useLayout';
 import { useMe } from '../../hooks/useMe';
-import { DraftKeeper } from '../drafts/DraftKeeper';
 import { CheckboxField } from '../form/CheckboxField';
 import { DateField } from '../form/DateField';
+import { DraftKeeper } from '../form/DraftKeeper';
+import { FormPage } from '../form/FormPage';
 import { InputField } from '../form/InputField';
 import { FormNote } from '../requests/FormNote';
 import { TypeField } from '../requests/TypeField';
 import { useRequestForm } from '../requests/useRequestForm';
 import { Callout } from '../ui/Callout';
-import { FormPage } from '../ui/FormPage';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
+import { isPastExpectedEnd, NO_END_HINT, NO_END_LABEL } from './expectedEnd';
 import { NearbyDays } from './NearbyDays';
-import { NO_END_HINT, NO_END_LABEL } from './noEnd';
-
-const isOver = ({ expectedEndDate }, today) => Boolean(expectedEndDate) && expectedEndDate < today;
 
 function hintForLastDay(values, today) {
   if (!values.expectedEndDate) return NO_END_HINT;
-  return isOver(values, today)
+  return isPastExpectedEnd(values, today)
     ? 'That day has passed, so the report is saved as recovered.'
     : 'A guess is fine. It can be moved later.';
 }
@@ -41,7 +39,7 @@ export function SickForm({ draft, defaults, types }) {
     defaults,
     toInput: values => ({
       ...values,
-      endDate: isOver(values, me.today) ? values.expectedEndDate : null,
+      endDate: isPastExpectedEnd(values, me.today) ? values.expectedEndDate : null,
     }),
     onSent(request) {
       showToast(
@@ -76,11 +74,7 @@ export function SickForm({ draft, defaults, types }) {
       {types.length > 1 && <TypeField types={types} memberId={values.memberId} />}
       <Stack gap="sm">
         <DateField name="startDate" label="First sick day" />
-        <NearbyDays
-          days={['Yesterday', 'Today', 'Tomorrow']}
-          value={values.startDate}
-          onChange={date => form.setFieldValue('startDate', date)}
-        />
+        <NearbyDays days={['Yesterday', 'Today', 'Tomorrow']} name="startDate" />
         <CheckboxField name="startHalf" label="From midday" />
       </Stack>
       <Stack gap={0}>

@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
 import { Stack } from '../ui/Stack';
+import { isPastExpectedEnd } from './expectedEnd';
 import { RecoverySheet } from './RecoverySheet';
 import { StillSickSheet } from './StillSickSheet';
 
@@ -21,7 +22,7 @@ const CHOICES = [
 function wordsFor(request, { member, today }) {
   const { expectedEndDate, memberName } = request;
   const isOwn = request.memberId === member.id;
-  if (expectedEndDate && expectedEndDate < today) {
+  if (isPastExpectedEnd(request, today)) {
     return {
       title: isOwn ? 'Are you better?' : `Is ${memberName} better?`,
       subtitle: `${isOwn ? 'Your' : 'The'} sick report ran until ${formatDate(

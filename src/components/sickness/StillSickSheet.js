@@ -9,8 +9,8 @@ import { FormSheet } from '../form/FormSheet';
 import { useForm } from '../form/useForm';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
+import { NO_END_HINT, NO_END_LABEL } from './expectedEnd';
 import { NearbyDays } from './NearbyDays';
-import { NO_END_HINT, NO_END_LABEL } from './noEnd';
 
 export function StillSickSheet({ request, onClose }) {
   const { today } = useMe();
@@ -45,8 +45,7 @@ export function StillSickSheet({ request, onClose }) {
         days={['Today', 'Tomorrow']}
         more={[{ label: NO_END_LABEL, value: null }]}
         min={soonest}
-        value={expectedEndDate}
-        onChange={date => form.setFieldValue('expectedEndDate', date)}
+        name="expectedEndDate"
       />
       <Text variant="small">
         {expectedEndDate ? 'Later days count as sick only if you move this again.' : NO_END_HINT}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { Monogram } from '../ui/Monogram';
 import { Callout } from '../ui/Callout';
+import { MoreItem } from '../ui/MoreItem';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
 import { Status } from '../ui/Status';
@@ -47,10 +48,8 @@ export function TeamOutlook({ outlook, sayWhenClear }) {
             <OverlapRow key={index} overlap={overlap} />
           ))}
           {hidden > 0 && (
-            <ListItem
-              icon="chevron-down"
+            <MoreItem
               title={`Show ${formatCount(hidden, 'more absence')}`}
-              chevron={false}
               onPress={() => setShowsAll(true)}
             />
           )}

@@ -3,6 +3,7 @@ import { formatDate } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
+import { useColleagueId } from '../../hooks/useColleagueId';
 import { useMe } from '../../hooks/useMe';
 import { applyAgain, discardChange, turnIntoDraft } from '../../store/queue/actions';
 import { Button } from '../ui/Button';
@@ -22,14 +23,14 @@ const DISCARD_QUESTION = {
 /** The person's version of an entry beside the server's, until they choose. */
 export function RefusedChange({ change }) {
   const { values, deletes, memberId, refusal } = change;
-  const { member, today } = useMe();
+  const { today } = useMe();
   const dispatch = useDispatch();
   const navigation = useNavigation();
 
   const [apply, applying] = useAction(() => dispatch(applyAgain(change)));
   const [discard] = useAction(() => dispatch(discardChange(change)), { ask: DISCARD_QUESTION });
 
-  const colleagueId = memberId === member.id ? undefined : memberId;
+  const colleagueId = useColleagueId(memberId);
   const openWeek = () =>
     navigation.navigate(...timesheetRoute(isoWeekOf(values.date), colleagueId));
   const [edit] = useAction(async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { itemsOf } from '../../services/paging';
 import { useGetWeeksInfiniteQuery } from '../../services/weeks.service';
-import { Button } from '../ui/Button';
+import { MoreItem } from '../ui/MoreItem';
 import { Section } from '../ui/Section';
 import { QueryState } from '../ui/QueryState';
 import { ListItem } from '../ui/ListItem';
@@ -25,15 +25,7 @@ export function MemberWeeks({ memberId }) {
       {weeks.map(week => (
         <WeekRow key={week.id} week={week} memberId={memberId} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          small
-          variant="quiet"
-          title="Show earlier weeks"
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <MoreItem title="Show earlier weeks" onPress={query.fetchNextPage} />}
     </Section>
   );
 }

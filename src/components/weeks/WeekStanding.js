@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useWithdrawWeekMutation } from '../../services/weeks.service';
-import { namesOf, whyThem } from '../requests/namesOf';
+import { namesOf, whyThem } from '../approvals/reviewerWords';
 import { Callout } from '../ui/Callout';
 import { ReopenWeekSheet } from './ReopenWeekSheet';
 

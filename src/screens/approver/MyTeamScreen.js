@@ -49,7 +49,6 @@ export default function MyTeamScreen() {
         }
       />
     );
-  const list = { ...pagingOf(people), empty };
   const size = summary ? ` · ${formatPeople(summary.people)}` : '';
 
   return (
@@ -72,10 +71,11 @@ export default function MyTeamScreen() {
       <QueryState query={people} keepPrevious>
         {() =>
           roomForTables ? (
-            <TeamTable {...list} />
+            <TeamTable query={people} empty={empty} />
           ) : (
             <PagedList
-              {...list}
+              {...pagingOf(people)}
+              empty={empty}
               label="People"
               renderItem={person => <TeamRow person={person} />}
             />

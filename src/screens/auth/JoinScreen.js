@@ -1,7 +1,7 @@
 import { AuthPage } from '../../components/auth/AuthPage';
 import { AcceptInvitation } from '../../components/invites/AcceptInvitation';
 import { JoinForm } from '../../components/invites/JoinForm';
-import { SignedInAs } from '../../components/invites/SignedInAs';
+import { SignedInAs } from '../../components/session/SignedInAs';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { QueryState } from '../../components/ui/QueryState';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { JoinForm } from '../../components/invites/JoinForm';
-import { SignedInAs } from '../../components/invites/SignedInAs';
 import { CreateOrganizationForm } from '../../components/organization/CreateOrganizationForm';
+import { SignedInAs } from '../../components/session/SignedInAs';
 import { Callout } from '../../components/ui/Callout';
 import { QueryState } from '../../components/ui/QueryState';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';

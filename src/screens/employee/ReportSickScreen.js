@@ -1,4 +1,4 @@
-import { FormLoader } from '../../components/requests/FormLoader';
+import { FormLoader } from '../../components/form/FormLoader';
 import { DRAFT_KIND } from '../../components/requests/useRequestForm';
 import { SickForm } from '../../components/sickness/SickForm';
 import { useDraft } from '../../hooks/useDraft';

@@ -1,6 +1,6 @@
 import { isOfferedType } from '@awaybook/rules/balances/leaveTypes';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { FormLoader } from '../../components/requests/FormLoader';
+import { FormLoader } from '../../components/form/FormLoader';
 import { LeaveForm } from '../../components/requests/leaveForm/LeaveForm';
 import { DRAFT_KIND } from '../../components/requests/useRequestForm';
 import { showToast } from '../../components/ui/toast';

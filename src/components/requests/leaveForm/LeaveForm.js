@@ -1,17 +1,18 @@
 import { hasAllowance } from '@awaybook/rules/balances/leaveTypes';
+import { reasonToSkipReview } from '@awaybook/rules/requests/states';
 import { describeDates } from '@awaybook/rules/requests/wording';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { useLayout } from '../../../hooks/useLayout';
 import { useMe } from '../../../hooks/useMe';
-import { DraftKeeper } from '../../drafts/DraftKeeper';
+import { DraftKeeper } from '../../form/DraftKeeper';
+import { FormPage } from '../../form/FormPage';
 import { InputField } from '../../form/InputField';
 import { YearlyAllowanceSheet } from '../../leaveTypes/YearlyAllowanceSheet';
 import { TeamOutlook } from '../../staffing/TeamOutlook';
 import { Callout } from '../../ui/Callout';
 import { Columns } from '../../ui/Columns';
-import { FormPage } from '../../ui/FormPage';
 import { Stack } from '../../ui/Stack';
 import { FormNote } from '../FormNote';
 import { TypeField } from '../TypeField';
@@ -61,7 +62,9 @@ export function LeaveForm({ draft, defaults, types, replaced, onSent }) {
   });
   const { values } = form;
   const type = types.find(({ id }) => id === values.leaveTypeId);
-  const isAtOnce = Boolean(forName) || !me.needsReviewer || type?.requiresApproval === false;
+  const isAtOnce = type
+    ? reasonToSkipReview({ type, onBehalf: Boolean(forName), hasReviewer: me.needsReviewer })
+    : preview?.skipsReview;
   const holdsBoth = preview?.onceApproved?.years.every(year => year.remaining >= 0);
   const advice = withAdvice(obstacle, {
     type,

@@ -1,9 +1,9 @@
 import { shortageWarning } from '@awaybook/rules/staffing/wording';
 import { useLayout } from '../../../hooks/useLayout';
 import { useMe } from '../../../hooks/useMe';
+import { namesOf, whyThem } from '../../approvals/reviewerWords';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { namesOf, whyThem } from '../namesOf';
 
 const AT_ONCE = {
   noApproval: 'This needs no approval, so it is booked at once.',

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef } from 'react';
-import { FormContext } from '../form/FormContext';
+import { FormContext } from './FormContext';
 
 /** Inside a form, keeps its values as a draft from the first change on. */
 export function DraftKeeper({ draft }) {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/useMe';
-import { useSignOut } from '../session/useSignOut';
+import { useSignOut } from './useSignOut';
 import { Link } from '../ui/Link';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';

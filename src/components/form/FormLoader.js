@@ -1,5 +1,5 @@
-import { FormPage } from '../ui/FormPage';
 import { QueryState } from '../ui/QueryState';
+import { FormPage } from './FormPage';
 
 /** Holds a form's place until the queries that fill it in have answered. */
 export function FormLoader({ queries, children, ...page }) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Section } from '../ui/Section';
-import { Stack } from '../ui/Stack';
-import { Stepper } from '../ui/Stepper';
+import { Section } from './Section';
+import { Stack } from './Stack';
+import { Stepper } from './Stepper';
 
 /** Shows a long list that is already at hand a page at a time. */
-export function InPages({ title, items, size, children }) {
+export function InPages({ title, unit = title.toLowerCase(), items, size, children }) {
   const [wanted, setFrom] = useState(0);
   const from = wanted < items.length ? wanted : 0;
   const to = Math.min(from + size, items.length);
@@ -14,7 +14,7 @@ export function InPages({ title, items, size, children }) {
         <Stepper
           title={title}
           caption={`${from + 1} – ${to} of ${items.length}`}
-          unit={title.toLowerCase()}
+          unit={unit}
           onPrevious={from > 0 ? () => setFrom(from - size) : undefined}
           onNext={to < items.length ? () => setFrom(to) : undefined}
         />

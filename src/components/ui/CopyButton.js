@@ -1,6 +1,6 @@
 import { useAction } from '../../hooks/useAction';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Button } from '../ui/Button';
+import { Button } from './Button';
 
 export function CopyButton({ text, done, ...props }) {
   const { copyText } = usePlatform();

@@ -4,16 +4,16 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
-import { Form } from '../form/Form';
-import { FormContext } from '../form/FormContext';
-import { FormError } from '../form/FormError';
-import { SubmitButton } from '../form/SubmitButton';
-import { useDiscardQuestion } from '../form/useDiscardQuestion';
-import { ButtonBar } from './ButtonBar';
-import { ModalOverlays } from './Overlays';
-import { Scroller } from './Scroller';
-import { TitledSheet } from './TitledSheet';
-import { SheetHeader } from './SheetHeader';
+import { ButtonBar } from '../ui/ButtonBar';
+import { ModalOverlays } from '../ui/Overlays';
+import { Scroller } from '../ui/Scroller';
+import { SheetHeader } from '../ui/SheetHeader';
+import { TitledSheet } from '../ui/TitledSheet';
+import { Form } from './Form';
+import { FormContext } from './FormContext';
+import { FormError } from './FormError';
+import { SubmitButton } from './SubmitButton';
+import { useDiscardQuestion } from './useDiscardQuestion';
 
 function FullScreen({ visible, title, subtitle, onClose, notice, footer, children }) {
   const styles = useStyles();

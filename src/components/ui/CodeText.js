@@ -1,5 +1,5 @@
 import { Platform, StyleSheet } from 'react-native';
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 /** A code that someone may have to copy out by hand. */
 export function CodeText(props) {

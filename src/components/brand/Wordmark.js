@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Mark } from '../brand/Mark';
+import { Mark } from './Mark';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
