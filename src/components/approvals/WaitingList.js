@@ -26,7 +26,7 @@ export function WaitingList({ paging, shown, empty, onOpen, onApproveSeveral }) 
         onChange={on => ticks.set(item, on)}
       />
     ),
-    // A phone has no room for both the box and the avatar.
+    // A phone has no room for both the box and the monogram.
     ...(!wide && { left: null }),
   });
 

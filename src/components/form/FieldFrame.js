@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { useFormField } from './useFormField';
 
-function Frame({ label, hint, error, noteId, children }) {
+/** A label above a control, and its error or hint below. */
+export function FieldFrame({ label, hint, error, noteId, children }) {
   return (
     <Stack gap={6}>
       {label ? <Text variant="label">{label}</Text> : null}
@@ -25,12 +25,5 @@ function Frame({ label, hint, error, noteId, children }) {
     </Stack>
   );
 }
-
-function BoundFrame({ name, ...props }) {
-  return <Frame error={useFormField(name).error} {...props} />;
-}
-
-/** A label above a control, and its error or hint below. With `name` it finds the error itself. */
-export const FieldFrame = props => (props.name ? <BoundFrame {...props} /> : <Frame {...props} />);
 
 const styles = StyleSheet.create({ icon: { marginTop: 2 }, error: { flex: 1 } });

@@ -8,10 +8,10 @@ import { Touchable } from '../ui/Touchable';
 import { FormContext } from './FormContext';
 
 /** Keeps rare settings out of the way. It opens by itself when one of `names` has an error. */
-export function FoldAway({ title = 'More settings', names = [], startOpen = false, children }) {
+export function FoldAway({ title = 'More settings', names = [], children }) {
   const styles = useStyles();
   const form = useContext(FormContext);
-  const [open, setOpen] = useState(startOpen);
+  const [open, setOpen] = useState(false);
   if (!open && names.some(name => form.errorAt(name))) setOpen(true);
   return (
     <Stack gap="sm">

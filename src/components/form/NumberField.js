@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTypedText } from '../../hooks/useTypedText';
 import { parseNumber } from '../../utils/typedValues';
 import { Input } from '../ui/Input';
@@ -6,16 +6,10 @@ import { Text } from '../ui/Text';
 import { FieldFrame } from './FieldFrame';
 import { useFormField } from './useFormField';
 
-// The decimal keypad has no minus sign.
-const SIGNED_KEYPAD = Platform.select({
-  ios: { keyboardType: 'numbers-and-punctuation' },
-  android: { keyboardType: 'numeric' },
-});
-
 const format = value => (Number.isFinite(value) ? String(value) : '');
 
-/** Holds a number, or null when empty. `signed` and `whole` choose the keypad. */
-export function NumberField({ name, label, hint, onChange, unit, signed, whole, ...props }) {
+/** Holds a number, or null when empty. `whole` takes the point off the keypad. */
+export function NumberField({ name, label, hint, onChange, unit, whole, ...props }) {
   const field = useFormField(name, { label, hint, onChange, typed: true });
   const { value, onChangeText } = useTypedText({
     value: field.value,
@@ -27,7 +21,7 @@ export function NumberField({ name, label, hint, onChange, unit, signed, whole, 
     <FieldFrame {...field.frame}>
       <Input
         {...field.control}
-        {...(signed ? SIGNED_KEYPAD : { inputMode: whole ? 'numeric' : 'decimal' })}
+        inputMode={whole ? 'numeric' : 'decimal'}
         value={value}
         onChangeText={onChangeText}
         autoComplete="off"

@@ -22,7 +22,7 @@ export function MemberFinder({ children }) {
           style={styles.search}
         />
         <View style={styles.team}>
-          <TeamFilter value={teamId} onChange={id => setTeamId(id)} />
+          <TeamFilter value={teamId} onChange={setTeamId} />
         </View>
       </Stack>
       {children({ search, teamId })}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { BareGround } from './BareGround';
 
-/** The white ground under groups, tables and figures. */
+/** The white ground under sections, tables and figures. */
 export function Card({ padded, style, ...props }) {
   const styles = useStyles();
   return (

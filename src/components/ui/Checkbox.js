@@ -6,7 +6,7 @@ import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Checkbox({ label, note, checked, onChange, hideLabel, disabled, style }) {
+export function Checkbox({ label, note, checked, onChange, hideLabel, disabled }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -16,12 +16,7 @@ export function Checkbox({ label, note, checked, onChange, hideLabel, disabled, 
       aria-checked={Boolean(checked)}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={[
-        styles.row,
-        hideLabel ? styles.alone : styles.labelled,
-        disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.row, hideLabel ? styles.alone : styles.labelled, disabled && styles.disabled]}
     >
       <View style={[styles.box, checked && styles.ticked]}>
         {checked ? <FeatherIcon name="check" size={15} color={colors.onAccent} /> : null}

@@ -5,7 +5,7 @@ import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, selected, color, icon, trailingIcon, ...props }) {
+export function Chip({ label, selected, color, trailingIcon, ...props }) {
   const styles = useStyles();
   const tone = selected ? 'accent' : undefined;
   return (
@@ -15,7 +15,6 @@ export function Chip({ label, selected, color, icon, trailingIcon, ...props }) {
       activeStyle={selected ? styles.selected : undefined}
     >
       {color ? <Dot color={color} /> : null}
-      {icon ? <FeatherIcon name={icon} size={15} tone={tone} /> : null}
       <Text variant={selected ? 'heading' : 'strong'} tone={tone} lines={1} style={styles.label}>
         {label}
       </Text>

@@ -12,7 +12,6 @@ export function Chips({ label, options, value, onChange, disabled }) {
           selected={option.value === value}
           label={option.label}
           color={option.color}
-          icon={option.icon}
           disabled={disabled}
           onPress={() => onChange(option.value)}
         />

@@ -1,10 +1,7 @@
 import { dayOf } from '@awaybook/rules/dates';
 import { formatAs } from '@awaybook/rules/format';
-import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
-import { Dot } from './Dot';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,20 +9,9 @@ import { Touchable } from './Touchable';
 export const spokenDay = (date, ...notes) =>
   [formatAs(date, 'EEEE d MMMM yyyy'), ...notes].filter(Boolean).join(', ');
 
-/** A day to pick in a MonthGrid. `label` says in words what its dots and greying mean. */
-export function DayCell({
-  date,
-  label,
-  onPress,
-  selected,
-  inRange,
-  today,
-  muted,
-  disabled,
-  dots = [],
-}) {
+/** A day to pick in a MonthGrid. `label` says in words what its marks and greying mean. */
+export function DayCell({ date, label, onPress, selected, inRange, today, muted, disabled }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <Touchable
       label={spokenDay(date, label)}
@@ -50,11 +36,6 @@ export function DayCell({
       >
         {dayOf(date)}
       </Text>
-      <View style={styles.dots}>
-        {dots.map((color, index) => (
-          <Dot key={index} size={5} color={selected ? colors.onAccent : color} />
-        ))}
-      </View>
     </Touchable>
   );
 }
@@ -73,5 +54,4 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   selected: { backgroundColor: colors.accent },
   selectedNumber: { color: colors.onAccent },
   disabled: { opacity: 0.3 },
-  dots: { position: 'absolute', bottom: 4, flexDirection: 'row', gap: 2 },
 }));

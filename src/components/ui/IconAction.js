@@ -4,7 +4,7 @@ import { CountBadge } from './CountBadge';
 import { FeatherIcon } from './FeatherIcon';
 import { Touchable } from './Touchable';
 
-export function IconAction({ icon, count, tone, size = 20, onPress, style, ...props }) {
+export function IconAction({ icon, count, size = 20, onPress, style, ...props }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -12,7 +12,7 @@ export function IconAction({ icon, count, tone, size = 20, onPress, style, ...pr
       onPress={() => onPress()}
       style={[styles.button, props.disabled && styles.disabled, style]}
     >
-      <FeatherIcon name={icon} size={size} tone={tone} />
+      <FeatherIcon name={icon} size={size} />
       <CountBadge count={count} style={styles.count} />
     </Touchable>
   );

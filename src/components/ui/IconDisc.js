@@ -3,7 +3,7 @@ import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
 import { FeatherIcon } from './FeatherIcon';
 
-/** An icon on a tinted disc, which stands where a row about a person has their avatar. */
+/** An icon on a tinted disc, which stands where a row about a person has their monogram. */
 export function IconDisc({ icon, tone = 'neutral', size = 36 }) {
   const styles = useStyles();
   const { fill } = useTheme().tones[tone];

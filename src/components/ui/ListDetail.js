@@ -46,11 +46,7 @@ export function ListDetail({
       ) : null}
       {wide && !detail && (
         <Card style={[styles.detail, styles.vacant]}>
-          {typeof placeholder === 'string' ? (
-            <BlankSlate icon="sidebar" title={placeholder} />
-          ) : (
-            placeholder
-          )}
+          {placeholder ? <BlankSlate icon="sidebar" title={placeholder} /> : null}
         </Card>
       )}
     </View>

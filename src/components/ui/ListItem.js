@@ -20,7 +20,6 @@ export function ListItem({
   chevron = Boolean(onPress),
   selected,
   danger,
-  label,
   ...props
 }) {
   const styles = useStyles();
@@ -52,7 +51,6 @@ export function ListItem({
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       {onPress ? (
         <Touchable
-          label={label}
           aria-current={selected || undefined}
           onPress={() => onPress()}
           {...props}

@@ -1,14 +1,12 @@
 import { View } from 'react-native';
-import { inkOn } from '../../theme/contrast';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
 import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 
-export function Lozenge({ label, tone = 'neutral', color, icon }) {
+export function Lozenge({ label, tone = 'neutral', icon }) {
   const styles = useStyles();
-  const { tones } = useTheme();
-  const { fill, ink } = color ? { fill: color, ink: inkOn(color) } : tones[tone];
+  const { fill, ink } = useTheme().tones[tone];
   return (
     <View style={styles.line}>
       <View style={[styles.tag, { backgroundColor: fill }]}>

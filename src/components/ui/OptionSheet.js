@@ -35,7 +35,17 @@ function firstOf(options, value) {
   return [...chosen, ...options.slice(0, MOST_SHOWN)];
 }
 
-function Options({ title, options, value, onChange, onClose, onSearch, loading, anchor }) {
+/** Choose one of a list. With `onSearch` the caller does the searching. */
+export function OptionSheet({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+  onSearch,
+  loading,
+  anchor,
+}) {
   const styles = useStyles();
   const { wide } = useLayout();
   const { Dropdown } = usePlatform();
@@ -109,10 +119,6 @@ function Options({ title, options, value, onChange, onClose, onSearch, loading, 
     </TitledSheet>
   );
 }
-
-/** Choose one of a list. With `onSearch` the caller does the searching. */
-export const OptionSheet = ({ visible = true, ...props }) =>
-  visible ? <Options {...props} /> : null;
 
 const useStyles = makeStyles(({ space }) => ({
   list: { paddingVertical: space.sm },

@@ -11,7 +11,7 @@ export function QueryState({ query, offlineMessage, keepPrevious, children }) {
   const { error, isFetching, refetch } = query;
   const showsAny = !('currentData' in query) || (keepPrevious && !error);
   const data = showsAny ? query.data : query.currentData;
-  const offline = error?.code === 'offline';
+  const offline = error?.offline;
   const retry = { label: 'Try again', onPress: refetch };
 
   if (data !== undefined) {

@@ -1,11 +1,11 @@
 import { IconAction } from './IconAction';
 import { Input } from './Input';
 
-export function SearchInput({ label = 'Search', value, onChange, ...props }) {
+export function SearchInput({ value, onChange, ...props }) {
   return (
     <Input
-      label={label}
-      placeholder={label}
+      label="Search"
+      placeholder="Search"
       icon="search"
       role="searchbox"
       enterKeyHint="search"

@@ -7,11 +7,12 @@ import { Hairline } from './Hairline';
 import { Link } from './Link';
 import { Text } from './Text';
 
-export function Section({ title, action, note, padded, style, children }) {
+/** A titled card whose children are lines with hairlines between, or loose content if `padded`. */
+export function Section({ title, action, note, padded, children }) {
   const styles = useStyles();
   const rows = Children.toArray(children);
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.section}>
       {title || action ? (
         <View style={styles.head}>
           <Text variant="label" heading={title && 2} style={styles.title}>
@@ -42,7 +43,7 @@ export function Section({ title, action, note, padded, style, children }) {
 }
 
 const useStyles = makeStyles(({ space, text }) => ({
-  group: { gap: space.sm },
+  section: { gap: space.sm },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
 import { CountBadge } from './CountBadge';
-import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,7 +25,6 @@ export function SegmentedControl({ label, options, value, onChange, disabled, st
             style={styles.segment}
           >
             <View style={[styles.face, chosen && styles.chosenFace]}>
-              {option.icon ? <FeatherIcon name={option.icon} size={15} /> : null}
               <Text style={[styles.label, chosen && styles.chosenLabel]}>{option.label}</Text>
               <CountBadge count={option.count} />
             </View>

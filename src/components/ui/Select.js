@@ -41,15 +41,16 @@ export function Select({
           icon="chevron-down"
         />
       )}
-      <OptionSheet
-        visible={Boolean(open)}
-        anchor={open?.anchor}
-        title={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-        onClose={() => setOpen(null)}
-      />
+      {open && (
+        <OptionSheet
+          anchor={open.anchor}
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(null)}
+        />
+      )}
     </>
   );
 }

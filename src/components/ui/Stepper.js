@@ -13,11 +13,10 @@ export function Stepper({
   onNext,
   onReset,
   resetLabel = 'Today',
-  style,
 }) {
   const styles = useStyles();
   return (
-    <View style={[styles.stepper, style]}>
+    <View style={styles.stepper}>
       <View aria-live="polite" style={styles.words}>
         <Text variant="title">{title}</Text>
         {caption ? <Text variant="small">{caption}</Text> : null}

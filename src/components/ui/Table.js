@@ -11,13 +11,13 @@ const sizeOf = ({ width, flex = 1, align }) => ({
   alignItems: align === 'right' ? 'flex-end' : 'stretch',
 });
 
-function Cell({ column, row, variant, onPress }) {
+function Cell({ column, row, onPress }) {
   const styles = useStyles();
   const value = column.render ? column.render(row) : row[column.key];
   const content = isValidElement(value) ? (
     value
   ) : (
-    <Text variant={variant} align={column.align} style={styles.value}>
+    <Text align={column.align} style={styles.value}>
       {value}
     </Text>
   );
@@ -35,17 +35,11 @@ function Cell({ column, row, variant, onPress }) {
 }
 
 /** A pointer can press anywhere on the row; keyboards and screen readers use its first cell. */
-function TableRow({ columns, row, total, onPress }) {
+function TableRow({ columns, row, onPress }) {
   const styles = useStyles();
-  const style = [styles.row, styles.ruled, total && styles.shaded];
+  const style = [styles.row, styles.ruled];
   const cells = columns.map((column, index) => (
-    <Cell
-      key={column.key}
-      column={column}
-      row={row}
-      variant={total ? 'heading' : 'body'}
-      onPress={index === 0 && onPress}
-    />
+    <Cell key={column.key} column={column} row={row} onPress={index === 0 && onPress} />
   ));
   if (!onPress)
     return (
@@ -72,7 +66,6 @@ export function Table({
   rows,
   keyOf = (row, index) => row.id ?? index,
   onRowPress,
-  totals,
   minWidth,
 }) {
   const styles = useStyles();
@@ -102,7 +95,6 @@ export function Table({
               onPress={onRowPress && (() => onRowPress(row))}
             />
           ))}
-          {totals ? <TableRow total columns={columns} row={totals} /> : null}
         </View>
       </Scroller>
     </Card>

@@ -12,7 +12,7 @@ import { Text } from './Text';
 import { hideToast, resumeToast } from './toast';
 import { Touchable } from './Touchable';
 
-// Toasts are dark in both themes, to stand out from the white groups under them.
+// Toasts are dark in both themes, to stand out from the white cards under them.
 const { colors, tones } = themes.dark;
 
 // Clears a phone's tab bar and the main button pinned above it.

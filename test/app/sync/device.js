@@ -17,7 +17,7 @@ export const unanswered = config =>
     .catch(() => {})
     .then(() => lost(config));
 
-export const USUAL_DAY = {
+const USUAL_DAY = {
   date: '2027-01-11',
   start: '08:00',
   end: '16:30',

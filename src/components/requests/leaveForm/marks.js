@@ -5,8 +5,8 @@ import { FeatherIcon } from '../../ui/FeatherIcon';
 export const nameOfBooking = ({ leaveTypeName, status }) =>
   status === 'pending' ? `${leaveTypeName} (waiting)` : leaveTypeName;
 
-export function HolidayMark({ size = 11, color }) {
-  return <FeatherIcon name="flag" size={size} tone="warning" color={color} />;
+export function HolidayMark({ color }) {
+  return <FeatherIcon name="flag" size={11} tone="warning" color={color} />;
 }
 
 /** A bar in the type's colour, hollow while the request waits. */
