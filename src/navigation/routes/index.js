@@ -1,11 +1,8 @@
 import { accountRoutes } from './account';
-import { approvalsRoutes } from './approvals';
-import { balancesRoutes } from './balances';
-import { hoursRoutes } from './hours';
-import { insightsRoutes } from './insights';
-import { peopleRoutes } from './people';
-import { requestsRoutes } from './requests';
-import { shellRoutes } from './shell';
+import { adminRoutes } from './admin';
+import { approverRoutes } from './approver';
+import { authRoutes } from './auth';
+import { employeeRoutes } from './employee';
 
 /**
  * Every screen, as `{name, path, title, load, access?, form?}`. A `form` opens over the screen
@@ -13,14 +10,18 @@ import { shellRoutes } from './shell';
  * nearly every visit needs, comes with the app and so has no `load`.
  */
 export const ROUTES = [
-  ...shellRoutes,
+  ...authRoutes,
   ...accountRoutes,
-  ...hoursRoutes,
-  ...requestsRoutes,
-  ...balancesRoutes,
-  ...peopleRoutes,
-  ...approvalsRoutes,
-  ...insightsRoutes,
+  ...employeeRoutes,
+  ...approverRoutes,
+  ...adminRoutes,
+  {
+    name: 'NotFound',
+    path: '*',
+    title: 'Page not found',
+    access: 'anyone',
+    load: () => import('../../screens/NotFoundScreen'),
+  },
 ];
 
 export const routeNamed = name => ROUTES.find(route => route.name === name);

@@ -1,36 +1,38 @@
-export const approvalsRoutes = [
+export const approverRoutes = [
+  {
+    name: 'MemberTimesheet',
+    path: 'people/:memberId/timesheet',
+    title: 'Timesheet',
+    load: () => import('../../screens/employee/TimesheetScreen'),
+  },
   {
     name: 'Approvals',
     path: 'approvals',
     title: 'Approvals',
-    access: 'approver',
     load: () => import('../../screens/approver/ApprovalsScreen'),
   },
   {
     name: 'Deputies',
     path: 'deputies',
     title: 'Deputies',
-    access: 'approver',
     load: () => import('../../screens/approver/DeputiesScreen'),
   },
   {
     name: 'MyTeam',
     path: 'team',
     title: 'My team',
-    access: 'approver',
     load: () => import('../../screens/approver/MyTeamScreen'),
   },
   {
     name: 'Person',
     path: 'people/:memberId',
     title: 'Person',
-    access: 'approver',
     load: () => import('../../screens/approver/PersonScreen'),
   },
   {
-    name: 'Inbox',
-    path: 'inbox',
-    title: 'Inbox',
-    load: () => import('../../screens/employee/InboxScreen'),
+    name: 'Reports',
+    path: 'reports',
+    title: 'Reports',
+    load: () => import('../../screens/approver/ReportsScreen'),
   },
-];
+].map(route => ({ ...route, access: 'approver' }));

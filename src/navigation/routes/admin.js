@@ -1,51 +1,44 @@
-export const peopleRoutes = [
+export const adminRoutes = [
   {
-    name: 'Start',
-    path: 'start',
-    title: 'Your organization',
-    access: 'newcomer',
-    load: () => import('../../screens/auth/StartScreen'),
+    name: 'LeaveTypes',
+    path: 'settings/leave-types',
+    title: 'Leave types',
+    load: () => import('../../screens/admin/LeaveTypesScreen'),
   },
   {
-    name: 'Join',
-    path: 'join',
-    title: 'Join an organization',
-    access: 'signedIn',
-    load: () => import('../../screens/auth/JoinScreen'),
+    name: 'ImportMembers',
+    path: 'settings/import',
+    title: 'Import a spreadsheet',
+    load: () => import('../../screens/admin/ImportMembersScreen'),
   },
   {
     name: 'Settings',
     path: 'settings',
     title: 'Settings',
-    access: 'admin',
     load: () => import('../../screens/admin/SettingsScreen'),
   },
   {
     name: 'Members',
     path: 'settings/members',
     title: 'Members',
-    access: 'admin',
     load: () => import('../../screens/admin/MembersScreen'),
   },
   {
     name: 'Teams',
     path: 'settings/teams',
     title: 'Teams',
-    access: 'admin',
     load: () => import('../../screens/admin/TeamsScreen'),
   },
   {
     name: 'Holidays',
     path: 'settings/holidays',
     title: 'Holidays',
-    access: 'admin',
     load: () => import('../../screens/admin/HolidaysScreen'),
   },
   {
     name: 'Organization',
     path: 'settings/organization',
     title: 'Organization',
-    access: 'admin',
     load: () => import('../../screens/admin/OrganizationScreen'),
   },
-];
+].map(route => ({ ...route, access: 'admin' }));

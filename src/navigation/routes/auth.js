@@ -1,0 +1,51 @@
+export const authRoutes = [
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    title: 'Sign in',
+    access: 'signedOut',
+    load: () => import('../../screens/auth/SignInScreen'),
+  },
+  {
+    name: 'SignUp',
+    path: 'sign-up',
+    title: 'Create your account',
+    access: 'signedOut',
+    load: () => import('../../screens/auth/SignUpScreen'),
+  },
+  {
+    name: 'SecondFactor',
+    path: 'sign-in/code',
+    title: 'Enter your code',
+    access: 'signedOut',
+    load: () => import('../../screens/auth/SecondFactorScreen'),
+  },
+  {
+    name: 'ForgottenPassword',
+    path: 'forgot-password',
+    title: 'Forgotten password',
+    access: 'signedOut',
+    load: () => import('../../screens/auth/ForgottenPasswordScreen'),
+  },
+  {
+    name: 'ResetPassword',
+    path: 'reset-password',
+    title: 'New password',
+    access: 'anyone',
+    load: () => import('../../screens/auth/ResetPasswordScreen'),
+  },
+  {
+    name: 'Start',
+    path: 'start',
+    title: 'Your organization',
+    access: 'newcomer',
+    load: () => import('../../screens/auth/StartScreen'),
+  },
+  {
+    name: 'Join',
+    path: 'join',
+    title: 'Join an organization',
+    access: 'signedIn',
+    load: () => import('../../screens/auth/JoinScreen'),
+  },
+];

@@ -1,0 +1,78 @@
+export const employeeRoutes = [
+  { name: 'Home', path: '', title: 'Home' },
+  {
+    name: 'More',
+    path: 'more',
+    title: 'More',
+    load: () => import('../../screens/employee/MoreScreen'),
+  },
+  {
+    name: 'NeedsAttention',
+    path: 'needs-attention',
+    title: 'Needs attention',
+    load: () => import('../../screens/employee/NeedsAttentionScreen'),
+  },
+  {
+    name: 'Timesheet',
+    path: 'timesheet',
+    title: 'Timesheet',
+    load: () => import('../../screens/employee/TimesheetScreen'),
+  },
+  {
+    name: 'LogHours',
+    path: 'log-hours',
+    title: 'Log hours',
+    form: true,
+    load: () => import('../../screens/employee/LogHoursScreen'),
+  },
+  {
+    name: 'Requests',
+    path: 'requests',
+    title: 'My requests',
+    load: () => import('../../screens/employee/RequestsScreen'),
+  },
+  {
+    name: 'Request',
+    path: 'requests/:id',
+    title: 'Request',
+    load: () => import('../../screens/employee/RequestScreen'),
+  },
+  {
+    name: 'RequestLeave',
+    path: 'request-leave',
+    title: 'Request leave',
+    form: true,
+    load: () => import('../../screens/employee/RequestLeaveScreen'),
+  },
+  {
+    name: 'ReportSick',
+    path: 'report-sick',
+    title: 'Report sick',
+    form: true,
+    load: () => import('../../screens/employee/ReportSickScreen'),
+  },
+  {
+    name: 'Balance',
+    path: 'balances/:leaveTypeId',
+    title: 'Balance',
+    load: () => import('../../screens/employee/BalanceScreen'),
+  },
+  {
+    name: 'TimeBank',
+    path: 'time-bank',
+    title: 'Time bank',
+    load: () => import('../../screens/employee/TimeBankScreen'),
+  },
+  {
+    name: 'Inbox',
+    path: 'inbox',
+    title: 'Inbox',
+    load: () => import('../../screens/employee/InboxScreen'),
+  },
+  {
+    name: 'Calendar',
+    path: 'calendar',
+    title: 'Calendar',
+    load: () => import('../../screens/employee/CalendarScreen'),
+  },
+];
