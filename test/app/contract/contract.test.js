@@ -3,7 +3,7 @@
 import { createOrganization } from '../../support/people';
 import { axiosCaller } from '../support/axiosCaller';
 import { createFakeApi } from '../support/fakeApi';
-import { startRealServer } from '../support/realServer';
+import { sharedRealServer } from '../support/realServer';
 import { entriesContract } from './entries';
 import { requestsContract } from './requests';
 import { signInContract } from './signIn';
@@ -30,9 +30,7 @@ function holdsToTheContract(createApi) {
 describe('the fake API', () => holdsToTheContract(createFakeApi));
 
 describe('the real server', () => {
-  let server;
-  beforeAll(async () => (server = await startRealServer()));
-  afterAll(() => server.stop());
+  const server = sharedRealServer();
 
   holdsToTheContract(async () => {
     const { admin, types, join } = await createOrganization(server, { allowance: 20 });

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, Linking } from 'react-native';
 import { createOrganization } from '../../support/people';
-import { startRealServer } from '../support/realServer';
+import { sharedRealServer } from '../support/realServer';
 import { provideNativeModules } from './nativeModules';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -9,12 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 const emitter = { addListener() {}, removeListeners() {} };
-let server;
-
-beforeAll(async () => {
-  server = await startRealServer();
-});
-afterAll(() => server.stop());
+const server = sharedRealServer();
 
 test('the phone’s entry signs in from the keychain and opens a deep link', async () => {
   const { admin } = await createOrganization(server);

@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTeam } from '../../support/team';
-import { startRealServer } from '../support/realServer';
+import { sharedRealServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
 import { standInPhone } from '../support/standInPhone';
 
-let server;
-
-beforeAll(async () => {
-  server = await startRealServer();
-});
-afterAll(() => server.stop());
+const server = sharedRealServer();
 
 test('on a phone, a link opens the waiting request and one tap approves it', async () => {
   const { lena, ben, ask } = await createTeam(server, { minPresent: 2 });

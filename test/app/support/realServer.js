@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { apiClient } from '../../../dev/apiClient.js';
@@ -17,4 +18,14 @@ export async function startRealServer(options = {}) {
     await exited;
   }
   return { url, anonymous: apiClient(url), stop };
+}
+
+/** One server for the tests of a file or a `describe`, ready once they run. */
+export function sharedRealServer() {
+  const server = {};
+  beforeAll(async () => {
+    Object.assign(server, await startRealServer());
+  });
+  afterAll(() => server.stop());
+  return server;
 }

@@ -1,22 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBakery } from '../../support/bakery';
 import { setPhoneClock } from '../support/clock';
-import { startRealServer } from '../support/realServer';
+import { sharedRealServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
 import { standInPhone } from '../support/standInPhone';
 
-let server;
+const server = sharedRealServer();
 let admin;
 
 beforeAll(async () => {
-  server = await startRealServer();
   const bakery = await openBakery(server);
   await bakery.record(await bakery.hire('Zoë Ortiz'), 'annual', '2027-01-20', '2027-01-21', {
     endHalf: true,
   });
   admin = bakery.admin;
 });
-afterAll(() => server.stop());
 
 function openOnPhone(link) {
   const phone = standInPhone({ token: admin.token, serverUrl: server.url });
