@@ -1,14 +1,9 @@
 import { mailedResetLink, trySignIn } from '../support/signIn.js';
 import { addressFor, signUp, TEST_PASSWORD as password } from '../support/people.js';
-import { authenticatorCode } from '../support/twoFactor.js';
+import { authenticatorCode, setUpTwoFactor } from '../support/twoFactor.js';
 import { ACCOUNTS, ADMIN, EVERYONE, MEMBERS } from './callers.js';
 
-async function withTwoFactor({ server }, person) {
-  const account = person ?? (await signUp(server));
-  const { setupKey, backupCodes } = await account.post('/two-factor', { password });
-  await account.post('/two-factor/confirm', { code: authenticatorCode(server, setupKey) });
-  return { ...account, backupCodes };
-}
+const withTwoFactor = async ({ server }) => setUpTwoFactor(server, await signUp(server));
 
 async function challenged(stage) {
   const account = await withTwoFactor(stage);
@@ -94,7 +89,7 @@ export const accountExamples = {
   'DELETE /members/:id/two-factor': [
     ADMIN,
     async stage => {
-      await withTwoFactor(stage, stage.owner);
+      await setUpTwoFactor(stage.server, stage.owner);
       stage.later(() => stage.admin.try.delete(`/members/${stage.memberId}/two-factor`));
       return { id: stage.memberId };
     },

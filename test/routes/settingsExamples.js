@@ -1,5 +1,6 @@
 import { addDays, yearOf } from '@awaybook/rules/dates';
 import { addressFor } from '../support/people.js';
+import { fullDays } from '../support/workDays.js';
 import { ADMIN, APPROVERS, MANAGERS, MEMBERS, OWNER_AND_MANAGERS } from './callers.js';
 
 const NEW_RECORDS = {
@@ -62,7 +63,7 @@ function newWorkWeek({ admin, day, later }) {
 
 function newPattern({ admin, memberId, day, later }) {
   later(() => admin.try.delete(`/members/${memberId}/work-patterns/${day}`));
-  return { from: day, days: [1, 2, 3].map(weekday => ({ weekday, hours: 8, part: 'full' })) };
+  return { from: day, days: fullDays(1, 2, 3) };
 }
 
 const theOwner = ({ memberId }) => ({ id: memberId });

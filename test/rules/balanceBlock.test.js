@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { effectOf } from '@awaybook/rules/balances/effect';
-import { assertHas } from '../support/assertHas.js';
+import { assertHas } from '../support/assertions.js';
 import { adjusted, asked, booked, ledgerWith } from '../support/ledgers.js';
 
 const verdictOn = (request, fields) =>

@@ -8,7 +8,7 @@ import { effectOf } from '@awaybook/rules/balances/effect';
 import { halfKey, isApproved, workingHalvesOf } from '@awaybook/rules/coverage';
 import { addDays, countDates } from '@awaybook/rules/dates';
 import fc from 'fast-check';
-import { anyLedger, anySpan, tryToBook } from './arbitraryLedgers.js';
+import { anyLedger, anySpan, tryToBook } from '../support/arbitraryLedgers.js';
 
 const RUNS = { seed: 2027, numRuns: 150 };
 const holdsFor = (...parts) => fc.assert(fc.property(...parts), RUNS);
@@ -127,7 +127,7 @@ test('no result depends on the process’s time zone', async () => {
   const script = `
     import { balancesOver } from '@awaybook/rules/balances/balance';
     import fc from 'fast-check';
-    import { anyLedger } from './arbitraryLedgers.js';
+    import { anyLedger } from '../support/arbitraryLedgers.js';
     const ledgers = fc.sample(anyLedger(), { seed: ${RUNS.seed}, numRuns: 30 });
     console.log(JSON.stringify(ledgers.map(each => balancesOver(each, each.types[0], 2025, 2028))));`;
   const resultsIn = TZ =>

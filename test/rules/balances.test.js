@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { balanceOf } from '@awaybook/rules/balances/balance';
 import { balancesOf } from '@awaybook/rules/balances/overview';
-import { assertHas } from '../support/assertHas.js';
+import { assertHas } from '../support/assertions.js';
 import { adjusted, asked, booked, ledgerWith } from '../support/ledgers.js';
 
 function annual(fields, year = 2027) {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 import { minutesOnClock, stopClock, wasLeftRunning } from '@awaybook/rules/hours/clock';
 import { measureEntry, refusalOfEntry } from '@awaybook/rules/hours/entries';
 import { withOvertime } from '@awaybook/rules/hours/overtime';
@@ -8,18 +8,18 @@ import { isWorkedThrough } from '@awaybook/rules/hours/weekStates';
 import { formatMinutes } from '@awaybook/rules/hours/words';
 import fc from 'fast-check';
 import { minutesIn } from '../../server/entries/zoneMinutes.js';
-import { plannedWeek, shift } from './hoursFixtures.js';
+import { plannedWeek, shift } from '../support/hoursFixtures.js';
 
 const MONDAY = '2027-01-11';
 const hoursOf = (entry, minuteAt) => measureEntry(entry, minuteAt).minutes / 60;
 const refusalCode = (entry, others = [], minuteAt) => refusalOfEntry(entry, others, minuteAt)?.code;
 
 describe('an entry', () => {
-  it('from 22:00 to 06:00 with a 30-minute break is 7.5 hours', () => {
+  test('from 22:00 to 06:00 with a 30-minute break is 7.5 hours', () => {
     assert.equal(hoursOf(shift(MONDAY, '22:00', '06:00', { breakMinutes: 30 })), 7.5);
   });
 
-  it('may not end at or before its start, unless it ends the next day', () => {
+  test('may not end at or before its start, unless it ends the next day', () => {
     for (const end of ['06:00', '22:00']) {
       const sameDay = shift(MONDAY, '22:00', end, { endsNextDay: false });
       assert.equal(refusalCode(sameDay), 'end_not_after_start');
@@ -27,7 +27,7 @@ describe('an entry', () => {
     }
   });
 
-  it('must come to more than 0 and at most 24 hours', () => {
+  test('must come to more than 0 and at most 24 hours', () => {
     const hour = breakMinutes => shift(MONDAY, '08:00', '09:00', { breakMinutes });
     assert.equal(refusalCode(hour(59)), undefined);
     assert.equal(refusalCode(hour(60)), 'break_too_long');
@@ -35,7 +35,7 @@ describe('an entry', () => {
     assert.equal(refusalCode({ ...hour(59), endsNextDay: true }), 'entry_too_long');
   });
 
-  it('may touch another but not overlap it, across midnight either', () => {
+  test('may touch another but not overlap it, across midnight either', () => {
     const night = [shift(MONDAY, '22:00', '06:00')];
     assert.equal(refusalCode(shift(MONDAY, '14:00', '22:00'), night), undefined);
     assert.equal(refusalCode(shift('2027-01-12', '06:00', '09:00'), night), undefined);
@@ -51,18 +51,18 @@ for (const processZone of ['UTC', 'Europe/Berlin', 'America/Los_Angeles', 'Pacif
       return hoursOf(shift(...times), minutesIn(zone));
     };
 
-    it('a Berlin night lasts 7 hours from 27 March and 9 from 30 October', () => {
+    test('a Berlin night lasts 7 hours from 27 March and 9 from 30 October', () => {
       assert.equal(hoursIn('Europe/Berlin', '2027-03-27', '22:00', '06:00'), 7);
       assert.equal(hoursIn('Europe/Berlin', '2027-10-30', '22:00', '06:00'), 9);
       assert.equal(hoursIn('Europe/Berlin', '2027-03-28', '03:00', '11:00'), 8);
     });
 
-    it('a skipped time moves forward an hour', () => {
+    test('a skipped time moves forward an hour', () => {
       assert.equal(hoursIn('Europe/Berlin', '2027-03-28', '02:30', '08:00'), 4.5);
       assert.equal(hoursIn('America/New_York', '2027-03-14', '02:30', '08:00'), 4.5);
     });
 
-    it('a repeated time means the first', () => {
+    test('a repeated time means the first', () => {
       assert.equal(hoursIn('Europe/Berlin', '2027-10-31', '02:30', '08:00'), 6.5);
       assert.equal(hoursIn('Europe/Berlin', '2027-10-30', '22:00', '02:30'), 4.5);
       assert.equal(hoursIn('America/New_York', '2027-11-07', '01:30', '08:00'), 7.5);
@@ -73,14 +73,14 @@ for (const processZone of ['UTC', 'Europe/Berlin', 'America/Los_Angeles', 'Pacif
 describe('on the night that the clocks go forward', () => {
   const berlin = minutesIn('Europe/Berlin');
 
-  it('an entry that would end before its moved start is refused', () => {
+  test('an entry that would end before its moved start is refused', () => {
     assert.equal(
       refusalCode(shift('2027-03-28', '02:30', '03:15'), [], berlin),
       'skipped_by_clocks',
     );
   });
 
-  it('overlap goes by the moved time', () => {
+  test('overlap goes by the moved time', () => {
     const night = shift('2027-03-27', '22:00', '02:30');
     const next = shift('2027-03-28', '03:00', '08:00');
     assert.equal(refusalCode(next, [night], berlin), 'entries_overlap');
@@ -88,7 +88,7 @@ describe('on the night that the clocks go forward', () => {
 });
 
 describe('overtime', () => {
-  it('falls on the day’s latest entries: two of 5 hours carry 0 and 2', () => {
+  test('falls on the day’s latest entries: two of 5 hours carry 0 and 2', () => {
     const day = withOvertime(
       [shift(MONDAY, '14:00', '19:00'), shift(MONDAY, '05:00', '10:00')],
       480,
@@ -99,7 +99,7 @@ describe('overtime', () => {
     );
   });
 
-  it('adds up to the day’s total above the daily hours, however the day is split', () => {
+  test('adds up to the day’s total above the daily hours, however the day is split', () => {
     const lengths = fc.array(fc.nat(300), { maxLength: 9 });
     const property = fc.property(lengths, fc.integer({ min: 1, max: 720 }), (minutes, daily) => {
       const entries = minutes.map((each, at) => ({
@@ -118,20 +118,20 @@ describe('overtime', () => {
 describe('the clock', () => {
   const clock = { ...shift(MONDAY, '22:00', '23:00'), end: null };
 
-  it('stopped after midnight makes a night shift', () => {
+  test('stopped after midnight makes a night shift', () => {
     const now = { date: '2027-01-12', time: '06:10' };
     assert.equal(minutesOnClock(clock, now), 490);
     assert.equal(measureEntry(stopClock(clock, now)).minutes, 490);
   });
 
-  it('counts as left running after 13 hours', () => {
+  test('counts as left running after 13 hours', () => {
     assert.equal(wasLeftRunning(clock, { date: '2027-01-12', time: '11:00' }), false);
     assert.equal(wasLeftRunning(clock, { date: '2027-01-12', time: '11:01' }), true);
   });
 });
 
 describe('time in words', () => {
-  it('is decimal only for whole and half hours', () => {
+  test('is decimal only for whole and half hours', () => {
     assert.deepEqual([0, 30, 480, 570, -90, 20, 524, -75].map(formatMinutes), [
       '0 h',
       '0.5 h',
@@ -144,7 +144,7 @@ describe('time in words', () => {
     ]);
   });
 
-  it('loses no minute on its way through two decimals', () => {
+  test('loses no minute on its way through two decimals', () => {
     for (let minute = 1; minute < 60; minute++) {
       if (minute !== 30) assert.equal(formatMinutes(2400 + minute), `40 h ${minute} min`);
     }
@@ -155,13 +155,13 @@ describe('a week is worked through', () => {
   const on = (today, ...entries) => isWorkedThrough(tallyWeek(plannedWeek(), entries), today);
   const monday = shift(MONDAY, '08:00', '16:00');
 
-  it('once its last working day is logged or over', () => {
+  test('once its last working day is logged or over', () => {
     assert.equal(on('2027-01-15', monday), false);
     assert.equal(on('2027-01-15', shift('2027-01-15', '08:00', '16:00')), true);
     assert.equal(on('2027-01-16', monday), true);
   });
 
-  it('but not with no hours, or while the clock runs', () => {
+  test('but not with no hours, or while the clock runs', () => {
     assert.equal(on('2027-01-16'), false);
     assert.equal(on('2027-01-16', monday, shift('2027-01-15', '22:00', null)), false);
   });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { effectOf } from '@awaybook/rules/balances/effect';
 import { timeBankOf, unsubmittedWeeksOf } from '@awaybook/rules/balances/timeBank';
-import { assertHas } from '../support/assertHas.js';
+import { assertHas } from '../support/assertions.js';
 import { adjusted, asked, booked, ledgerWith } from '../support/ledgers.js';
 
 const withBank = fields => ledgerWith({ timeBankFrom: '2026-12-02', ...fields });

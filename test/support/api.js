@@ -1,6 +1,7 @@
-import assert from 'node:assert/strict';
 import { after, afterEach, before } from 'node:test';
+import { createScratchDatabase } from '../../dev/database.js';
 import { startTestServer, TEST_NOW } from './server.js';
+import { startServerProcess } from './serverProcess.js';
 
 /** One server for a test file. Each test makes its own organization, and starts on the same day. */
 export function serverForThisFile(options) {
@@ -11,8 +12,16 @@ export function serverForThisFile(options) {
   return server;
 }
 
-/** Takes the answer of `person.try.…`, and checks its status and, if given, its message. */
-export function assertRefused({ status, body }, expectedStatus, message = /./) {
-  assert.equal(status, expectedStatus, JSON.stringify(body));
-  assert.match(body.error.message, message);
+/** The production entry for a test file, as a process on the real clock, with its `database`. */
+export function processForThisFile(options) {
+  const server = {};
+  before(async () => {
+    server.database = await createScratchDatabase('test');
+    Object.assign(server, await startServerProcess(server.database, options));
+  });
+  after(async () => {
+    await server.stop();
+    await server.database.drop();
+  });
+  return server;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eachDate } from '@awaybook/rules/dates';
 
 /** Eight hours at the office. */
-export const PLAIN_DAY = { start: '08:00', end: '16:30', breakMinutes: 30, location: 'office' };
+const PLAIN_DAY = { start: '08:00', end: '16:30', breakMinutes: 30, location: 'office' };
 
 /** Saves a new entry. Pass `person.try` to get the status of a refusal. */
 export const logHours = (person, date, fields) =>

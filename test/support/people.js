@@ -16,6 +16,14 @@ export async function signUp(server, { name = 'Nora Newcomer', email = addressFo
   return { ...apiClient(server.url, token), ...account };
 }
 
+/** The same where signing up is not the point. A server in this process skips the slow hash. */
+async function newAccount(server, name) {
+  if (!server.addAccount) return signUp(server, { name });
+  const account = { name, email: addressFor(name), password: TEST_PASSWORD };
+  const { token } = await server.addAccount(account);
+  return { ...apiClient(server.url, token), ...account };
+}
+
 const TYPE_NAMES = {
   annual: 'Annual leave',
   sick: 'Sick leave',
@@ -38,7 +46,7 @@ export async function createOrganization(
   server,
   { allowance, adminName = 'Ada Baker', ...settings } = {},
 ) {
-  const founder = await signUp(server, { name: adminName });
+  const founder = await newAccount(server, adminName);
   const organization = await founder.post('/organizations', {
     name: 'Bakery',
     timeZone: 'Europe/Berlin',
@@ -53,7 +61,7 @@ export async function createOrganization(
 
   /** Invites someone and has them accept. `details` are further fields of their member record. */
   async function join(name, { role = 'employee', ...details } = {}) {
-    const person = await signUp(server, { name });
+    const person = await newAccount(server, name);
     const { code } = await admin.post('/invites', { email: person.email, role });
     const { id } = await person.post('/invites/accept', { code });
     if (Object.keys(details).length > 0) await admin.patch(`/members/${id}`, details);

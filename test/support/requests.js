@@ -1,3 +1,4 @@
+import { balanceFor } from './balances.js';
 import { createOrganization } from './people.js';
 
 /**
@@ -28,9 +29,7 @@ export async function createBakery(server, settings) {
     book: async (...details) => admin.post(`/requests/${(await ask(...details)).id}/approve`),
     reportSick: (...details) => ben.post('/requests', sickness(...details)),
     read: ({ id }) => ben.get(`/requests/${id}`),
-    async daysLeft(person = ben) {
-      const { items } = await person.get('/balances', { year: 2027 });
-      return items.find(balance => balance.leaveTypeId === types.annual).remaining;
-    },
+    daysLeft: async (person = ben) =>
+      (await balanceFor(person, types.annual, { year: 2027 })).remaining,
   };
 }

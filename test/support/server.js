@@ -10,6 +10,7 @@ import { builtWebApp } from '../../server/http/builtWebApp.js';
 import { doChores } from '../../server/jobs/chores.js';
 import { createLog } from '../../server/log.js';
 import { startService } from '../../server/service.js';
+import { addAccount } from './accounts.js';
 import { waitFor } from './waitFor.js';
 
 /** Friday 15 January 2027, in week 2027-W02. */
@@ -65,6 +66,7 @@ export async function startTestServer({
     clock,
     mailbox,
     anonymous: apiClient(url),
+    addAccount: account => addAccount({ db, now: clock.now() }, account),
     doChores: () => doChores(service.services),
 
     /** Moves the clock to an instant, or to 10:00 UTC on a date, and keeps everyone signed in. */

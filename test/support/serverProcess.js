@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { apiClient } from '../../dev/apiClient.js';
+import { systemClock } from '../../server/clock.js';
 import { TEST_SECRET_KEY } from './server.js';
 import { waitFor } from './waitFor.js';
 
@@ -43,6 +44,7 @@ export async function startServerProcess(database, { port, env } = {}) {
     url,
     port: ownPort,
     pid: child.pid,
+    clock: systemClock,
     anonymous: apiClient(url),
     output: () => output,
     /** Gives the exit code. */

@@ -1,6 +1,12 @@
+import { apiClient } from '../../dev/apiClient.js';
+
 /** Signs in with a password, and gives the whole answer. */
 export const trySignIn = (server, { email, password }) =>
   server.anonymous.try.post('/auth/sign-in', { email, password });
+
+/** An API client for a further device of theirs. */
+export const signInAgain = async (server, person) =>
+  apiClient(server.url, (await trySignIn(server, person)).body.token);
 
 /** Takes someone with two-factor as far as the question for a code. */
 export async function beginSignIn(server, person) {

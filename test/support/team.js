@@ -19,16 +19,6 @@ export async function createTeam(server, { minPresent } = {}) {
   return { ...bakery, team, lena, omar, ben, cleo, ask };
 }
 
-export const queueOf = async (person, filters) => (await person.get('/approvals', filters)).items;
-
-export const idsInQueue = async (person, filters) =>
-  (await queueOf(person, filters)).map(item => item.id);
-
-/** Oldest first. */
-export const inboxOf = async person => (await person.get('/notices')).items.reverse();
-
-export const textsInInbox = async person => (await inboxOf(person)).map(notice => notice.text);
-
 /** For the week in which the tests start, unless other dates are given. */
 export const nameDeputy = (approver, deputy, fields) =>
   approver.post('/deputies', {

@@ -1,0 +1,3 @@
+import { runTestsBeside } from '../../support/folder.js';
+
+runTestsBeside(import.meta.url);

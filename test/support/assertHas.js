@@ -1,8 +1,0 @@
-import assert from 'node:assert/strict';
-
-/** Compares only the fields that `expected` names. */
-export const assertHas = (actual, expected) =>
-  assert.deepEqual(
-    Object.fromEntries(Object.keys(expected).map(key => [key, actual[key]])),
-    expected,
-  );
