@@ -1,5 +1,5 @@
+import { createBakery } from '../support/bakery.js';
 import { logDays } from '../support/hours.js';
-import { createBakery } from '../support/requests.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, pickOption, shown } from './support/pages.js';
 

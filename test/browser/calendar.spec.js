@@ -1,4 +1,4 @@
-import { openBakery } from '../support/bakery.js';
+import { createEmptyBakery } from '../support/bakery.js';
 import { expect, test } from './support/fixtures.js';
 import {
   button,
@@ -11,7 +11,7 @@ import {
 } from './support/pages.js';
 
 test('8. Sick privacy', async ({ server, openAs }) => {
-  const { admin, join } = await openBakery(server);
+  const { admin, join } = await createEmptyBakery(server);
   const [tom, bea] = await Promise.all([join('Tom Miller'), join('Bea Ortiz')]);
 
   const toms = await openAs(tom, '/report-sick');
@@ -35,7 +35,7 @@ test(
   'the calendar opens on one’s own team, and its filters survive a reload',
   { tag: '@phone' },
   async ({ server, openAs }) => {
-    const { admin, join, hire, record } = await openBakery(server);
+    const { admin, join, hire, record } = await createEmptyBakery(server);
     const { id: teamId } = await admin.post('/teams', { name: 'Ovens' });
     const tom = await join('Tom Miller', { teamId });
     await record(tom, 'home', '2027-02-10');

@@ -1,4 +1,4 @@
-import { createBakery } from '../support/requests.js';
+import { createBakery } from '../support/bakery.js';
 import { expect, test } from './support/fixtures.js';
 import { button, field, shown } from './support/pages.js';
 import { dayButton, requestRow } from './support/requests.js';

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { openBakery } from '../support/bakery.js';
+import { createEmptyBakery } from '../support/bakery.js';
 import { logHours } from '../support/hours.js';
 import { expect, test } from './support/fixtures.js';
 import { button, goTo, pickDate, pickOption, shown } from './support/pages.js';
@@ -15,7 +15,7 @@ async function downloadedLines(page, buttonName) {
 const bar = (page, name) => page.getByRole('img', { name, exact: true });
 
 test('12. Reports', async ({ server, openAs }) => {
-  const { admin, hire, record } = await openBakery(server);
+  const { admin, hire, record } = await createEmptyBakery(server);
   await record(await hire('Tom Miller'), 'annual', '2027-04-16', '2027-04-20');
   await record(await hire('Zoë Ortiz'), 'unpaid', '2027-04-29', '2027-05-04');
 
@@ -40,7 +40,7 @@ test(
   'last month’s hours are exported for payroll',
   { tag: '@phone' },
   async ({ server, openAs }) => {
-    const { admin } = await openBakery(server);
+    const { admin } = await createEmptyBakery(server);
     await logHours(admin, '2026-12-31', { end: '18:00' });
     await logHours(admin, '2027-01-04');
 
@@ -59,7 +59,7 @@ test(
   'a picker keeps the keyboard inside it, closes on Escape and gives the focus back',
   { tag: '@desktop' },
   async ({ server, openAs }) => {
-    const { admin } = await openBakery(server);
+    const { admin } = await createEmptyBakery(server);
     const page = await openAs(admin, '/reports');
     const opener = page.getByRole('button', { name: /^Period/ });
     const picker = page.getByRole('dialog', { name: 'Period' });

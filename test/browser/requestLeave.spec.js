@@ -1,4 +1,4 @@
-import { createBakery } from '../support/requests.js';
+import { createBakery } from '../support/bakery.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, goTo, shown } from './support/pages.js';
 import { dayButton, pickDays, requestRow } from './support/requests.js';

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
 import { assertRefused } from '../../support/assertions.js';
+import { createBakery } from '../../support/bakery.js';
 import { createOrganization } from '../../support/people.js';
-import { createBakery } from '../../support/requests.js';
 
 const server = serverForThisFile();
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
 import { assertRefused, assertStatuses } from '../../support/assertions.js';
+import { createBakery } from '../../support/bakery.js';
 import { createOrganization, signUp } from '../../support/people.js';
-import { createBakery } from '../../support/requests.js';
 import { EVERY_DAY } from '../../support/workDays.js';
 
 const server = serverForThisFile();

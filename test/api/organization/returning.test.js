@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
 import { assertHas } from '../../support/assertions.js';
-import { openBakery } from '../../support/bakery.js';
+import { createEmptyBakery } from '../../support/bakery.js';
 import { balanceFor } from '../../support/balances.js';
 
 const server = serverForThisFile();
 
 async function bakeryWithDora(details) {
-  const bakery = await openBakery(server, { allowance: 28 });
+  const bakery = await createEmptyBakery(server, { allowance: 28 });
   const { admin, types } = bakery;
   const dora = await bakery.hire('Dora', details);
   const hers = { memberId: dora.id };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
 import { assertRefused } from '../../support/assertions.js';
-import { openBakery } from '../../support/bakery.js';
+import { createEmptyBakery } from '../../support/bakery.js';
 
 const server = serverForThisFile();
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
@@ -13,7 +13,7 @@ async function seenBy(person, filters) {
 }
 
 test('approved leave shows on its working halves, by date and then name', async () => {
-  const { admin, hire, record } = await openBakery(server);
+  const { admin, hire, record } = await createEmptyBakery(server);
   await admin.post('/holidays', { date: '2027-01-25', name: 'Bakers’ Day' });
   await record(await hire('Tom'), 'annual', '2027-01-22', '2027-01-27', {
     startHalf: true,
@@ -32,7 +32,7 @@ test('approved leave shows on its working halves, by date and then name', async 
 });
 
 test('leave shows from its approval until its cancellation is approved', async () => {
-  const { admin, types, join } = await openBakery(server);
+  const { admin, types, join } = await createEmptyBakery(server);
   const tom = await join('Tom');
   const { id } = await tom.post('/requests', {
     leaveTypeId: types.annual,
@@ -50,7 +50,7 @@ test('leave shows from its approval until its cancellation is approved', async (
 });
 
 test('a home day reads as working, and gives way to leave booked over it', async () => {
-  const { admin, hire, record } = await openBakery(server);
+  const { admin, hire, record } = await createEmptyBakery(server);
   const tom = await hire('Tom');
   await record(tom, 'home', '2027-01-20');
   await record(tom, 'annual', '2027-01-20', '2027-01-20', { startHalf: true });
@@ -66,7 +66,7 @@ test('a home day reads as working, and gives way to leave booked over it', async
 });
 
 test('every private absence of another looks the same, to an admin too', async () => {
-  const { admin, hire, record } = await openBakery(server);
+  const { admin, hire, record } = await createEmptyBakery(server);
   const [bea, sam, tom] = [await hire('Bea'), await hire('Sam'), await hire('Tom')];
   const date = '2027-01-15';
   await record(bea, 'sick', date, null, { reason: 'Migraine' });
@@ -90,7 +90,7 @@ test('every private absence of another looks the same, to an admin too', async (
 });
 
 test('filtering by a private type finds only one’s own', async () => {
-  const { admin, types, join, hire, record } = await openBakery(server);
+  const { admin, types, join, hire, record } = await createEmptyBakery(server);
   const [tom, bea] = [await join('Tom'), await hire('Bea')];
   await record(tom, 'sick', '2027-01-14');
   await record(bea, 'sick', '2027-01-14');
@@ -102,7 +102,7 @@ test('filtering by a private type finds only one’s own', async () => {
 });
 
 test('open sickness shows through today, and grows with each day', async () => {
-  const { admin, hire, record } = await openBakery(server);
+  const { admin, hire, record } = await createEmptyBakery(server);
   await record(await hire('Tom'), 'sick', '2027-01-15', null);
   assert.deepEqual(await seenBy(admin), ['15 Tom full Absent']);
 
@@ -111,7 +111,7 @@ test('open sickness shows through today, and grows with each day', async () => {
 });
 
 test('the team filter keeps to that team', async () => {
-  const { admin, hire, record } = await openBakery(server);
+  const { admin, hire, record } = await createEmptyBakery(server);
   const { id: teamId } = await admin.post('/teams', { name: 'Ovens' });
   await record(await hire('Tom', { teamId }), 'annual', '2027-01-20');
   await record(await hire('Bea'), 'annual', '2027-01-20');
@@ -120,7 +120,10 @@ test('the team filter keeps to that team', async () => {
 });
 
 test('another organization’s team or type is not found, and a range ends at 93 days', async () => {
-  const [{ admin }, other] = await Promise.all([openBakery(server), openBakery(server)]);
+  const [{ admin }, other] = await Promise.all([
+    createEmptyBakery(server),
+    createEmptyBakery(server),
+  ]);
   const { id: teamId } = await other.admin.post('/teams', { name: 'Ovens' });
   await other.record(await other.hire('Tom', { teamId }), 'annual', '2027-01-20');
   const ask = filters => admin.try.get('/calendar', { ...JANUARY, ...filters });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
 import { serverForThisFile } from '../../support/api.js';
-import { openBakery } from '../../support/bakery.js';
+import { createEmptyBakery } from '../../support/bakery.js';
 import { logHours } from '../../support/hours.js';
 
 const server = serverForThisFile();
@@ -12,7 +12,7 @@ const rowsOf = text =>
   Papa.parse(text, { header: true, skipEmptyLines: true, delimiter: ',' }).data;
 
 test('the report’s CSV has the table’s rows, written as Excel reads them', async () => {
-  const { admin, hire, record } = await openBakery(server);
+  const { admin, hire, record } = await createEmptyBakery(server);
   const zoe = await hire('Müller, Zoë "Zo"');
   await record(zoe, 'annual', '2027-01-20', '2027-01-21', { endHalf: true });
   await logHours(admin, '2027-01-04', { end: '18:00', location: 'home' });
@@ -30,7 +30,7 @@ test('the report’s CSV has the table’s rows, written as Excel reads them', a
 });
 
 test('no name, heading or note can become a formula', async () => {
-  const { admin, types, hire } = await openBakery(server);
+  const { admin, types, hire } = await createEmptyBakery(server);
   const names = ['=1+1', '+1', '-1', '@SUM(A1)', '＝1+1'];
   for (const name of names) await hire(name);
   await admin.patch(`/leave-types/${types.unpaid}`, { name: '=A1' });
@@ -47,7 +47,7 @@ test('no name, heading or note can become a formula', async () => {
 });
 
 test('the payroll CSV lists each finished entry with its overtime and its week’s status', async () => {
-  const { admin } = await openBakery(server);
+  const { admin } = await createEmptyBakery(server);
   await logHours(admin, '2027-01-04', { start: '12:00', end: '17:30' });
   await logHours(admin, '2027-01-04', { start: '04:00', end: '09:30' });
   await logHours(admin, '2027-01-11', {
@@ -69,7 +69,7 @@ test('the payroll CSV lists each finished entry with its overtime and its week�
 });
 
 test('a report too large for one batch has everyone once, in order', async () => {
-  const { admin, hire } = await openBakery(server);
+  const { admin, hire } = await createEmptyBakery(server);
   const names = Array.from({ length: 24 }, (_, index) => `Baker ${index + 10}`);
   for (const name of names)
     await logHours(admin, '2027-01-04', { memberId: (await hire(name)).id });

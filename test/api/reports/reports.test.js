@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
 import { assertRefused } from '../../support/assertions.js';
-import { openBakery } from '../../support/bakery.js';
+import { createEmptyBakery } from '../../support/bakery.js';
 import { logHours } from '../../support/hours.js';
 
 const server = serverForThisFile();
@@ -14,7 +14,7 @@ const namesIn = async (person, filters) =>
   (await reportOf(person, filters)).rows.map(row => row.name);
 
 test('30 March to 4 May is 2 days in March, 22 in April and 2 in May', async () => {
-  const { admin, types, hire, record } = await openBakery(server);
+  const { admin, types, hire, record } = await createEmptyBakery(server);
   await record(await hire('Tom'), 'annual', '2027-03-30', '2027-05-04');
   const daysIn = async (from, to) => (await totalsOf(admin, { from, to })).leaveDays[types.annual];
 
@@ -24,7 +24,7 @@ test('30 March to 4 May is 2 days in March, 22 in April and 2 in May', async () 
 });
 
 test('leave that is still waiting is not counted', async () => {
-  const { admin, types, join } = await openBakery(server);
+  const { admin, types, join } = await createEmptyBakery(server);
   const tom = await join('Tom');
   await tom.post('/requests', {
     leaveTypeId: types.annual,
@@ -36,7 +36,7 @@ test('leave that is still waiting is not counted', async () => {
 });
 
 test('sickness on leave counts as sick only once the days are given back', async () => {
-  const { admin, types, hire, record } = await openBakery(server);
+  const { admin, types, hire, record } = await createEmptyBakery(server);
   const tom = await hire('Tom');
   await record(tom, 'annual', '2027-01-04', '2027-01-08');
   const sickness = await record(tom, 'sick', '2027-01-05', '2027-01-06');
@@ -49,7 +49,7 @@ test('sickness on leave counts as sick only once the days are given back', async
 });
 
 test('hours count every finished entry, and say how many are not yet approved', async () => {
-  const { admin, join } = await openBakery(server);
+  const { admin, join } = await createEmptyBakery(server);
   const tom = await join('Tom');
   await logHours(tom, '2026-12-31');
   await logHours(tom, '2027-01-01');
@@ -64,7 +64,7 @@ test('hours count every finished entry, and say how many are not yet approved', 
 });
 
 test('overtime is a day’s total against the daily hours of that date', async () => {
-  const { admin } = await openBakery(server);
+  const { admin } = await createEmptyBakery(server);
   await logHours(admin, '2027-01-04', { start: '04:00', end: '09:30' });
   await logHours(admin, '2027-01-04', { start: '12:00', end: '17:30' });
   await logHours(admin, '2027-01-15');
@@ -74,7 +74,7 @@ test('overtime is a day’s total against the daily hours of that date', async (
 });
 
 test('three people’s 20 minutes make 1 hour in the total', async () => {
-  const { admin, hire } = await openBakery(server);
+  const { admin, hire } = await createEmptyBakery(server);
   for (const { id: memberId } of [admin, await hire('Bea'), await hire('Tom')]) {
     await logHours(admin, '2027-01-04', { memberId, end: '08:20', breakMinutes: 0 });
   }
@@ -88,7 +88,7 @@ test('three people’s 20 minutes make 1 hour in the total', async () => {
 });
 
 test('home days follow the hours logged, and bookings only where nothing is', async () => {
-  const { admin, record } = await openBakery(server);
+  const { admin, record } = await createEmptyBakery(server);
   await record(admin, 'home', '2027-01-05', '2027-01-08', { endHalf: true });
   await logHours(admin, '2027-01-04', { location: 'home' });
   await logHours(admin, '2027-01-05', { location: 'home', end: '12:00' });
@@ -101,7 +101,7 @@ test('home days follow the hours logged, and bookings only where nothing is', as
 });
 
 test('an admin’s report covers everyone, an approver’s those whom they approve', async () => {
-  const { admin, join, hire } = await openBakery(server);
+  const { admin, join, hire } = await createEmptyBakery(server);
   const lea = await join('Lea', { role: 'approver' });
   const { id: teamId } = await admin.post('/teams', { name: 'Ovens', leadId: lea.id });
   const tom = await join('Tom', { teamId });
@@ -116,7 +116,7 @@ test('an admin’s report covers everyone, an approver’s those whom they appro
 });
 
 test('people are in the ranges in which they worked, and in no others', async () => {
-  const { admin, hire } = await openBakery(server);
+  const { admin, hire } = await createEmptyBakery(server);
   await hire('Bea', { startDate: '2027-02-01' });
   const tom = await hire('Tom');
   await logHours(admin, '2027-01-04', { memberId: tom.id });
@@ -134,7 +134,7 @@ test('people are in the ranges in which they worked, and in no others', async ()
 });
 
 test('an archived type is reported only where it was taken', async () => {
-  const { admin, types, record } = await openBakery(server);
+  const { admin, types, record } = await createEmptyBakery(server);
   await record(admin, 'unpaid', '2027-01-04');
   await admin.patch(`/leave-types/${types.unpaid}`, { archived: true });
 
@@ -145,7 +145,10 @@ test('an archived type is reported only where it was taken', async () => {
 });
 
 test('more than five years, or another organization’s team, is refused', async () => {
-  const [{ admin }, other] = await Promise.all([openBakery(server), openBakery(server)]);
+  const [{ admin }, other] = await Promise.all([
+    createEmptyBakery(server),
+    createEmptyBakery(server),
+  ]);
   const { id: teamId } = await other.admin.post('/teams', { name: 'Ovens' });
 
   for (const path of ['/reports', '/reports.csv', '/reports/payroll.csv']) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
 import { assertRefused } from '../../support/assertions.js';
-import { createBakery } from '../../support/requests.js';
+import { createBakery } from '../../support/bakery.js';
 
 const server = serverForThisFile();
 

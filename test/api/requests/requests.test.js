@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
 import { assertRefused } from '../../support/assertions.js';
+import { createBakery } from '../../support/bakery.js';
 import { logHours } from '../../support/hours.js';
 import { openLiveSocket } from '../../support/liveSocket.js';
-import { createBakery } from '../../support/requests.js';
 
 const server = serverForThisFile();
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
 import { assertRefused } from '../../support/assertions.js';
+import { createBakery } from '../../support/bakery.js';
 import { textsInInbox } from '../../support/inbox.js';
-import { createBakery } from '../../support/requests.js';
 
 const server = serverForThisFile();
 
