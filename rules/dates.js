@@ -10,9 +10,8 @@ const twoDigits = number => (number < 10 ? `0${number}` : number);
 // Several times quicker than toISOString.
 function fromDayNumber(day) {
   const date = new Date(day * DAY_MS);
-  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(
-    date.getUTCDate(),
-  )}`;
+  const month = twoDigits(date.getUTCMonth() + 1);
+  return `${date.getUTCFullYear()}-${month}-${twoDigits(date.getUTCDate())}`;
 }
 
 // Reports and balances walk the same few thousand dates over and over.
@@ -72,6 +71,8 @@ export function periodOn(periods, date) {
 
 export const mondayOf = date => addDays(date, 1 - weekdayOf(date));
 
+export const sundayOf = date => addDays(date, 7 - weekdayOf(date));
+
 export function isoWeekOf(date) {
   const thursday = addDays(date, 4 - weekdayOf(date));
   const week = Math.ceil(countDates(dateOf(yearOf(thursday), 1, 1), thursday) / 7);
@@ -82,7 +83,7 @@ export function isoWeekOf(date) {
 export function weekRange(isoWeek) {
   const firstMonday = mondayOf(dateOf(yearOf(isoWeek), 1, 4));
   const from = addDays(firstMonday, (Number(isoWeek.slice(6)) - 1) * 7);
-  return { from, to: addDays(from, 6) };
+  return { from, to: sundayOf(from) };
 }
 
 export const isIsoWeek = text =>

@@ -61,3 +61,6 @@ export const formatAmount = (amount, unit) => (unit === 'hours' ? formatHours : 
 
 /** "+2 days", "−1.5 h" */
 export const formatChange = (amount, unit) => (amount > 0 ? '+' : '') + formatAmount(amount, unit);
+
+/** "100 kB", "5 MB" */
+export const formatBytes = bytes => (bytes >= 1e6 ? `${bytes / 1e6} MB` : `${bytes / 1e3} kB`);

@@ -32,6 +32,12 @@ export function assertNearToday(datesByField, today) {
   }
 }
 
+export function assertNearYear(year, currentYear, field) {
+  if (Math.abs(year - currentYear) > LIMITS.yearsFromToday) {
+    throw invalidField(field, `Pick a year within ${LIMITS.yearsFromToday} years of this one.`);
+  }
+}
+
 /** Refuses, at `field`, a range that runs backwards or is longer than `years` or `days`. */
 export function assertRange({ from, to }, { field, years, days }) {
   if (to < from) throw invalidField(field, 'Pick an end on or after the start.');

@@ -1,5 +1,5 @@
 /** How anyone else's private absence appears: one label, one colour and one shape. */
-export const ABSENT = Object.freeze({
+const ABSENT = Object.freeze({
   label: 'Absent',
   color: '#667085',
   leaveTypeId: null,

@@ -7,6 +7,9 @@
 //   calendars  [{ from, holidays: Map(date → { name, part }) }]
 import { addDays, earlier, later, nextDay, periodOn, weekdayOf } from './dates.js';
 
+/** The start of what has held from the first: no date that Awaybook takes is earlier. */
+export const BEGINNING = '1900-01-01';
+
 export const HALVES = ['morning', 'afternoon'];
 export const PARTS = ['full', ...HALVES];
 

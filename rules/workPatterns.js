@@ -1,6 +1,7 @@
 // Work patterns as people read and edit them: [{ weekday, hours, part }], in weekday order.
 import { sumOf, toHours, toHundredths, toMinutes } from './amounts.js';
 import { formatHours, weekdayName } from './format.js';
+import { runsOf } from './lists.js';
 
 export const PART_NAMES = { full: 'Full day', morning: 'Morning', afternoon: 'Afternoon' };
 
@@ -18,32 +19,22 @@ export const withPart = (day, part) => ({
   hours: day.hours && Math.min(24, toHundredths((day.hours * halvesIn(part)) / halvesIn(day.part))),
 });
 
-/** Full days that follow each other make one run. */
-function runsOf(days) {
-  const runs = [];
-  for (const day of days) {
-    const last = runs.at(-1)?.at(-1);
-    const follows =
-      last?.weekday === day.weekday - 1 && last.part === 'full' && day.part === 'full';
-    if (follows) runs.at(-1).push(day);
-    else runs.push([day]);
-  }
-  return runs;
-}
+const areFullDaysInARow = (previous, day) =>
+  previous.weekday === day.weekday - 1 && previous.part === 'full' && day.part === 'full';
 
 const nameOf = ({ weekday, part }) =>
   weekdayName(weekday, 'EEE') + (part === 'full' ? '' : ` ${part}`);
 
 /** "Mon to Thu" or "Mon, Tue, Wed morning" */
 export const describeDays = days =>
-  runsOf(days)
+  runsOf(days, areFullDaysInARow)
     .flatMap(run =>
       run.length > 2 ? `${nameOf(run[0])} to ${nameOf(run.at(-1))}` : run.map(nameOf),
     )
     .join(', ');
 
+const hoursAWeek = days => toHours(sumOf(days, day => toMinutes(day.hours)));
+
 /** "Mon to Thu · 32 h a week" */
 export const describePattern = days =>
-  `${describeDays(days)} · ${formatHours(
-    toHours(sumOf(days, day => toMinutes(day.hours))),
-  )} a week`;
+  `${describeDays(days)} · ${formatHours(hoursAWeek(days))} a week`;

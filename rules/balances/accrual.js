@@ -1,7 +1,7 @@
 // With monthly accrual, the days booked through a date may not exceed those there by that date.
 import { sumOf, toHundredths } from '../amounts.js';
 import { nextDay } from '../dates.js';
-import { groupBy } from '../lists.js';
+import { distinct, groupBy } from '../lists.js';
 import { bookingsOf } from './bookings.js';
 
 /** Each change to what can be taken, by date. */
@@ -23,7 +23,7 @@ function movementsOf(ledger, type, balance) {
  */
 export function firstShortfall(type, before, after) {
   const sides = [before, after].map(({ ledger, balance }) => movementsOf(ledger, type, balance));
-  const dates = [...new Set(sides.flatMap(side => [...side.keys()]))].sort();
+  const dates = distinct(sides.flatMap(side => [...side.keys()])).sort();
   let available = [0, 0];
   for (const date of dates) {
     available = available.map((days, side) =>

@@ -1,7 +1,6 @@
 // A leave year starts on the first of a month and is named by the year in which it starts.
 import { dateOf, monthOf, yearOf } from '../dates.js';
-import { invalidField } from '../errors/general.js';
-import { LIMITS } from '../limits.js';
+import { assertNearYear } from '../limits.js';
 
 export const leaveYearOf = (date, startMonth) =>
   yearOf(date) - (monthOf(date) < startMonth ? 1 : 0);
@@ -19,8 +18,6 @@ export const leaveYearName = (year, startMonth) =>
 export function leaveYearOrCurrent(year, { field, today, startMonth }) {
   const current = leaveYearOf(today, startMonth);
   if (year === undefined) return current;
-  if (Math.abs(year - current) > LIMITS.yearsFromToday) {
-    throw invalidField(field, `Pick a year within ${LIMITS.yearsFromToday} years of this one.`);
-  }
+  assertNearYear(year, current, field);
   return year;
 }

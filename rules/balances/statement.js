@@ -16,7 +16,7 @@ export const adjustmentLine = ({ id, leaveTypeId, ...adjustment }) => ({
   ...adjustment,
 });
 
-export const inDateOrder = lines =>
+const inDateOrder = lines =>
   [...lines].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
 
 export const totalOf = lines => toHundredths(sumOf(lines, line => line.amount));

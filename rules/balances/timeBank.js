@@ -4,8 +4,9 @@
 // targetMinutes }]. Where no statement is wanted, one row may stand for all the approved ones.
 import { sumOf, toHours, toMinutes } from '../amounts.js';
 import { countedDays } from '../coverage.js';
-import { addDays, earlier, eachDate, isoWeekOf, later, mondayOf } from '../dates.js';
+import { addDays, eachDate, earlier, isoWeekOf, later, mondayOf, sundayOf } from '../dates.js';
 import { planDays, targetOfDays } from '../hours/targets.js';
+import { isLocked } from '../hours/weekStates.js';
 import { indexById } from '../lists.js';
 import { HALVES, workingMinutesOn } from '../schedule.js';
 import { bookingsOf } from './bookings.js';
@@ -18,7 +19,7 @@ export const firstBankMonday = timeBankFrom => timeBankFrom && mondayOf(timeBank
 // What the weeks earn is the bank's allowance, so that the one balance formula holds here too.
 const weekLine = ({ monday, workedMinutes, targetMinutes }) => ({
   kind: 'allowance',
-  date: addDays(monday, 6),
+  date: sundayOf(monday),
   amount: workedMinutes - targetMinutes,
   isoWeek: isoWeekOf(monday),
   workedHours: toHours(workedMinutes),
@@ -62,7 +63,7 @@ export function bankHoursWith(ledger, records) {
   const { schedule, today, weeksAtStake = [] } = ledger;
   const types = indexById(ledger.types);
   const corrections = weeksAtStake.map(({ monday, workedByDate }) => {
-    const when = { from: monday, to: addDays(monday, 6), today };
+    const when = { from: monday, to: sundayOf(monday), today };
     const [now, then] = [ledger.records, records].map(each =>
       targetOfDays(planDays({ schedule, records: each, types }, when), workedByDate),
     );
@@ -100,8 +101,8 @@ export function unsubmittedWeeksOf(ledger) {
     HALVES.some(half => workingMinutesOn(schedule, date)[half] && !away.get(date)?.[half]);
   const isMissed = monday =>
     statuses.has(monday)
-      ? ['draft', 'rejected'].includes(statuses.get(monday))
-      : eachDate(monday, addDays(monday, 6)).some(hasWork);
+      ? !isLocked(statuses.get(monday))
+      : eachDate(monday, sundayOf(monday)).some(hasWork);
 
   const missed = [];
   for (let monday = from; monday < mondayOf(today); monday = addDays(monday, 7)) {

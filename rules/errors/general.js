@@ -1,4 +1,4 @@
-import { formatCount } from '../format.js';
+import { formatBytes, formatCount } from '../format.js';
 import { Refusal } from './Refusal.js';
 
 export const unreadable = () =>
@@ -21,15 +21,16 @@ export const selfApproval = () =>
 export const notFound = (thing = 'record') =>
   new Refusal(404, 'not_found', `That ${thing} was not found. It may have been deleted.`);
 
-export const alreadyChanged = () =>
-  new Refusal(409, 'stale', 'This has been changed or decided in the meantime. Take another look.');
+/** What the caller saw is out of date. */
+export const stale = (message, beside) => new Refusal(409, 'stale', message, { beside });
 
-export const tooLarge = bytes =>
-  new Refusal(
-    413,
-    'too_large',
-    `That is too large. The limit is ${bytes >= 1e6 ? `${bytes / 1e6} MB` : `${bytes / 1e3} kB`}.`,
-  );
+export const alreadyChanged = () =>
+  stale('This has been changed or decided in the meantime. Take another look.');
+
+export const tooLarge = message => new Refusal(413, 'too_large', message);
+
+export const bodyTooLarge = bytes =>
+  tooLarge(`That is too large. The limit is ${formatBytes(bytes)}.`);
 
 /** A broken rule, shown at `field` where there is one. */
 export const brokenRule = (code, message, field) =>

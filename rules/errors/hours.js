@@ -1,7 +1,6 @@
 import { formatDate } from '../format.js';
 import { formatEntry } from '../hours/words.js';
-import { brokenRule } from './general.js';
-import { Refusal } from './Refusal.js';
+import { brokenRule, stale } from './general.js';
 
 export const endNotAfterStart = () =>
   brokenRule(
@@ -51,12 +50,9 @@ export const entryOfAnotherPerson = () =>
 
 /** `current` is the entry as it now stands, or null where it has been deleted. */
 export const staleEntry = current =>
-  new Refusal(
-    409,
-    'stale',
-    `This entry was ${current ? 'changed' : 'deleted'} somewhere else in the meantime.`,
-    { beside: { current } },
-  );
+  stale(`This entry was ${current ? 'changed' : 'deleted'} somewhere else in the meantime.`, {
+    current,
+  });
 
 const WEEK_STANDINGS = {
   draft: 'This week has not been submitted, or was withdrawn.',
@@ -65,4 +61,4 @@ const WEEK_STANDINGS = {
   rejected: 'This week has already been rejected.',
 };
 
-export const weekMovedOn = status => new Refusal(409, 'stale', WEEK_STANDINGS[status]);
+export const weekMovedOn = status => stale(WEEK_STANDINGS[status]);

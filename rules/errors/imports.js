@@ -1,6 +1,6 @@
-import { formatCount } from '../format.js';
+import { formatBytes, formatCount } from '../format.js';
 import { LIMITS } from '../limits.js';
-import { brokenRule } from './general.js';
+import { brokenRule, tooLarge } from './general.js';
 import { Refusal } from './Refusal.js';
 
 export const unreadableFile = () =>
@@ -21,8 +21,6 @@ export const nobodyListed = () =>
 export const brokenQuotes = row =>
   brokenRule('broken_quotes', `Row ${row} has a quotation mark without its pair. Remove it.`);
 
-const tooLarge = message => new Refusal(413, 'too_large', message);
-
 export const tooManyRows = () =>
   tooLarge(`The limit is ${LIMITS.importRows.toLocaleString('en')} rows. Split the file in parts.`);
 
@@ -37,9 +35,8 @@ export const tooMuchToRead = () =>
 
 export const unpacksTooLarge = () =>
   tooLarge(
-    `Unpacked, this file is over ${
-      LIMITS.importUnpackedBytes / 1e6
-    } MB. Copy the people into a new file.`,
+    `Unpacked, this file is over ${formatBytes(LIMITS.importUnpackedBytes)}. ` +
+      'Copy the people into a new file.',
   );
 
 export function rowsHaveProblems(preview) {
@@ -94,9 +91,8 @@ export const nameRepeated = name =>
 export const approverUnknown = text =>
   brokenRule(
     'approver_unknown',
-    `${quoted(
-      text,
-    )} is neither in this file nor a member. Check the spelling, or add a row for them.`,
+    `${quoted(text)} is neither in this file nor a member. ` +
+      'Check the spelling, or add a row for them.',
   );
 
 export const approverUnclear = text =>

@@ -1,5 +1,6 @@
 // What is expected of a member on each date, before any hours are logged.
 import { sumOf } from '../amounts.js';
+import { usesTimeBank } from '../balances/leaveTypes.js';
 import { asHeld, countedDays } from '../coverage.js';
 import { eachDate, weekdayOf } from '../dates.js';
 import { distinct } from '../lists.js';
@@ -9,7 +10,7 @@ import { HALVES, holidayOn, partOf, patternOn, workingMinutesOn, workWeekOn } fr
 // Waiting lieu is already taken from the time bank, so it lowers the target as approved leave does.
 const withLieuHeld = (records, types) =>
   records.map(record =>
-    record.status === 'pending' && types.get(record.leaveTypeId).source === 'timeBank'
+    record.status === 'pending' && usesTimeBank(types.get(record.leaveTypeId))
       ? asHeld(record)
       : record,
   );

@@ -1,10 +1,10 @@
 // The steps that a request can take, and who is offered which.
-import { isApproved } from '../coverage.js';
+import { APPROVED_STATUSES, isApproved } from '../coverage.js';
 import { alreadyChanged } from '../errors/general.js';
 
 export const STATUSES = ['pending', 'approved', 'rejected', 'cancelled', 'cancel_requested'];
 export const WAITING_STATUSES = ['pending', 'cancel_requested'];
-export const LIVE_STATUSES = ['pending', 'approved', 'cancel_requested'];
+export const LIVE_STATUSES = ['pending', ...APPROVED_STATUSES];
 
 export const isWaiting = request => WAITING_STATUSES.includes(request.status);
 

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { id, oneOf, wholeNumber } from './fields.js';
+import { id, oneOf, version } from './fields.js';
 import { giveBackSchema, rejectionSchema } from './requests.js';
 
 export const ITEM_KINDS = ['leave', 'cancellation', 'giveBack', 'week'];
@@ -19,7 +19,7 @@ const itemToApprove = z.object(
   {
     kind: oneOf(ITEM_KINDS),
     id: id(),
-    version: z.optional(wholeNumber(1, 2 ** 31 - 1)),
+    version: z.optional(version(1)),
     halves: giveBackSchema.shape.halves,
   },
   'Choose one from the list.',

@@ -1,15 +1,7 @@
 import * as z from 'zod/mini';
-import {
-  amount,
-  date,
-  id,
-  numberInQuery,
-  optionalMemberId,
-  requiredNote,
-  wholeNumber,
-} from './fields.js';
+import { amount, date, id, numberInQuery, optionalMemberId, requiredNote, year } from './fields.js';
 
-export const leaveYear = () => wholeNumber(1900, 2199, 'Pick a year.');
+export const leaveYear = () => year('Pick a year.');
 
 export const allowanceDays = () => amount(0, 366, 'Enter a number of days from 0 to 366.');
 

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { date, id, optionalMemberId } from './fields.js';
+import { date, id, notBeforeStart, optionalMemberId } from './fields.js';
 
 export const deputySchema = z
   .object({
@@ -8,12 +8,7 @@ export const deputySchema = z
     startDate: date('Pick the first day.'),
     endDate: date('Pick the last day.'),
   })
-  .check(
-    z.refine(({ startDate, endDate }) => startDate <= endDate, {
-      path: ['endDate'],
-      error: 'Pick a last day on or after the first.',
-    }),
-  );
+  .check(notBeforeStart('endDate'));
 
 export const deputyCandidatesQuery = z.object({
   startDate: z.optional(date()),

@@ -53,6 +53,11 @@ export const oneOf = (values, message = 'Choose one from the list.') => z.enum(v
 export const wholeNumber = (min, max, message = `Enter a whole number from ${min} to ${max}.`) =>
   z.int(message).check(z.gte(min, message), z.lte(max, message));
 
+export const year = message => wholeNumber(1900, 2199, message);
+
+/** A record's version, as far as PostgreSQL's integer goes. */
+export const version = (first, message) => wholeNumber(first, 2 ** 31 - 1, message);
+
 /** Days or hours, to two decimals. */
 export const amount = (min, max, message = `Enter a number from ${min} to ${max}.`) =>
   z.number(message).check(
@@ -69,6 +74,18 @@ export const byId = z.object({ id: id() });
 
 /** The `memberId` that means the caller when it is left out. */
 export const optionalMemberId = () => z.optional(id('Choose a person from the list.'));
+
+export const searchText = () => z.optional(text('Type part of a name.', LIMITS.nameLength));
+
+/** For a list of groups, whose members are counted only when asked. */
+export const sizesQuery = z.object({ withSizes: z.optional(switchInQuery()) });
+
+/** The check that an object's date at `field`, if there is one, is not before its `startDate`. */
+export const notBeforeStart = field =>
+  z.refine(values => !values[field] || values[field] >= values.startDate, {
+    error: 'Pick a last day on or after the first.',
+    path: [field],
+  });
 
 /** A code as typed or pasted: letter case, spaces and hyphens do not matter. */
 export const code = (message = 'Enter the code.') =>

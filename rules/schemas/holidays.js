@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 import { PARTS } from '../schedule.js';
-import { date, id, name, numberInQuery, oneOf, text, wholeNumber } from './fields.js';
+import { date, id, name, numberInQuery, oneOf, text, year } from './fields.js';
 
 const TICK_DAYS = 'Tick at least one day.';
 
-const year = wholeNumber(1900, 2199, 'Choose a year.');
+const holidayYear = year('Choose a year.');
 const placeCode = message => text(message, 20).check(z.toUpperCase());
 
 const holiday = z.object(
@@ -28,7 +28,7 @@ export const holidayBatchSchema = z.object({
 
 export const holidayFilterSchema = z.object({
   calendarId: z.optional(id()),
-  year: z.optional(numberInQuery(year)),
+  year: z.optional(numberInQuery(holidayYear)),
   from: z.optional(date()),
   to: z.optional(date()),
 });
@@ -36,10 +36,12 @@ export const holidayFilterSchema = z.object({
 export const suggestionsSchema = z.object({
   country: placeCode('Choose a country.'),
   region: z.optional(placeCode('Choose a region.')),
-  year: numberInQuery(year),
+  year: numberInQuery(holidayYear),
 });
 
 export const calendarSchema = z.object({ name: name('Enter the calendar’s name.') });
 
 /** Home does not remind the admins that `quietYear` has no holidays. */
-export const calendarChangesSchema = z.partial(z.extend(calendarSchema, { quietYear: year }));
+export const calendarChangesSchema = z.partial(
+  z.extend(calendarSchema, { quietYear: holidayYear }),
+);

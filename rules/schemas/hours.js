@@ -3,7 +3,7 @@ import { DAY_MINUTES } from '../hours/times.js';
 import { LOCATION_NAMES } from '../hours/words.js';
 import * as field from './fields.js';
 
-const version = () => field.wholeNumber(0, 2 ** 31 - 1, 'Give the version that was last read.');
+const version = () => field.version(0, 'Give the version that was last read.');
 
 export const entrySchema = z
   .object({

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { ROLES } from '../roles.js';
-import { date, email, id, name, oneOf, wholeNumber, yesOrNo } from './fields.js';
+import { date, email, id, name, oneOf, searchText, wholeNumber, yesOrNo } from './fields.js';
 
 export const memberSchema = z.object({
   name: name('Enter their name.'),
@@ -15,6 +15,14 @@ export const memberSchema = z.object({
 });
 
 export const memberChangesSchema = z.partial(memberSchema);
+
+export const membersQuery = z.object({
+  search: searchText(),
+  teamId: z.optional(id()),
+  role: z.optional(oneOf(ROLES)),
+  status: z.optional(oneOf(['current', 'left'])),
+  scope: z.optional(oneOf(['reviewed'])),
+});
 
 const TICK_PEOPLE = 'Tick at least one person.';
 

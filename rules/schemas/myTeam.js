@@ -1,11 +1,10 @@
 import * as z from 'zod/mini';
-import { LIMITS } from '../limits.js';
 import { PLACES } from '../staffing/presence.js';
-import { id, oneOf, text } from './fields.js';
+import { id, oneOf, searchText } from './fields.js';
 
 export const myTeamSummaryQuery = z.object({ teamId: z.optional(id()) });
 
 export const myTeamQuery = z.extend(myTeamSummaryQuery, {
-  search: z.optional(text('Type part of a name.', LIMITS.nameLength)),
+  search: searchText(),
   show: z.optional(oneOf([...PLACES, 'unsubmitted'])),
 });

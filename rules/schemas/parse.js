@@ -1,7 +1,7 @@
 import { invalidFields } from '../errors/general.js';
 
 /** The first message for each field of a zod error, keyed by its dotted path. */
-export function messagesByField(error) {
+function messagesByField(error) {
   const fields = {};
   for (const { path, message } of error.issues) fields[path.join('.')] ??= message;
   return fields;

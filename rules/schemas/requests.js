@@ -3,25 +3,19 @@ import { STATUSES } from '../requests/states.js';
 import {
   date,
   id,
+  notBeforeStart,
   note,
   oneOf,
   optionalMemberId,
   requiredNote,
   switchInQuery,
-  wholeNumber,
+  version,
   yesOrNo,
 } from './fields.js';
 
-const MAX_VERSION = 2 ** 31 - 1;
 const NAME_HALVES = 'Name the half days that were shown.';
 
 const flag = () => z._default(yesOrNo(), false);
-
-const notBeforeStart = field =>
-  z.refine(values => !values[field] || values[field] >= values.startDate, {
-    error: 'Pick a last day on or after the first.',
-    path: [field],
-  });
 
 /** Leave, home days and sickness alike. Only sickness may leave out `endDate`. */
 export const requestSchema = z
@@ -41,7 +35,7 @@ export const requestSchema = z
 
 const whatWasSeen = {
   expectedStatus: z.optional(oneOf(STATUSES)),
-  expectedVersion: z.optional(wholeNumber(1, MAX_VERSION)),
+  expectedVersion: z.optional(version(1)),
 };
 
 export const stepSchema = z.object({ ...whatWasSeen, comment: z.nullish(note()) });

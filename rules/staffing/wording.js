@@ -1,16 +1,12 @@
 import { nextDay } from '../dates.js';
 import { formatCount, formatRange } from '../format.js';
+import { runsOf } from '../lists.js';
 
 const MOST_RANGES = 6;
 
 /** Dates in order, neighbours joined: "Mon 2 Aug – Wed 4 Aug, Fri 6 Aug and Mon 9 Aug". */
-export function listDates(dates, today) {
-  const runs = [];
-  for (const date of dates) {
-    const run = runs.at(-1);
-    if (run && nextDay(run.at(-1)) === date) run.push(date);
-    else runs.push([date]);
-  }
+function listDates(dates, today) {
+  const runs = runsOf(dates, (previous, date) => nextDay(previous) === date);
   const parts = runs.slice(0, MOST_RANGES).map(run => formatRange(run[0], run.at(-1), today));
   const unlisted = runs.slice(MOST_RANGES).flat().length;
   if (unlisted > 0) parts.push(formatCount(unlisted, 'later day'));

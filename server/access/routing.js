@@ -82,9 +82,9 @@ export const routing = ({ org, today }) => sql`
 export function managedMemberIds(ctx) {
   const { org, member } = ctx;
   if (member.role === 'admin') return sql`(select id from members where org_id = ${org.id})`;
-  return sql`(with ${routing(ctx)} select member_id from approval where approver_id = ${
-    member.id
-  })`;
+  return sql`(
+    with ${routing(ctx)}
+    select member_id from approval where approver_id = ${member.id})`;
 }
 
 /**

@@ -1,8 +1,8 @@
 import { lastAdminStays } from '@awaybook/rules/errors/account';
+import { settleUnreviewed } from '../approvals/unreviewed.js';
 import { confirmPassword } from '../auth/users.js';
 import { sql } from '../db/sql.js';
 import { announceTo, announceToEveryone } from '../live/announce.js';
-import { settleUnreviewed } from '../members/followUp.js';
 import { hasOtherAdmin } from '../members/lastAdmin.js';
 import { deleteOrganization, isSoleMember } from '../organizations/deletion.js';
 

@@ -1,5 +1,6 @@
 import { routing } from '../access/routing.js';
 import { sql } from '../db/sql.js';
+import { IS_WAITING } from '../requests/conditions.js';
 
 /**
  * Definitions to follow `with`: those of access/routing.js, and all that waits for a decision.
@@ -16,7 +17,7 @@ export const waitingItems = ctx => sql`
       r.leave_type_id in (select id from leave_types where org_id = ${ctx.org.id} and private)
         as confidential
     from requests r
-    where r.org_id = ${ctx.org.id} and r.status in ('pending', 'cancel_requested')
+    where r.org_id = ${ctx.org.id} and ${IS_WAITING}
     union all
     select 'giveBack', r.id, r.member_id,
       greatest(r.give_back_due_on::timestamp at time zone 'UTC', r.created_at)::timestamptz(3), true

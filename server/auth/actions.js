@@ -4,15 +4,12 @@ import { hasTwoFactor } from '../twoFactor/actions.js';
 import { startChallenge } from '../twoFactor/challenges.js';
 import { hashNewPassword, passwordMatches } from './passwords.js';
 import { startSession } from './sessions.js';
-import { lockUser } from './users.js';
+import { insertUser, lockUser } from './users.js';
 
 export async function signUp(ctx, { name, email, password }) {
   const passwordHash = await hashNewPassword(password);
   return ctx.db.transaction(async db => {
-    const user = await db.one(sql`
-      insert into users (email, name, password_hash, created_at)
-      values (${email}, ${name}, ${passwordHash}, ${ctx.now})
-      on conflict (email) do nothing returning id`);
+    const user = await insertUser({ ...ctx, db }, { name, email, passwordHash });
     if (!user) throw emailTaken();
     return startSession({ ...ctx, db }, user.id);
   });

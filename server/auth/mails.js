@@ -50,9 +50,8 @@ export const mailTwoFactorOff = (ctx, to, adminName) =>
     ctx,
     to,
     'Two-factor sign-in was turned off',
-    `${
-      adminName ?? 'You'
-    } turned off two-factor sign-in for your Awaybook account. Your password alone now signs you in.`,
+    `${adminName ?? 'You'} turned off two-factor sign-in for your Awaybook account. ` +
+      'Your password alone now signs you in.',
     'You can turn it on again here:',
     linkTo(ctx, '/security'),
   );

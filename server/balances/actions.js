@@ -14,7 +14,7 @@ import { typeAmong, typesWithPolicies } from '../leaveTypes/queries.js';
 import { announceAbout } from '../live/announce.js';
 import { notify } from '../notices/send.js';
 import { balanceNotice } from './notices.js';
-import { findAdjustment, saveAdjustments, saveAllowances } from './store.js';
+import { findAdjustment, saveAdjustments, saveAllowances } from './queries.js';
 import { chosenLeaveYear } from './years.js';
 
 async function memberAndType(ctx, memberId, leaveTypeId) {

@@ -1,67 +1,31 @@
-import { balanceOf, wasInAwaybook } from '@awaybook/rules/balances/balance';
-import { hasAllowance, isOfferedType } from '@awaybook/rules/balances/leaveTypes';
-import { leaveYearRange } from '@awaybook/rules/balances/leaveYears';
-import {
-  absenceWithoutBalance,
-  balancesOf,
-  bankTypeOf,
-  labelOf,
-} from '@awaybook/rules/balances/overview';
-import { policyFor } from '@awaybook/rules/balances/policies';
-import { timeBankOf, unsubmittedWeeksOf, waitingWeeksOf } from '@awaybook/rules/balances/timeBank';
-import { typeHasNoAllowance } from '@awaybook/rules/errors/balances';
-import { isCurrent } from '@awaybook/rules/roles';
-import { memberToSee } from '../access/standing.js';
-import { wholeList } from '../db/paging.js';
-import { typeAmong } from '../leaveTypes/queries.js';
-import { loadLedger } from './ledgers.js';
-import { chosenLeaveYear } from './years.js';
+import { json, sql } from '../db/sql.js';
 
-const whose = ({ id, name }) => ({ memberId: id, memberName: name });
+/** Sets allowances from a leave year on: [{ memberId, leaveTypeId, year, days }]. */
+export const saveAllowances = ({ db, org }, allowances) =>
+  db.run(sql`
+    insert into member_allowances (org_id, member_id, leave_type_id, from_year, days)
+    select ${org.id}, * from jsonb_to_recordset(${json(allowances)})
+      as given ("memberId" uuid, "leaveTypeId" uuid, year smallint, days numeric)
+    on conflict (member_id, leave_type_id, from_year) do update set days = excluded.days`);
 
-const headingOf = (ctx, member, type) => ({
-  ...whose(member),
-  ...labelOf(type),
-  bookable: type.kind !== 'sick' && isOfferedType(type, ctx.org) && isCurrent(member, ctx.today),
-});
+const ADJUSTMENT_COLUMNS = sql`
+  id, member_id, leave_type_id, date, amount, reason, reverses_id, opening, author_id, created_at`;
 
-export async function listBalances(ctx, query) {
-  const year = chosenLeaveYear(ctx, query.year);
-  const member = await memberToSee(ctx, query.memberId);
-  const around = leaveYearRange(year, ctx.org.leaveYearStartMonth);
-  const ledger = await loadLedger(ctx, member.id, { around });
-  return {
-    ...whose(member),
-    year,
-    ...around,
-    ...wholeList(balancesOf(ledger, year)),
-    otherAbsence: absenceWithoutBalance(ledger, year),
-  };
-}
+/**
+ * Adds adjustments in the caller's name, and skips those that are there already:
+ * [{ id?, memberId, leaveTypeId, date, amount, reason, reversesId?, opening? }].
+ */
+export const saveAdjustments = ({ db, org, member, now }, adjustments) =>
+  db.all(sql`
+    insert into adjustments (org_id, ${ADJUSTMENT_COLUMNS})
+    select ${org.id}, coalesce(id, gen_random_uuid()), "memberId", "leaveTypeId", date, amount,
+      reason, "reversesId", coalesce(opening, false), ${member.id}, ${now}
+    from jsonb_to_recordset(${json(adjustments)})
+      as given (id uuid, "memberId" uuid, "leaveTypeId" uuid, date date, amount numeric,
+        reason text, "reversesId" uuid, opening boolean)
+    on conflict do nothing
+    returning ${ADJUSTMENT_COLUMNS}`);
 
-export async function showBalance(ctx, leaveTypeId, query) {
-  const year = chosenLeaveYear(ctx, query.year);
-  const member = await memberToSee(ctx, query.memberId);
-  const ledger = await loadLedger(ctx, member.id);
-  const type = typeAmong(ledger.types, leaveTypeId);
-  if (!hasAllowance(type)) throw typeHasNoAllowance(type);
-  return {
-    ...headingOf(ctx, member, type),
-    policy: policyFor(type, year),
-    beforeAwaybook: !wasInAwaybook(ledger, year),
-    ...balanceOf(ledger, type, year),
-  };
-}
-
-export async function showTimeBank(ctx, { memberId }) {
-  const member = await memberToSee(ctx, memberId);
-  const ledger = await loadLedger(ctx, member.id, { eachWeekFor: [member.id] });
-  const bank = timeBankOf(ledger);
-  return {
-    ...headingOf(ctx, member, bankTypeOf(ledger)),
-    hours: bank.remaining,
-    ...bank,
-    waitingWeeks: waitingWeeksOf(ledger),
-    unsubmittedWeeks: unsubmittedWeeksOf(ledger),
-  };
-}
+export const findAdjustment = ({ db, org }, id) =>
+  db.one(sql`
+    select ${ADJUSTMENT_COLUMNS} from adjustments where id = ${id} and org_id = ${org.id}`);

@@ -7,7 +7,7 @@ import {
 import { byId } from '@awaybook/rules/schemas/fields';
 import { route } from '../http/route.js';
 import { addAdjustment, reverseAdjustment, setAllowance } from './actions.js';
-import { listBalances, showBalance, showTimeBank } from './queries.js';
+import { listBalances, showBalance, showTimeBank } from './reading.js';
 
 export const routes = [
   route('GET /balances', {

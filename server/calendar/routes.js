@@ -1,6 +1,6 @@
-import { calendarQuery } from '@awaybook/rules/schemas/insights';
+import { calendarQuery } from '@awaybook/rules/schemas/calendar';
 import { route } from '../http/route.js';
-import { readCalendar } from './calendar.js';
+import { readCalendar } from './reading.js';
 
 export const routes = [
   route('GET /calendar', {

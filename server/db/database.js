@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import pg from 'pg';
 
 export class DatabaseUnreachable extends Error {
@@ -56,19 +57,17 @@ function queriesThrough(send) {
 
 /** A connection takes one query at a time; this lets code use Promise.all in a transaction too. */
 function inTurn(client) {
-  let previous = Promise.resolve();
+  const oneAtATime = pLimit(1);
+  const enqueue = query => oneAtATime(() => client.query(query));
   let ended = false;
-  const send = query => {
-    if (ended) return Promise.reject(new Error('The transaction has ended.'));
-    const result = previous.then(() => client.query(query));
-    previous = result.catch(() => {});
-    return result;
+  return {
+    send: query =>
+      ended ? Promise.reject(new Error('The transaction has ended.')) : enqueue(query),
+    end(statement) {
+      ended = true;
+      return enqueue(statement);
+    },
   };
-  const end = statement => {
-    ended = true;
-    return previous.then(() => client.query(statement));
-  };
-  return { send, end };
 }
 
 export function createDatabase(pool) {

@@ -15,7 +15,7 @@ import { announceAbout } from '../live/announce.js';
 import { notify } from '../notices/send.js';
 import { DEPUTY_COLUMNS, findDeputy } from './queries.js';
 
-const reviews = (member, today) => hasRole(member, 'approver') && isCurrent(member, today);
+const canReview = (member, today) => hasRole(member, 'approver') && isCurrent(member, today);
 
 function assertMayArrangeFor({ member }, approverId) {
   if (approverId !== member.id && member.role !== 'admin') throw notYourDeputy();
@@ -44,9 +44,9 @@ export async function nameDeputy(ctx, { memberId = ctx.member.id, deputyId, star
   const approver = await findMember(ctx, memberId);
   const deputy = await findMember(ctx, deputyId);
   assertMayArrangeFor(ctx, memberId);
-  if (!reviews(approver, today)) throw needsNoDeputy(approver.name);
+  if (!canReview(approver, today)) throw needsNoDeputy(approver.name);
   if (deputyId === memberId) throw ownDeputy();
-  if (!reviews(deputy, today) || !deputy.userId) throw cannotBeDeputy(deputy.name);
+  if (!canReview(deputy, today) || !deputy.userId) throw cannotBeDeputy(deputy.name);
   assertNearToday({ startDate, endDate }, today);
   assertRange({ from: startDate, to: endDate }, { field: 'endDate', years: LIMITS.requestYears });
 

@@ -6,6 +6,7 @@ import { assertUnlocked } from '@awaybook/rules/hours/weekStates';
 import { assertNearToday } from '@awaybook/rules/limits';
 import { memberToActFor, memberToSee } from '../access/standing.js';
 import { ensureWeek, findWeek } from '../weeks/queries.js';
+import { tellOfEntry } from './notices.js';
 import { presentEntry } from './present.js';
 import {
   entriesAround,
@@ -15,7 +16,6 @@ import {
   retireId,
   writeEntry,
 } from './queries.js';
-import { tellOfEntry } from './tell.js';
 import { minutesIn } from './zoneMinutes.js';
 
 async function assertIdIsUsable(ctx, { id, memberId }) {

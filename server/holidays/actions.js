@@ -4,7 +4,8 @@ import { assertNearToday } from '@awaybook/rules/limits';
 import { assignments, json, sql } from '../db/sql.js';
 import { announceToEveryone } from '../live/announce.js';
 import { recountRequests } from '../requests/recount.js';
-import { findCalendar, moversTo, setCountry } from './calendars.js';
+import { setCountry } from './calendarActions.js';
+import { findCalendar, moversTo } from './calendarQueries.js';
 import { findHoliday } from './queries.js';
 
 async function recountOn(ctx, calendarId, dates) {
@@ -34,14 +35,8 @@ async function addTo(ctx, calendar, holidays) {
     select ${ctx.org.id}, ${calendar.id}, date, name, coalesce(part, 'full')
     from jsonb_to_recordset(${json(holidays)}) as holiday (date date, name text, part text)
     on conflict (calendar_id, date) do nothing returning *`);
-  return {
-    items,
-    recounted: await recountOn(
-      ctx,
-      calendar.id,
-      items.map(holiday => holiday.date),
-    ),
-  };
+  const dates = items.map(holiday => holiday.date);
+  return { items, recounted: await recountOn(ctx, calendar.id, dates) };
 }
 
 export async function addHoliday(ctx, { calendarId, ...holiday }) {

@@ -1,4 +1,4 @@
-import { byId, date, id, switchInQuery } from '@awaybook/rules/schemas/fields';
+import { byId, date, id, sizesQuery } from '@awaybook/rules/schemas/fields';
 import {
   calendarChangesSchema,
   calendarSchema,
@@ -10,37 +10,35 @@ import {
 } from '@awaybook/rules/schemas/holidays';
 import * as z from 'zod/mini';
 import { pageQuery, wholeList } from '../db/paging.js';
-import { route } from '../http/route.js';
+import { ADMIN_CHANGE, RECOUNTING_CHANGE, route } from '../http/route.js';
 import { addHoliday, addHolidays, changeHoliday, deleteHoliday } from './actions.js';
-import { addCalendar, changeCalendar, deleteCalendar, listCalendars } from './calendars.js';
+import { addCalendar, changeCalendar, deleteCalendar } from './calendarActions.js';
+import { listCalendars } from './calendarQueries.js';
 import { listHolidays } from './queries.js';
 import { listCountries, suggestHolidays } from './suggestions.js';
-
-const asAdmin = { caller: 'admin', exclusive: true };
-const recounting = { ...asAdmin, dryRun: true };
 
 export const routes = [
   route('GET /holiday-calendars', {
     summary: 'The holiday calendars, the default first',
-    query: z.object({ withSizes: z.optional(switchInQuery()) }),
+    query: sizesQuery,
     handle: async (ctx, { query }) => wholeList(await listCalendars(ctx, query)),
   }),
   route('POST /holiday-calendars', {
-    ...asAdmin,
+    ...ADMIN_CHANGE,
     summary: 'Add a holiday calendar',
     body: calendarSchema,
     status: 201,
     handle: (ctx, { body }) => addCalendar(ctx, body),
   }),
   route('PATCH /holiday-calendars/:id', {
-    ...asAdmin,
+    ...ADMIN_CHANGE,
     summary: 'Rename a holiday calendar, or stop the reminder that a year of it is empty',
     params: byId,
     body: calendarChangesSchema,
     handle: (ctx, { params, body }) => changeCalendar(ctx, params.id, body),
   }),
   route('DELETE /holiday-calendars/:id', {
-    ...asAdmin,
+    ...ADMIN_CHANGE,
     summary: 'Delete a holiday calendar that nobody has followed',
     params: byId,
     handle: (ctx, { params }) => deleteCalendar(ctx, params.id),
@@ -62,28 +60,28 @@ export const routes = [
     handle: async (ctx, { query }) => wholeList(await suggestHolidays(ctx, query)),
   }),
   route('POST /holidays', {
-    ...recounting,
+    ...RECOUNTING_CHANGE,
     summary: 'Add a holiday, and list what is recounted',
     body: holidaySchema,
     status: 201,
     handle: (ctx, { body }) => addHoliday(ctx, body),
   }),
   route('POST /holidays/batch', {
-    ...recounting,
+    ...RECOUNTING_CHANGE,
     summary: 'Add several holidays, and list what is recounted',
     body: holidayBatchSchema,
     status: 201,
     handle: (ctx, { body }) => addHolidays(ctx, body),
   }),
   route('PATCH /holidays/:id', {
-    ...recounting,
+    ...RECOUNTING_CHANGE,
     summary: 'Change a holiday, and list what is recounted',
     params: byId,
     body: holidayChangesSchema,
     handle: (ctx, { params, body }) => changeHoliday(ctx, params.id, body),
   }),
   route('DELETE /holidays/:id', {
-    ...recounting,
+    ...RECOUNTING_CHANGE,
     summary: 'Delete a holiday, and list what is recounted',
     params: byId,
     handle: (ctx, { params }) => deleteHoliday(ctx, params.id),

@@ -1,9 +1,9 @@
 // Suggestions from date-holidays, whose data is under CC BY-SA 4.0. It misses one-off days and
 // types some real holidays as bank or school ones, so an admin always ticks what is added.
 import { addDays, yearOf } from '@awaybook/rules/dates';
-import { invalidField } from '@awaybook/rules/errors/general';
 import { unknownCountry, unknownRegion } from '@awaybook/rules/errors/holidays';
-import { LIMITS } from '@awaybook/rules/limits';
+import { assertNearYear, LIMITS } from '@awaybook/rules/limits';
+import { wholeList } from '../db/paging.js';
 
 const HOUR_MS = 3_600_000;
 const EVENING_HOUR = 17;
@@ -45,8 +45,7 @@ export async function listCountries(timeZone) {
     .filter(country => country.timeZones.includes(timeZone))
     .sort((a, b) => rank(b) - rank(a));
   return {
-    items: all.map(({ timeZones, ...country }) => country),
-    nextCursor: null,
+    ...wholeList(all.map(({ timeZones, ...country }) => country)),
     likely: likely?.code ?? null,
   };
 }
@@ -69,9 +68,7 @@ const byImportance = (a, b) => b.selected - a.selected || a.observance - b.obser
 
 /** One for each date: [{ date, name, part, selected, observance }]. */
 export async function suggestHolidays({ today }, { country, region, year }) {
-  if (Math.abs(year - yearOf(today)) > LIMITS.yearsFromToday) {
-    throw invalidField('year', `Pick a year within ${LIMITS.yearsFromToday} years of this one.`);
-  }
+  assertNearYear(year, yearOf(today), 'year');
   const known = await findCountry(country);
   const state = known.regions.find(({ code }) => code.toUpperCase() === region)?.code;
   if (region && !state) throw unknownRegion();

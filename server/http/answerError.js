@@ -1,7 +1,7 @@
 import {
+  bodyTooLarge,
   notFound,
   serverFault,
-  tooLarge,
   unavailable,
   unreadable,
 } from '@awaybook/rules/errors/general';
@@ -12,7 +12,7 @@ function toRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error instanceof DatabaseUnreachable) return unavailable();
   // Express and its body parser put a status on what they refuse.
-  if (error.status === 413) return tooLarge(error.limit);
+  if (error.status === 413) return bodyTooLarge(error.limit);
   if (error.status === 404) return notFound('page');
   if (error.status < 500) return unreadable();
   return serverFault();

@@ -27,9 +27,8 @@ export function route(methodAndPath, options) {
   };
 }
 
-/** An answer that is a file. `content` is a string, or an async iterable of them. */
-export class Download {
-  constructor({ name, content }) {
-    Object.assign(this, { name, content });
-  }
-}
+/** The options of a route on which an admin changes what several members depend on. */
+export const ADMIN_CHANGE = { caller: 'admin', exclusive: true };
+
+/** The same where booked leave may be counted again, which the admin can see beforehand. */
+export const RECOUNTING_CHANGE = { ...ADMIN_CHANGE, dryRun: true };

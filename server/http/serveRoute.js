@@ -11,9 +11,9 @@ import {
   setSessionCookie,
   tokenOf,
 } from './credentials.js';
+import { Download } from './Download.js';
 import { inputReader } from './input.js';
 import { rateLimiter } from './rateLimits.js';
-import { Download } from './route.js';
 
 function actInTransaction(route, ctx, input, token) {
   const act = async db => {

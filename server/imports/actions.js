@@ -1,10 +1,10 @@
 import { rowsHaveProblems } from '@awaybook/rules/errors/imports';
 import { ROLE_NAMES } from '@awaybook/rules/roles';
 import { chosenLeaveYear } from '../balances/years.js';
-import { listCalendars } from '../holidays/calendars.js';
-import { Download } from '../http/route.js';
+import { listCalendars } from '../holidays/calendarQueries.js';
+import { csvHeader, csvRows } from '../http/csv.js';
+import { Download } from '../http/Download.js';
 import { typesWithPolicies } from '../leaveTypes/queries.js';
-import { csvHeader, csvRows } from '../reports/csv.js';
 import { planBalances, typesLackingAllowance } from './balances.js';
 import { fieldsFor } from './fields.js';
 import { planCalendars } from './planCalendars.js';

@@ -9,7 +9,7 @@ import { formatAmount } from '@awaybook/rules/format';
 import { distinct, groupBy } from '@awaybook/rules/lists';
 import { loadLedgers } from '../balances/ledgers.js';
 import { balanceNotice } from '../balances/notices.js';
-import { saveAdjustments, saveAllowances } from '../balances/store.js';
+import { saveAdjustments, saveAllowances } from '../balances/queries.js';
 import { chosenLeaveYear } from '../balances/years.js';
 import { announceToEveryone } from '../live/announce.js';
 import { notify } from '../notices/send.js';

@@ -5,7 +5,7 @@ import { isDoubtful } from './doubts.js';
 import { wordsOf } from './words.js';
 
 /** How many rows may stand above the headings, as a title or notes. */
-export const ROWS_TO_SEARCH = 50;
+const ROWS_TO_SEARCH = 50;
 
 export const MOST_COLUMNS = 500;
 

@@ -1,6 +1,7 @@
 // Dates as people and spreadsheets write them.
 import { addDays, isDate, yearOf } from '@awaybook/rules/dates';
 import { dateOrderUnknown, notADate } from '@awaybook/rules/errors/imports';
+import { distinct } from '@awaybook/rules/lists';
 import { wordsOf } from './words.js';
 
 const ORDERS = ['dayFirst', 'monthFirst'];
@@ -58,7 +59,7 @@ function readingsOf(text, today) {
  * show whether the day or the month comes first.
  */
 export function dateColumn(texts, { today, dateOrder }) {
-  const readings = new Map([...new Set(texts)].map(text => [text, readingsOf(text, today)]));
+  const readings = new Map(distinct(texts).map(text => [text, readingsOf(text, today)]));
   const all = [...readings].map(([example, reading]) => ({ example, ...reading }));
   const twoWays = ({ dayFirst, monthFirst }) => dayFirst && monthFirst && dayFirst !== monthFirst;
   const proven = ORDERS.filter((order, index) =>

@@ -1,5 +1,5 @@
 import { groupBy } from '@awaybook/rules/lists';
-import { FIRST_CALENDAR_NAME, listCalendars } from '../holidays/calendars.js';
+import { FIRST_CALENDAR_NAME, listCalendars } from '../holidays/calendarQueries.js';
 import { calendarsBySpelling } from './calendarNames.js';
 import { spellingOf } from './words.js';
 

@@ -63,14 +63,8 @@ async function checkAdminStays(ctx, people) {
   const demoted = people.filter(
     ({ before, after }) => before?.role === 'admin' && after.role !== 'admin',
   );
-  if (
-    demoted.length === 0 ||
-    (await hasOtherAdmin(
-      ctx,
-      demoted.map(({ after }) => after.id),
-    ))
-  )
-    return;
+  const demotedIds = demoted.map(({ after }) => after.id);
+  if (demoted.length === 0 || (await hasOtherAdmin(ctx, demotedIds))) return;
   for (const person of demoted) addProblem(person, lastAdmin('role'));
 }
 

@@ -1,16 +1,14 @@
 import { LIMITS } from '@awaybook/rules/limits';
 import { importQuery } from '@awaybook/rules/schemas/imports';
-import { route } from '../http/route.js';
+import { RECOUNTING_CHANGE, route } from '../http/route.js';
 import { importMembers, importTemplate, readUpload } from './actions.js';
 
 export const routes = [
   route('POST /members/import', {
+    ...RECOUNTING_CHANGE,
     summary: 'Add and update members from a CSV or .xlsx file, all or nothing',
-    caller: 'admin',
-    exclusive: true,
     uploadBytes: LIMITS.importBytes,
     query: importQuery,
-    dryRun: true,
     prepare: (ctx, { body, query }) => readUpload(ctx, body, query),
     handle: (ctx, { body, dryRun }) => importMembers(ctx, body, { dryRun }),
   }),

@@ -1,5 +1,5 @@
 import { distinct } from '@awaybook/rules/lists';
-import { addCalendars } from '../holidays/calendars.js';
+import { addCalendars } from '../holidays/calendarActions.js';
 import { saveMembers } from '../members/save.js';
 import { addTeams, setLeads } from '../teams/actions.js';
 import { saveBalances } from './balances.js';

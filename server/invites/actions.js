@@ -17,7 +17,7 @@ const CODE_LENGTH = 12;
 const tellAdmins = ctx => announceAbout(ctx, [ctx.member.id], ['invites', 'members']);
 
 /** Mails a new code to each of [{ email, role }]. Their earlier codes stop working. */
-export async function inviteMany(ctx, people) {
+async function inviteMany(ctx, people) {
   const { db, org, vault, now } = ctx;
   const coded = people.map(({ email, role }) => {
     const code = randomCode(CODE_LENGTH);
@@ -26,9 +26,8 @@ export async function inviteMany(ctx, people) {
   const saved = await db.all(sql`
     insert into invites (org_id, email, role, code_hash, sealed_code, expires_at)
     select ${org.id}, email, role, decode(hash, 'hex'), sealed, ${daysAfter(now, INVITE_DAYS)}
-    from jsonb_to_recordset(${json(
-      coded,
-    )}) as person (email text, role text, hash text, sealed text)
+    from jsonb_to_recordset(${json(coded)})
+      as person (email text, role text, hash text, sealed text)
     on conflict (org_id, email) do update set role = excluded.role, code_hash = excluded.code_hash,
       sealed_code = excluded.sealed_code, expires_at = excluded.expires_at
     returning *`);

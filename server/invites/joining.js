@@ -48,9 +48,8 @@ async function join({ db, user, now }, invite) {
   const today = dateIn(invite.timeZone, now);
   const member = await db.one(sql`
     insert into members as m (org_id, user_id, name, email, role, added_on, joined_on)
-    values (${invite.orgId}, ${user.id}, ${user.name}, ${user.email}, ${
-    invite.role
-  }, ${today}, ${today})
+    values (${invite.orgId}, ${user.id}, ${user.name}, ${user.email}, ${invite.role},
+      ${today}, ${today})
     on conflict (org_id, email) do update
       set user_id = excluded.user_id, role = excluded.role, joined_on = excluded.joined_on
       where m.user_id is null and ${currentMember('m', today)}

@@ -6,7 +6,7 @@ import {
 } from '@awaybook/rules/schemas/invites';
 import * as z from 'zod/mini';
 import { pageQuery } from '../db/paging.js';
-import { route } from '../http/route.js';
+import { ADMIN_CHANGE, route } from '../http/route.js';
 import { invite, inviteEveryone, resendInvite, revokeInvite } from './actions.js';
 import { acceptInvite, previewInvite } from './joining.js';
 import { listInvites } from './queries.js';
@@ -22,8 +22,6 @@ const CODES_BY_USER = hourly('invite-codes', 20, ctx => ctx.user.id);
 // A whole office may open its invitations from behind one address.
 const CODES_BY_IP = hourly('invite-codes-ip', 3000, ctx => ctx.ip);
 
-const asAdmin = { caller: 'admin', exclusive: true };
-
 export const routes = [
   route('GET /invites', {
     summary: 'The invitations not yet accepted, and how many members have none',
@@ -32,7 +30,7 @@ export const routes = [
     handle: (ctx, { query }) => listInvites(ctx, query),
   }),
   route('POST /invites', {
-    ...asAdmin,
+    ...ADMIN_CHANGE,
     summary: 'Invite an address. With a name, the member is added at once',
     body: inviteSchema,
     limits: [BY_ORGANIZATION, BY_ADDRESS],
@@ -40,20 +38,20 @@ export const routes = [
     handle: (ctx, { body }) => invite(ctx, body),
   }),
   route('POST /invites/everyone', {
-    ...asAdmin,
+    ...ADMIN_CHANGE,
     summary: 'Invite each member who has an address, but no login and no open invitation',
     limits: [ALL_AT_ONCE],
     handle: inviteEveryone,
   }),
   route('POST /invites/:id/resend', {
-    ...asAdmin,
+    ...ADMIN_CHANGE,
     summary: 'Send an invitation again, with a new code',
     params: byId,
     limits: [BY_ORGANIZATION, BY_INVITE],
     handle: (ctx, { params }) => resendInvite(ctx, params.id),
   }),
   route('DELETE /invites/:id', {
-    ...asAdmin,
+    ...ADMIN_CHANGE,
     summary: 'Revoke an invitation',
     params: byId,
     handle: (ctx, { params }) => revokeInvite(ctx, params.id),

@@ -1,19 +1,17 @@
+import { settleUnreviewed } from '../approvals/unreviewed.js';
 import { sweepExpired } from '../auth/sweep.js';
-import { dateIn } from '../clock.js';
 import { lockOrganization } from '../db/locks.js';
 import { sql } from '../db/sql.js';
 import { sweepInvites } from '../invites/sweep.js';
 import { sweepNotices } from '../notices/inbox.js';
 import { sendReminders } from '../notices/reminders.js';
+import { ORGANIZATION_COLUMNS, within } from '../organizations/context.js';
 import { askForGiveBacks } from '../requests/giveBackDates.js';
-import { settleUnreviewedRequests } from '../requests/unreviewed.js';
 import { retargetUnderOpenSickness } from '../weeks/retarget.js';
-import { settleUnreviewedWeeks } from '../weeks/unreviewed.js';
 
 const ORGANIZATION_CHORES = [
   sweepInvites,
-  settleUnreviewedRequests,
-  settleUnreviewedWeeks,
+  settleUnreviewed,
   askForGiveBacks,
   retargetUnderOpenSickness,
   sendReminders,
@@ -25,11 +23,11 @@ export async function doChores(services) {
   await sweepExpired({ ...services, now });
   await sweepNotices({ ...services, now });
 
-  const organizations = await services.db.all(sql`
-    select id, name, time_zone, leave_year_start_month, time_bank_from, default_calendar_id
-    from organizations`);
+  const organizations = await services.db.all(
+    sql`select ${ORGANIZATION_COLUMNS} from organizations`,
+  );
   for (const org of organizations) {
-    const ctx = { ...services, now, org, member: null, today: dateIn(org.timeZone, now) };
+    const ctx = within({ ...services, now, member: null }, org);
     for (const chore of ORGANIZATION_CHORES) {
       await services.db
         .transaction(async db => {

@@ -12,10 +12,10 @@ import {
 } from '@awaybook/rules/balances/policies';
 import { typeNameTaken, usedTypeStays } from '@awaybook/rules/errors/balances';
 import { chosenLeaveYear } from '../balances/years.js';
+import { namesakeIn } from '../db/names.js';
 import { announceToEveryone } from '../live/announce.js';
 import {
   firstUseOf,
-  namesakeOf,
   presentType,
   removeType,
   saveType,
@@ -32,7 +32,7 @@ async function applyChanges(ctx, type, changes, others) {
   const policies = changePolicies(type, fromYear, changes);
   const changed = settleType({ ...type, ...changes, policies });
   assertEssentialsRemain([...others, changed]);
-  const namesake = await namesakeOf(ctx, changed);
+  const namesake = await namesakeIn(ctx, 'leave_types', changed);
   if (namesake) throw typeNameTaken(namesake);
 
   await saveType(ctx, changed);

@@ -2,7 +2,7 @@ import { policyFor } from '@awaybook/rules/balances/policies';
 import { notFound } from '@awaybook/rules/errors/general';
 import { chosenLeaveYear } from '../balances/years.js';
 import { json, sql, when } from '../db/sql.js';
-import { IS_LIVE } from '../requests/queries.js';
+import { IS_LIVE } from '../requests/conditions.js';
 
 const TYPE_COLUMNS = sql`
   id, org_id, name, color, kind, requires_approval, deducts_balance, private, source, archived`;
@@ -73,9 +73,3 @@ export async function firstUseOf({ db }, id) {
 }
 
 export const removeType = ({ db }, id) => db.run(sql`delete from leave_types where id = ${id}`);
-
-/** Another type with the same name, whatever its letter case. */
-export const namesakeOf = ({ db, org }, { id, name }) =>
-  db.one(sql`
-    select name, archived from leave_types
-    where org_id = ${org.id} and lower(name) = lower(${name}) and id <> ${id}`);

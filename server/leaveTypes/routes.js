@@ -1,7 +1,7 @@
 import { byId } from '@awaybook/rules/schemas/fields';
 import { leaveTypeChangesSchema, leaveTypeSchema } from '@awaybook/rules/schemas/leaveTypes';
 import { wholeList } from '../db/paging.js';
-import { route } from '../http/route.js';
+import { ADMIN_CHANGE, route } from '../http/route.js';
 import { addType, changeType, deleteType } from './actions.js';
 import { listTypes } from './queries.js';
 
@@ -11,25 +11,22 @@ export const routes = [
     handle: async ctx => wholeList(await listTypes(ctx)),
   }),
   route('POST /leave-types', {
+    ...ADMIN_CHANGE,
     summary: 'Add a leave type',
-    caller: 'admin',
-    exclusive: true,
     body: leaveTypeSchema,
     status: 201,
     handle: (ctx, { body }) => addType(ctx, body),
   }),
   route('PATCH /leave-types/:id', {
+    ...ADMIN_CHANGE,
     summary: 'Change or archive a leave type; its policy changes from a leave year on',
-    caller: 'admin',
-    exclusive: true,
     params: byId,
     body: leaveTypeChangesSchema,
     handle: (ctx, { params, body }) => changeType(ctx, params.id, body),
   }),
   route('DELETE /leave-types/:id', {
+    ...ADMIN_CHANGE,
     summary: 'Delete a leave type that has never been used',
-    caller: 'admin',
-    exclusive: true,
     params: byId,
     handle: (ctx, { params }) => deleteType(ctx, params.id),
   }),

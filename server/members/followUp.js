@@ -3,12 +3,11 @@
 import { addDays } from '@awaybook/rules/dates';
 import { newLastDay } from '@awaybook/rules/members';
 import { isCurrent } from '@awaybook/rules/roles';
+import { settleUnreviewed } from '../approvals/unreviewed.js';
 import { dropInvitesTo, matchInviteRoles } from '../invites/queries.js';
 import { announceAbout, announceTo, announceToEveryone } from '../live/announce.js';
 import { cancelLeaveAfter, endOpenSickness } from '../requests/leaving.js';
 import { recountRequests } from '../requests/recount.js';
-import { settleUnreviewedRequests } from '../requests/unreviewed.js';
-import { settleUnreviewedWeeks } from '../weeks/unreviewed.js';
 
 export const changing = (revisions, ...fields) =>
   revisions.filter(({ before, after }) => fields.some(field => before[field] !== after[field]));
@@ -68,12 +67,6 @@ function announce(ctx, revisions) {
     // Someone who is back is not yet listening as a member.
     announceTo(ctx, members.map(member => member.userId).filter(Boolean), ['me']),
   ]);
-}
-
-/** When the last other reviewer goes, what the only admin was waiting for takes effect. */
-export async function settleUnreviewed(ctx) {
-  await settleUnreviewedRequests(ctx);
-  await settleUnreviewedWeeks(ctx);
 }
 
 export async function followUpRevisions(ctx, revisions) {

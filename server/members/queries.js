@@ -4,17 +4,12 @@ import { MEMBER_COLUMNS } from '../access/caller.js';
 import { currentMember, managedMemberIds, routing } from '../access/routing.js';
 import { pageOf } from '../db/paging.js';
 import { sql, when } from '../db/sql.js';
+import { nameHas, pageByName } from './byName.js';
 
 /** The id of the holiday calendar that a member `m` follows now. */
 export const followedCalendar = org => sql`
   coalesce((select calendar_id from calendar_moves
     where member_id = m.id order by from_date desc limit 1), ${org.defaultCalendarId})`;
-
-/** The condition that a member `m` has each word of a search in their name, accents aside. */
-export const nameHas = search => sql`
-  m.plain_name like all (array(
-    select '%' || plain_text(word) || '%'
-    from unnest(${search.replace(/[\\%_]/g, '\\$&').split(/\s+/)}::text[]) as word))`;
 
 /** Reads in full the members `m` that `choice` picks; it may order and limit them. */
 const readMembers = (ctx, choice) =>
@@ -56,6 +51,7 @@ export async function listMembers(ctx, { search, teamId, role, status, scope, cu
   const isAdmin = ctx.member.role === 'admin';
   const current = currentMember('m', ctx.today);
   const managed = sql`m.id in ${managedMemberIds(ctx)}`;
+  const visible = scope === 'reviewed' ? managed : sql`(${current} or ${managed})`;
   // Only an admin searches addresses, or a colleague could spell one out letter by letter.
   const orAddress = when(isAdmin, sql`or strpos(m.email, lower(${search})) > 0`);
   const roles = ROLES.slice(ROLES.indexOf(role));
@@ -63,16 +59,12 @@ export async function listMembers(ctx, { search, teamId, role, status, scope, cu
   const rows = await readMembers(
     ctx,
     sql`
-      ${when(
-        !isAdmin,
-        scope === 'reviewed' ? sql`and ${managed}` : sql`and (${current} or ${managed})`,
-      )}
+      ${when(!isAdmin, sql`and ${visible}`)}
       ${when(status, status === 'left' ? sql`and not ${current}` : sql`and ${current}`)}
       ${when(teamId, sql`and m.team_id = ${teamId}`)}
       ${when(role && role !== 'employee', sql`and m.role <> 'employee' and m.role = any(${roles})`)}
       ${when(search, search && sql`and (${nameHas(search)} ${orAddress})`)}
-      ${when(cursor, sql`and (lower(m.name), m.id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
-      order by lower(m.name), m.id limit ${limit + 1}`,
+      ${pageByName({ cursor, limit })}`,
   );
   const { items, nextCursor } = pageOf(rows, limit, row => [row.sortName, row.id]);
   return { items: items.map(member => present(ctx, member)), nextCursor };

@@ -3,7 +3,7 @@ import { notFound } from '@awaybook/rules/errors/general';
 import { lastAdmin } from '@awaybook/rules/errors/members';
 import { indexById } from '@awaybook/rules/lists';
 import { NEW_MEMBER, reviseMember } from '@awaybook/rules/members';
-import { BEGINNING } from '../organizations/workWeeks.js';
+import { BEGINNING } from '@awaybook/rules/schedule';
 import { changing, followUpRevisions } from './followUp.js';
 import { hasOtherAdmin } from './lastAdmin.js';
 import {
@@ -45,14 +45,8 @@ async function assertAdminStays(ctx, revisions) {
     .filter(({ before }) => before.role === 'admin')
     .map(({ after }) => after)
     .filter(member => member.role !== 'admin' || !member.active || member.endDate);
-  if (
-    going.length === 0 ||
-    (await hasOtherAdmin(
-      ctx,
-      going.map(member => member.id),
-    ))
-  )
-    return;
+  const goingIds = going.map(member => member.id);
+  if (going.length === 0 || (await hasOtherAdmin(ctx, goingIds))) return;
   throw lastAdmin(going[0].role === 'admin' ? undefined : 'role');
 }
 

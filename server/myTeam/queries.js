@@ -1,7 +1,7 @@
 import { mondayOf } from '@awaybook/rules/dates';
 import { currentMember, managedMemberIds } from '../access/routing.js';
 import { sql, when } from '../db/sql.js';
-import { nameHas } from '../members/queries.js';
+import { nameHas, pageByName } from '../members/byName.js';
 import { lastMonday, unsubmittedLastWeek } from './unsubmitted.js';
 
 /** The condition that member `m` is one of the caller's people today. */
@@ -34,8 +34,7 @@ export const peopleOnPage = (ctx, { teamId, search, show, among, cursor, limit }
         ${when(among, sql`and m.id = any(${among})`)}
         ${when(search, search && sql`and ${nameHas(search)}`)}
         ${when(show === 'unsubmitted', sql`and exists ${unsubmittedLastWeek(ctx.today)}`)}
-        ${when(cursor, sql`and (lower(m.name), m.id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
-      order by lower(m.name), m.id limit ${limit + 1}
+        ${pageByName({ cursor, limit })}
     ) m
     order by m.sort_name, m.id`);
 

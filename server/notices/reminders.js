@@ -12,6 +12,7 @@ import { sql } from '../db/sql.js';
 import { lastMonday, unsubmittedLastWeek } from '../myTeam/unsubmitted.js';
 import { loadRecords } from '../schedules/records.js';
 import { loadSchedules } from '../schedules/schedules.js';
+import { ownWeekPath } from './paths.js';
 import { notify } from './send.js';
 
 /**
@@ -82,7 +83,7 @@ async function remindOfLastWeek(ctx) {
   const notices = late.map(({ id }) => ({
     memberId: id,
     text: `Your week of ${formatWeek(isoWeek, today)} is not submitted yet`,
-    path: `/timesheet?week=${isoWeek}`,
+    path: ownWeekPath(isoWeek),
   }));
   await remindOnce(ctx, { kind: 'week', date: monday }, notices);
 }

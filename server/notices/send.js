@@ -1,7 +1,11 @@
+import { distinct } from '@awaybook/rules/lists';
 import { currentMember, reviewersOf } from '../access/routing.js';
 import { json, sql } from '../db/sql.js';
 import { announceTo } from '../live/announce.js';
 import { linkTo, queueMail } from '../mail/queue.js';
+
+/** Who a notice says acted. Chores have no caller. */
+export const actorName = ({ member }) => member?.name ?? 'Awaybook';
 
 const toMail = (ctx, { email, text, path }) => ({
   to: email,
@@ -36,7 +40,7 @@ export async function notify(ctx, notices) {
         where m.id = added.member_id and u.email_notices) as email
     from added`);
 
-  const recipients = [...new Set(delivered.map(notice => notice.memberId))];
+  const recipients = distinct(delivered.map(notice => notice.memberId));
   const mails = delivered.filter(notice => notice.email).map(notice => toMail(ctx, notice));
   await Promise.all([announceTo(ctx, recipients, ['notices']), queueMail(ctx, mails)]);
 }

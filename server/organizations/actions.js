@@ -2,19 +2,16 @@ import { toMinutes } from '@awaybook/rules/amounts';
 import { monthOf } from '@awaybook/rules/dates';
 import { alreadyMember, leaveYearFixed, timeBankInUse } from '@awaybook/rules/errors/organization';
 import { assertNearToday } from '@awaybook/rules/limits';
-import { dateIn } from '../clock.js';
+import { BEGINNING } from '@awaybook/rules/schedule';
 import { assignments, raw, sql } from '../db/sql.js';
-import { FIRST_CALENDAR_NAME } from '../holidays/calendars.js';
+import { FIRST_CALENDAR_NAME } from '../holidays/calendarQueries.js';
 import { addStartingLeaveTypes } from '../leaveTypes/starting.js';
 import { announceAbout, announceTo, announceToEveryone } from '../live/announce.js';
 import { claimAccount } from '../members/claimAccount.js';
+import { ORGANIZATION_COLUMNS, within } from './context.js';
 import { fixedSettings, presentOrganization } from './queries.js';
 import { knownTimeZone } from './timeZones.js';
-import { BEGINNING, changeWorkWeek, storeWorkWeek } from './workWeeks.js';
-
-const SETTINGS = sql`id, name, time_zone, leave_year_start_month, time_bank_from, default_calendar_id`;
-
-const within = (ctx, org) => ({ ...ctx, org, today: dateIn(org.timeZone, ctx.now) });
+import { changeWorkWeek, storeWorkWeek } from './workWeeks.js';
 
 export async function createOrganization(caller, { name, timeZone, workDays, dailyHours }) {
   const { db, user, now } = caller;
@@ -23,7 +20,8 @@ export async function createOrganization(caller, { name, timeZone, workDays, dai
 
   const org = await db.one(sql`
     insert into organizations (name, time_zone, default_calendar_id, created_at)
-    values (${name}, ${knownTimeZone(timeZone)}, gen_random_uuid(), ${now}) returning ${SETTINGS}`);
+    values (${name}, ${knownTimeZone(timeZone)}, gen_random_uuid(), ${now})
+    returning ${ORGANIZATION_COLUMNS}`);
   const ctx = within(caller, org);
   await db.run(sql`
     insert into holiday_calendars (id, org_id, name)
@@ -70,7 +68,7 @@ export async function changeOrganization(before, changes) {
     time_bank_from: timeBankFrom,
   });
   const org = await before.db.one(sql`
-    update organizations set ${values} where id = ${before.org.id} returning ${SETTINGS}`);
+    update organizations set ${values} where id = ${before.org.id} returning ${ORGANIZATION_COLUMNS}`);
   const ctx = within(before, org);
   const recounted = await changeWorkWeek(ctx, changes);
   await announceToEveryone(ctx, ['me', 'leaveTypes', 'balances', 'weeks']);

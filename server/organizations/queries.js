@@ -2,7 +2,8 @@ import { toHours } from '@awaybook/rules/amounts';
 import { yearToFill } from '@awaybook/rules/holidays';
 import { workWeekOn } from '@awaybook/rules/schedule';
 import { sql } from '../db/sql.js';
-import { listCalendars } from '../holidays/calendars.js';
+import { listCalendars } from '../holidays/calendarQueries.js';
+import { IS_LIVE } from '../requests/conditions.js';
 import { loadWorkWeeks } from './workWeeks.js';
 
 /** The caller's organization, with its work weeks and the one that holds today. */
@@ -30,7 +31,7 @@ const isBookedFrom = (org, source) => sql`
   exists (
     select from leave_types t
     cross join lateral (select from requests r where r.leave_type_id = t.id
-      and r.status in ('pending', 'approved', 'cancel_requested') limit 1) booked
+      and ${IS_LIVE} limit 1) booked
     where t.org_id = ${org.id} and t.deducts_balance and t.source = ${source})`;
 
 /** The settings that booked leave now depends on. */

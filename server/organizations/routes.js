@@ -4,7 +4,7 @@ import {
   organizationSchema,
 } from '@awaybook/rules/schemas/organization';
 import * as z from 'zod/mini';
-import { route } from '../http/route.js';
+import { RECOUNTING_CHANGE, route } from '../http/route.js';
 import { changeOrganization, createOrganization, dismissSetup } from './actions.js';
 import {
   describeSetup,
@@ -14,8 +14,6 @@ import {
 } from './queries.js';
 import { listTimeZones } from './timeZones.js';
 import { deleteWorkWeek } from './workWeeks.js';
-
-const recounting = { caller: 'admin', exclusive: true, dryRun: true };
 
 export const routes = [
   route('GET /time-zones', {
@@ -43,13 +41,13 @@ export const routes = [
       Object.assign(...(await Promise.all([presentOrganization(ctx), fixedSettings(ctx)]))),
   }),
   route('PATCH /organization', {
-    ...recounting,
+    ...RECOUNTING_CHANGE,
     summary: 'Change the organization’s settings, and list what is recounted',
     body: organizationChangesSchema,
     handle: (ctx, { body }) => changeOrganization(ctx, body),
   }),
   route('DELETE /organization/work-weeks/:from', {
-    ...recounting,
+    ...RECOUNTING_CHANGE,
     summary: 'Take back the work week that starts on a date, and list what is recounted',
     params: z.object({ from: date() }),
     handle: (ctx, { params }) => deleteWorkWeek(ctx, params.from),

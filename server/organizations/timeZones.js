@@ -1,5 +1,6 @@
 // The server names the zones, since Hermes refuses some that are valid.
 import { unknownTimeZone } from '@awaybook/rules/errors/organization';
+import { wholeList } from '../db/paging.js';
 
 // Intl goes on listing these cities under names that they have given up.
 const RENAMED = {
@@ -46,9 +47,5 @@ export function listTimeZones(deviceZone) {
   described ??= [...Intl.supportedValuesOf('timeZone').map(currentName).sort(), 'UTC'].map(
     describe,
   );
-  return {
-    items: described,
-    nextCursor: null,
-    device: deviceZone ? findTimeZone(deviceZone) : null,
-  };
+  return { ...wholeList(described), device: deviceZone ? findTimeZone(deviceZone) : null };
 }

@@ -2,13 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { toMinutes } from '@awaybook/rules/amounts';
 import { notFound } from '@awaybook/rules/errors/general';
 import { firstWorkWeek } from '@awaybook/rules/errors/organization';
-import { workWeekOn } from '@awaybook/rules/schedule';
+import { BEGINNING, workWeekOn } from '@awaybook/rules/schedule';
 import { sql } from '../db/sql.js';
 import { announceToEveryone } from '../live/announce.js';
 import { recountRequests } from '../requests/recount.js';
-
-/** The start of what has held from the first: no date that Awaybook takes is earlier. */
-export const BEGINNING = '1900-01-01';
 
 export const loadWorkWeeks = ({ db, org }) =>
   db.all(sql`

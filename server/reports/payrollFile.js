@@ -4,8 +4,8 @@ import { LOCATION_NAMES } from '@awaybook/rules/hours/words';
 import { groupBy } from '@awaybook/rules/lists';
 import { reportFileName } from '@awaybook/rules/reports/files';
 import { workWeekOn } from '@awaybook/rules/schedule';
-import { Download } from '../http/route.js';
-import { csvHeader, csvRows } from './csv.js';
+import { csvHeader, csvRows } from '../http/csv.js';
+import { Download } from '../http/Download.js';
 import { payrollOfEach } from './queries.js';
 import { scopeOf } from './scope.js';
 

@@ -1,9 +1,9 @@
-import { APPROVED_STATUSES } from '@awaybook/rules/coverage';
 import { countDates, eachDate, mondayOf } from '@awaybook/rules/dates';
 import { REPORT_DEADLINE_MS } from '@awaybook/rules/reports/files';
 import { managedMemberIds } from '../access/routing.js';
+import { cursorReader } from '../db/cursor.js';
 import { sql, when } from '../db/sql.js';
-import { cursorReader } from './cursor.js';
+import { IS_APPROVED, touches } from '../requests/conditions.js';
 
 // Payroll files go at the pace of their download, so they queue apart from reports.
 const readReportRows = cursorReader({ atOnce: 2, deadlineMs: REPORT_DEADLINE_MS });
@@ -36,8 +36,9 @@ export async function* workOfEach({ pool }, memberIds, { from, to }) {
         select id, leave_type_id as "leaveTypeId", kind, status, start_date as "startDate",
           end_date as "endDate", expected_end_date as "expectedEndDate", start_half as "startHalf",
           end_half as "endHalf", nullif(given_back, '{}') as "givenBack"
-        from requests where member_id = m.id and reach >= ${from} and start_date <= ${to}
-          and status = any(${APPROVED_STATUSES})) as record) as records
+        from requests r
+        where member_id = m.id and ${touches({ from, to })}
+          and ${IS_APPROVED}) as record) as records
     from unnest(${memberIds}::uuid[]) with ordinality as m (id, place), lateral (
       select to_json(array_agg(date - ${from}::date)) as days,
         to_json(array_agg(minutes)) as minutes, to_json(array_agg(location = 'home')) as "atHome"

@@ -1,7 +1,7 @@
 import { reportFileName } from '@awaybook/rules/reports/files';
 import { measuresOf } from '@awaybook/rules/reports/measures';
-import { Download } from '../http/route.js';
-import { csvHeader, csvRows } from './csv.js';
+import { csvHeader, csvRows } from '../http/csv.js';
+import { Download } from '../http/Download.js';
 import { buildReport } from './report.js';
 
 export async function reportFile(ctx, query) {

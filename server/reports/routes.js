@@ -1,4 +1,4 @@
-import { reportQuery } from '@awaybook/rules/schemas/insights';
+import { reportQuery } from '@awaybook/rules/schemas/reports';
 import { route } from '../http/route.js';
 import { payrollFile } from './payrollFile.js';
 import { buildReport } from './report.js';

@@ -1,3 +1,4 @@
+import { usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
 import { isApproved, isLive } from '@awaybook/rules/coverage';
 import { earlier, later } from '@awaybook/rules/dates';
 import { announceAbout, announceToEveryone } from '../live/announce.js';
@@ -25,8 +26,7 @@ export async function followUp(ctx, requests) {
   const scope = scopeOf(requests);
   const approved = requests.filter(isApproved);
   const isAbsence = approved.some(request => request.kind !== 'wfh');
-  const lowersTarget =
-    isAbsence || requests.some(each => each.source === 'timeBank' && isLive(each));
+  const lowersTarget = isAbsence || requests.some(each => usesTimeBank(each) && isLive(each));
 
   if (isAbsence) await refreshGiveBacks(ctx, scope);
   if (lowersTarget) await retargetWeeks(ctx, { ...scope, cause: CAUSE });

@@ -6,9 +6,10 @@ import { needsReviewer } from '../access/routing.js';
 import { json, sql } from '../db/sql.js';
 import { recordHistory } from '../history/history.js';
 import { announceAbout } from '../live/announce.js';
+import { inScope } from './conditions.js';
 import { tellReviewers } from './notices.js';
-import { loadRequests, loadSurroundings } from './present.js';
-import { inScope, updateRequest } from './queries.js';
+import { loadRequests, surroundingsOfAll } from './present.js';
+import { updateRequest } from './queries.js';
 
 const sicknessNearLeave = (ctx, scope) =>
   ctx.db.all(sql`
@@ -67,10 +68,10 @@ export async function refreshGiveBacks(ctx, scope) {
   const rows = await sicknessNearLeave(ctx, scope);
   if (rows.length === 0) return;
 
-  const around = await loadSurroundings(ctx, rows);
+  const around = await surroundingsOfAll(ctx, rows);
   const changes = [];
   for (const row of rows) {
-    const { schedule, records } = around(row);
+    const { schedule, records } = around(row.memberId);
     const sickness = await givenBackIfUnreviewed(ctx, row, { schedule, records });
     const due = giveBackDueOn(schedule, sickness, records, ctx.today);
     if (due !== row.giveBackDueOn) changes.push({ id: row.id, due });

@@ -2,10 +2,11 @@ import { formatDate } from '@awaybook/rules/format';
 import { sql } from '../db/sql.js';
 import { recordHistory } from '../history/history.js';
 import { notify } from '../notices/send.js';
+import { IS_LIVE } from './conditions.js';
 import { followUp } from './followUp.js';
 import { noticeToOwner } from './notices.js';
 import { loadRequests } from './present.js';
-import { IS_LIVE, markCancelled, requestsWhere, updateRequest } from './queries.js';
+import { markCancelled, requestsWhere, updateRequest } from './queries.js';
 
 /**
  * Cancels a member's leave and home days that start after their last day, with any new dates that

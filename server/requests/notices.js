@@ -1,13 +1,14 @@
 // Who hears what about a request. A notice's text is mailed, so only its detail names the type.
 import { formatDays } from '@awaybook/rules/format';
 import { describeDates } from '@awaybook/rules/requests/wording';
-import { notify, notifyReviewers } from '../notices/send.js';
+import { approvalPath } from '../notices/paths.js';
+import { actorName, notify, notifyReviewers } from '../notices/send.js';
 
 const summaryOf = ({ leaveTypeName, kind, days }) =>
   kind === 'sick' ? leaveTypeName : `${leaveTypeName}, ${formatDays(days)}`;
 
 const wordsFor = (ctx, request) => ({
-  actor: ctx.member?.name ?? 'Awaybook',
+  actor: actorName(ctx),
   owner: request.memberName,
   dates: describeDates(request, ctx.today).replace('From', 'from'),
   away: request.kind === 'wfh' && !request.private ? 'working at home' : 'absent',
@@ -70,7 +71,7 @@ export const noticeToOwner = (ctx, request, event, extra) =>
 export const tellOwner = (ctx, ...about) => notify(ctx, [noticeToOwner(ctx, ...about)]);
 
 export function tellReviewers(ctx, request, event, extra) {
-  const path = event === 'withdrawn' ? '/approvals' : `/approvals?item=${request.id}`;
+  const path = event === 'withdrawn' ? '/approvals' : approvalPath(request.id);
   const notice = noticeOf(ctx, request, TO_REVIEWERS[event], { path, ...extra });
   return notifyReviewers(ctx, request.memberId, { ...notice, confidential: request.private });
 }

@@ -4,36 +4,29 @@ import { distinct } from '@awaybook/rules/lists';
 import { giveBackHalves } from '@awaybook/rules/requests/giveBack';
 import { isGrowing } from '@awaybook/rules/requests/states';
 import { sql } from '../db/sql.js';
-import { loadRecords } from '../schedules/records.js';
-import { loadSchedules } from '../schedules/schedules.js';
+import { loadSurroundings } from '../schedules/surroundings.js';
 import { findRequest, requestsWhere } from './queries.js';
 
-/** Reads what these requests are counted against, and gives `row => { schedule, records }`. */
-export async function loadSurroundings(ctx, rows) {
-  const scope = {
+/** Reads what these requests are counted against, and gives `memberId => { schedule, records }`. */
+export const surroundingsOfAll = (ctx, rows) =>
+  loadSurroundings(ctx, {
     memberIds: distinct(rows.map(row => row.memberId)),
     from: rows.map(row => row.startDate).reduce(earlier),
-  };
-  const [schedules, records] = await Promise.all([
-    loadSchedules(ctx, scope),
-    loadRecords(ctx, scope),
-  ]);
-  return ({ memberId }) => ({
-    schedule: schedules.get(memberId),
-    records: records.get(memberId) ?? [],
   });
-}
+
+export const surroundingsOf = async (ctx, row) =>
+  (await surroundingsOfAll(ctx, [row]))(row.memberId);
 
 /** Rows as the API gives them. Sickness grows with no write, so it is counted here. */
 export async function presentRequests(ctx, rows) {
   const { today } = ctx;
   const isDue = row => row.giveBackDueOn !== null && row.giveBackDueOn <= today;
   const toCount = rows.filter(row => isGrowing(row) || isDue(row));
-  const around = toCount.length > 0 ? await loadSurroundings(ctx, toCount) : () => ({});
+  const around = toCount.length > 0 ? await surroundingsOfAll(ctx, toCount) : () => ({});
 
   return rows.map(row => {
     const { givenBack, keptAsLeave, giveBackDueOn, ...request } = row;
-    const { schedule, records } = around(row);
+    const { schedule, records } = around(row.memberId);
     const halves = isDue(row) ? giveBackHalves(schedule, row, records, today) : [];
     return {
       ...request,

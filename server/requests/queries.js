@@ -1,12 +1,6 @@
 import { notFound } from '@awaybook/rules/errors/general';
-import { LIVE_STATUSES, WAITING_STATUSES } from '@awaybook/rules/requests/states';
 import { assignments, raw, sql, when } from '../db/sql.js';
-
-const statusIn = statuses => raw(`status in ('${statuses.join("', '")}')`);
-
-// Written out, not passed as parameters, so that PostgreSQL can use its partial index.
-export const IS_LIVE = statusIn(LIVE_STATUSES);
-export const IS_WAITING = statusIn(WAITING_STATUSES);
+import { IS_LIVE, IS_WAITING, touches } from './conditions.js';
 
 const RELATED = sql`
   select json_build_object('id', id, 'status', status, 'startDate', start_date, 'endDate', end_date,
@@ -24,11 +18,6 @@ const selectFrom = table => sql`
     (${RELATED} where id = r.replaces_id) as replaces,
     (${RELATED} where replaces_id = r.id and ${IS_LIVE}) as replaced_by
   from ${raw(table)} r join leave_types t on t.id = r.leave_type_id`;
-
-/** The condition that a request `r` is of these members, or else anyone's, and touches the range. */
-export const inScope = ({ org }, { memberIds, from, to }) => sql`
-  ${memberIds ? sql`r.member_id = any(${memberIds})` : sql`r.org_id = ${org.id}`}
-  ${when(from, sql`and r.reach >= ${from}`)} ${when(to, sql`and r.start_date <= ${to}`)}`;
 
 /** The rows of the requests `r` that meet a condition, which may end in an order and a limit. */
 export const requestsWhere = ({ db }, condition) =>
@@ -57,8 +46,7 @@ export function pageOfRequests(ctx, memberId, { status, from, to, current, curso
     ctx,
     sql`r.member_id = ${memberId}
       ${when(status, sql`and status = any(${status})`)}
-      ${when(from, sql`and r.reach >= ${from}`)}
-      ${when(to, sql`and r.start_date <= ${to}`)}
+      and ${touches({ from, to })}
       ${when(current, sql`and ${isCurrent}`)}
       ${when(cursor, sql`and (r.start_date, r.id) ${beyond} (${cursor?.[0]}, ${cursor?.[1]})`)}
       order by r.start_date ${order}, r.id ${order} limit ${limit + 1}`,

@@ -9,8 +9,9 @@ import { memberToSee, standingTowards } from '../access/standing.js';
 import { pageOf } from '../db/paging.js';
 import { sql } from '../db/sql.js';
 import { historyOf } from '../history/history.js';
-import { loadSurroundings, presentRequest, presentRequests } from './present.js';
-import { findRequest, inScope, pageOfRequests, requestsWhere } from './queries.js';
+import { inScope } from './conditions.js';
+import { presentRequest, presentRequests, surroundingsOf } from './present.js';
+import { findRequest, pageOfRequests, requestsWhere } from './queries.js';
 
 // Sickness stops counting at its expected end, so it is asked about only for a while after that.
 const DAYS_ASKED_AFTER_END = 14;
@@ -56,7 +57,7 @@ async function lacksDeputy(ctx, leave) {
 }
 
 async function countedOtherwise(ctx, row) {
-  const { schedule, records } = (await loadSurroundings(ctx, [row]))(row);
+  const { schedule, records } = await surroundingsOf(ctx, row);
   return daysCountedOtherwise(schedule, row, records, ctx.today);
 }
 

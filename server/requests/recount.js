@@ -7,9 +7,10 @@ import { announceAbout, announceToEveryone } from '../live/announce.js';
 import { notify } from '../notices/send.js';
 import { loadSchedules } from '../schedules/schedules.js';
 import { retargetWeeks } from '../weeks/retarget.js';
+import { inScope, IS_LIVE } from './conditions.js';
 import { refreshGiveBacks } from './giveBackDates.js';
 import { noticeToOwner } from './notices.js';
-import { inScope, IS_LIVE, requestsWhere } from './queries.js';
+import { requestsWhere } from './queries.js';
 
 const CHANGED_KINDS = ['requests', 'balances', 'weeks', 'approvals', 'reports'];
 

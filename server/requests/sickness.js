@@ -8,7 +8,7 @@ import { recordHistory } from '../history/history.js';
 import { followUp } from './followUp.js';
 import { decideHalves } from './giveBackDates.js';
 import { tellManagers, tellOwner } from './notices.js';
-import { loadSurroundings, presentRequest, presentSaved } from './present.js';
+import { presentRequest, presentSaved, surroundingsOf } from './present.js';
 import { updateRequest } from './queries.js';
 import { requestToActOn, requestToDecide } from './steps.js';
 
@@ -24,7 +24,7 @@ async function moveEnd(ctx, sickness, end, historyLine) {
 
   const moved = { ...sickness, ...end };
   assertSoundDates(moved, today);
-  const { schedule, records } = (await loadSurroundings(ctx, [sickness]))(sickness);
+  const { schedule, records } = await surroundingsOf(ctx, sickness);
   const overlap = overlapRefusal({ schedule, records }, moved, { held: sickness, today });
   if (overlap) throw overlap;
 

@@ -1,5 +1,6 @@
 import { groupBy } from '@awaybook/rules/lists';
 import { sql, when } from '../db/sql.js';
+import { inScope, IS_LIVE } from '../requests/conditions.js';
 
 /**
  * The waiting and approved records (see rules/coverage.js) of the members named, or else of
@@ -10,10 +11,8 @@ export async function loadRecords({ db, org }, { memberIds, from, to, where } = 
   const records = await db.all(sql`
     select id, member_id, leave_type_id, kind, status, start_date, end_date, expected_end_date,
       start_half, end_half, replaces_id, nullif(given_back, '{}') as given_back
-    from requests
-    where ${memberIds ? sql`member_id = any(${memberIds})` : sql`org_id = ${org.id}`}
-      and status in ('pending', 'approved', 'cancel_requested')
-      ${when(from, sql`and reach >= ${from}`)} ${when(to, sql`and start_date <= ${to}`)}
+    from requests r
+    where ${inScope({ org }, { memberIds, from, to })} and ${IS_LIVE}
       ${when(where, sql`and (${where})`)}
     order by start_date, start_half`);
   return groupBy(records, record => record.memberId);

@@ -1,7 +1,6 @@
 import { groupBy } from '@awaybook/rules/lists';
+import { BEGINNING } from '@awaybook/rules/schedule';
 import { sql, when } from '../db/sql.js';
-
-const ALWAYS = '0000-01-01';
 
 /**
  * The schedules (see rules/schedule.js) of the members named, or else of everyone, by member id.
@@ -37,7 +36,7 @@ export async function loadSchedules({ db, org }, { memberIds, from, to } = {}) {
   const toPattern = ([, since, days]) => ({ from: since, days });
   const byMember = rows => groupBy(rows ?? [], ([memberId]) => memberId);
   const [patternsOf, movesOf] = [byMember(patterns), byMember(moves)];
-  const firstMove = [null, ALWAYS, org.defaultCalendarId];
+  const firstMove = [null, BEGINNING, org.defaultCalendarId];
 
   return new Map(
     members?.map(([memberId, startDate, endDate, gaps]) => [

@@ -1,4 +1,5 @@
 import { sql } from '../db/sql.js';
+import { IS_LIVE } from '../requests/conditions.js';
 
 /**
  * For each span, { memberId, from, to }, in order: the member's team and their colleagues in it,
@@ -26,7 +27,7 @@ export function teamsAround({ db, org }, spans) {
             from leave_types where id = r.leave_type_id))) as records
         from requests r
         where r.member_id = c.id and r.reach >= span.from_date and r.start_date <= span.to_date
-          and r.kind <> 'wfh' and r.status in ('pending', 'approved', 'cancel_requested')
+          and r.kind <> 'wfh' and ${IS_LIVE}
       ) away
       where c.id <> m.id and (away.records is not null or t.min_present is not null)
     ) as colleagues

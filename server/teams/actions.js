@@ -1,4 +1,5 @@
 import { teamNameTaken } from '@awaybook/rules/errors/members';
+import { namesakeIn } from '../db/names.js';
 import { assignments, json, sql } from '../db/sql.js';
 import { announceToEveryone } from '../live/announce.js';
 import { assertMayApprove } from '../members/references.js';
@@ -6,10 +7,8 @@ import { findTeam } from './queries.js';
 
 const SHOW_TEAMS = ['teams', 'members', 'me', 'approvals', 'calendar', 'reports'];
 
-async function assertNameFree({ db, org }, name, ownId) {
-  const holder = await db.one(sql`
-    select id from teams where org_id = ${org.id} and lower(name) = lower(${name})`);
-  if (holder && holder.id !== ownId) throw teamNameTaken();
+async function assertNameFree(ctx, name, id) {
+  if (await namesakeIn(ctx, 'teams', { id, name })) throw teamNameTaken();
 }
 
 /** Takes [{ name, leadId?, minPresent? }], already checked, and gives [{ id, name }]. */

@@ -4,9 +4,9 @@ import { needsReviewer } from '../access/routing.js';
 import { memberToActFor, memberToDecideFor, standingTowards } from '../access/standing.js';
 import { recordHistory } from '../history/history.js';
 import { isMaskedFor, mayReopen, mondayWithinReach } from './access.js';
+import { tellOfWeek } from './notices.js';
 import { presentWeek } from './present.js';
 import { ensureWeek, writeStatus } from './queries.js';
-import { tellOfWeek } from './tell.js';
 
 async function loadWeek(ctx, member, isoWeek, { masked } = {}) {
   const row = await ensureWeek(ctx, member.id, mondayWithinReach(isoWeek, ctx.today));

@@ -1,11 +1,8 @@
-import { addDays, earlier, later } from '@awaybook/rules/dates';
+import { earlier, later, sundayOf } from '@awaybook/rules/dates';
 import { planDays } from '@awaybook/rules/hours/targets';
 import { distinct, indexById } from '@awaybook/rules/lists';
 import { leaveTypesOf } from '../leaveTypes/queries.js';
-import { loadRecords } from '../schedules/records.js';
-import { loadSchedules } from '../schedules/schedules.js';
-
-const sundayOf = monday => addDays(monday, 6);
+import { loadSurroundings } from '../schedules/surroundings.js';
 
 /** Reads what the targets of some weeks rest on, and gives the function that plans one's days. */
 export async function loadPlanner(ctx, weeks) {
@@ -15,15 +12,13 @@ export async function loadPlanner(ctx, weeks) {
     from: mondays.reduce(earlier),
     to: sundayOf(mondays.reduce(later)),
   };
-  const [schedules, records] = await Promise.all([
-    loadSchedules(ctx, scope),
-    loadRecords(ctx, scope),
-  ]);
-  const types = indexById(records.size > 0 ? await leaveTypesOf(ctx) : []);
+  const around = await loadSurroundings(ctx, scope);
+  const hasRecords = scope.memberIds.some(id => around(id).records.length > 0);
+  const types = indexById(hasRecords ? await leaveTypesOf(ctx) : []);
 
   return ({ memberId, monday, masked }) =>
     planDays(
-      { schedule: schedules.get(memberId), records: records.get(memberId) ?? [], types },
+      { ...around(memberId), types },
       { from: monday, to: sundayOf(monday), today: ctx.today, masked },
     );
 }

@@ -42,6 +42,11 @@ export const weeksOf = ({ db }, memberId, { before, limit }) =>
       and (w.status <> 'draft' or (select true from entries where week_id = w.id limit 1))
     order by w.monday desc limit ${limit}`);
 
+export const submittedWeeksOf = ({ db, org }, memberId) =>
+  db.all(sql`
+    select ${WEEK_COLUMNS} from weeks w
+    where w.org_id = ${org.id} and w.member_id = ${memberId} and w.status = 'submitted'`);
+
 export function writeStatus({ db, now }, week, { status, reviewerId = null, comment = null }) {
   const ifLocked = minutes => (isLocked(status) ? minutes : null);
   return db.one(sql`

@@ -5,6 +5,7 @@ import { distinct } from '@awaybook/rules/lists';
 import { sql } from '../db/sql.js';
 import { recordHistory } from '../history/history.js';
 import { announceAbout } from '../live/announce.js';
+import { IS_APPROVED } from '../requests/conditions.js';
 import { loadPlanner } from './plans.js';
 import { lockedWeeks, writeTargets } from './queries.js';
 import { changeOf, tellOfNewTargets } from './retargetNotices.js';
@@ -45,7 +46,7 @@ export async function retargetUnderOpenSickness(ctx) {
   const sick = await ctx.db.all(sql`
     select m.id, r.start_date from requests r join members m on m.id = r.member_id
     where r.org_id = ${ctx.org.id} and r.reach = 'infinity'
-      and r.status in ('approved', 'cancel_requested')
+      and ${IS_APPROVED}
     order by m.id for no key update of m`);
   if (sick.length === 0) return;
 

@@ -4,8 +4,8 @@ import { formatMinutes } from '@awaybook/rules/hours/words';
 import { distinct, groupBy } from '@awaybook/rules/lists';
 import { routing } from '../access/routing.js';
 import { sql } from '../db/sql.js';
+import { memberWeekPath } from '../notices/paths.js';
 import { notify } from '../notices/send.js';
-import { memberWeekPath } from './paths.js';
 
 // A holiday added afterwards touches everyone's week, which must not mean an e-mail for each.
 const MOST_SINGLE_NOTICES = 3;

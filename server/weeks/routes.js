@@ -10,7 +10,7 @@ import * as z from 'zod/mini';
 import { pageQuery } from '../db/paging.js';
 import { route } from '../http/route.js';
 import { approveWeek, rejectWeek, reopenWeek, submitWeek, withdrawWeek } from './actions.js';
-import { listWeeks, readWeek } from './reads.js';
+import { listWeeks, readWeek } from './reading.js';
 
 const step = (name, summary, schema, act) =>
   route(`POST /weeks/:isoWeek/${name}`, {

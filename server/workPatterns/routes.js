@@ -2,11 +2,9 @@ import { byId, date, optionalMemberId } from '@awaybook/rules/schemas/fields';
 import { workPatternSchema } from '@awaybook/rules/schemas/workPatterns';
 import * as z from 'zod/mini';
 import { wholeList } from '../db/paging.js';
-import { route } from '../http/route.js';
+import { RECOUNTING_CHANGE, route } from '../http/route.js';
 import { deletePattern, setPattern } from './actions.js';
 import { listPatterns, listScheduleDays } from './queries.js';
-
-const recounting = { caller: 'admin', exclusive: true, dryRun: true };
 
 export const routes = [
   route('GET /schedule', {
@@ -20,7 +18,7 @@ export const routes = [
     handle: async (ctx, { params }) => wholeList(await listPatterns(ctx, params.id)),
   }),
   route('POST /members/:id/work-patterns', {
-    ...recounting,
+    ...RECOUNTING_CHANGE,
     summary: 'Set a member’s work pattern from a date on, and list what is recounted',
     params: byId,
     body: workPatternSchema,
@@ -28,7 +26,7 @@ export const routes = [
     handle: (ctx, { params, body }) => setPattern(ctx, params.id, body),
   }),
   route('DELETE /members/:id/work-patterns/:from', {
-    ...recounting,
+    ...RECOUNTING_CHANGE,
     summary: 'Take back the work pattern that starts on a date, and list what is recounted',
     params: z.extend(byId, { from: date() }),
     handle: (ctx, { params }) => deletePattern(ctx, params.id, params.from),

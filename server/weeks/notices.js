@@ -1,8 +1,8 @@
 import { formatWeek } from '@awaybook/rules/format';
 import { formatMinutes } from '@awaybook/rules/hours/words';
 import { announceAbout } from '../live/announce.js';
-import { notify, notifyReviewers } from '../notices/send.js';
-import { ownWeekPath } from './paths.js';
+import { approvalPath, ownWeekPath } from '../notices/paths.js';
+import { actorName, notify, notifyReviewers } from '../notices/send.js';
 
 const TO_OWNER = {
   submitted: { kind: 'onBehalf', verb: 'submitted' },
@@ -22,7 +22,7 @@ export async function tellOfWeek(ctx, week, action) {
     {
       memberId,
       kind,
-      text: `${ctx.member?.name ?? 'Awaybook'} ${verb} your week of ${dates}`,
+      text: `${actorName(ctx)} ${verb} your week of ${dates}`,
       detail: week.comment,
       path: ownWeekPath(isoWeek),
     },
@@ -32,7 +32,7 @@ export async function tellOfWeek(ctx, week, action) {
       kind: 'waiting',
       text: `${week.memberName}’s week of ${dates} is waiting for you`,
       detail: `${formatMinutes(week.workedMinutes)} of ${formatMinutes(week.targetMinutes)}`,
-      path: `/approvals?item=${week.id}`,
+      path: approvalPath(week.id),
     });
   }
   await announceAbout(ctx, [memberId], ['weeks', 'approvals', 'balances', 'reports']);

@@ -6,7 +6,3 @@ export const reportQuery = z.object({
   to: date('Pick the last day.'),
   teamId: z.optional(id('Choose a team from the list.')),
 });
-
-export const calendarQuery = z.extend(reportQuery, {
-  leaveTypeId: z.optional(id('Choose a leave type from the list.')),
-});

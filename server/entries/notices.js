@@ -4,8 +4,8 @@ import { formatEntry, formatMinutes } from '@awaybook/rules/hours/words';
 import { distinct } from '@awaybook/rules/lists';
 import { recordHistory } from '../history/history.js';
 import { announceAbout } from '../live/announce.js';
+import { ownWeekPath } from '../notices/paths.js';
 import { notify } from '../notices/send.js';
-import { ownWeekPath } from '../weeks/paths.js';
 
 const VERBS = { entryAdded: 'logged', entryChanged: 'changed', entryDeleted: 'deleted' };
 

@@ -1,19 +1,10 @@
 import { finished, PassThrough } from 'node:stream';
+import pLimit from 'p-limit';
 import QueryStream from 'pg-query-stream';
-import { rethrowOutage } from '../db/database.js';
+import { rethrowOutage } from './database.js';
 
-/** Lets `places` callers in at a time, in order of arrival. */
-function createGate(places) {
-  const waiting = [];
-  let inside = 0;
-  return {
-    enter: () => (++inside > places ? new Promise(admit => waiting.push(admit)) : undefined),
-    leave() {
-      inside--;
-      waiting.shift()?.();
-    },
-  };
-}
+/** Waits for one of a limit's places, and gives the function that frees it. */
+const takePlace = limit => new Promise(admit => limit(() => new Promise(admit)));
 
 function openCursor(client, { text, values }, { batchSize, signal }) {
   // The cursor hangs if it is closed on a lost connection, so readers get a stream in front of
@@ -30,19 +21,19 @@ function openCursor(client, { text, values }, { batchSize, signal }) {
  * only `atOnce` of them run together, and none for longer than `deadlineMs`.
  */
 export function cursorReader({ atOnce, deadlineMs }) {
-  const gate = createGate(atOnce);
+  const limit = pLimit(atOnce);
   return async function* readRows(pool, query, batchSize) {
-    await gate.enter();
+    const leave = await takePlace(limit);
     let rows;
     try {
       const client = await pool.connect();
       rows = openCursor(client, query, { batchSize, signal: AbortSignal.timeout(deadlineMs) });
       // On the stream, since a stalled download never resumes this function.
-      yield* rows.once('close', gate.leave);
+      yield* rows.once('close', leave);
     } catch (error) {
       rethrowOutage(error);
     } finally {
-      if (!rows) gate.leave();
+      if (!rows) leave();
     }
   };
 }

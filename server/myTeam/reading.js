@@ -4,22 +4,14 @@ import { indexById } from '@awaybook/rules/lists';
 import { placeOn, PLACES, presenceOn } from '@awaybook/rules/staffing/presence';
 import { pageOf } from '../db/paging.js';
 import { leaveTypesOf } from '../leaveTypes/queries.js';
-import { loadRecords } from '../schedules/records.js';
-import { loadSchedules } from '../schedules/schedules.js';
+import { loadSurroundings } from '../schedules/surroundings.js';
 import { peopleOnPage, peopleToCount } from './queries.js';
 import { lastMonday } from './unsubmitted.js';
 
 async function withTodaysPlans(ctx, people) {
   const scope = { memberIds: people.map(person => person.id), from: ctx.today, to: ctx.today };
-  const [schedules, records] = await Promise.all([
-    loadSchedules(ctx, scope),
-    loadRecords(ctx, scope),
-  ]);
-  return people.map(person => ({
-    ...person,
-    schedule: schedules.get(person.id),
-    records: records.get(person.id),
-  }));
+  const around = await loadSurroundings(ctx, scope);
+  return people.map(person => ({ ...person, ...around(person.id) }));
 }
 
 async function placeEveryone(ctx, filters) {
