@@ -1,7 +1,7 @@
 import { notFound, notSignedIn } from '@awaybook/rules/errors/general';
 import { Refusal } from '@awaybook/rules/errors/Refusal';
 import { AxiosError } from 'axios';
-import { createBakery } from '../../../support/bakery.js';
+import { createBakery } from './bakery';
 import { entryRoutes } from './entries';
 import { requestRoutes } from './requests';
 import { signInRoutes } from './signIn';
