@@ -26,7 +26,7 @@ const nameOf = ({ weekday, part }) =>
   weekdayName(weekday, 'EEE') + (part === 'full' ? '' : ` ${part}`);
 
 /** "Mon to Thu" or "Mon, Tue, Wed morning" */
-export const describeDays = days =>
+const describeDays = days =>
   runsOf(days, areFullDaysInARow)
     .flatMap(run =>
       run.length > 2 ? `${nameOf(run[0])} to ${nameOf(run.at(-1))}` : run.map(nameOf),
