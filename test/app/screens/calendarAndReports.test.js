@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openBakery } from '../../support/bakery';
+import { createEmptyBakery } from '../../support/bakery';
 import { setPhoneClock } from '../support/clock';
 import { sharedRealServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
@@ -9,7 +9,7 @@ const server = sharedRealServer();
 let admin;
 
 beforeAll(async () => {
-  const bakery = await openBakery(server);
+  const bakery = await createEmptyBakery(server);
   await bakery.record(await bakery.hire('Zoë Ortiz'), 'annual', '2027-01-20', '2027-01-21', {
     endHalf: true,
   });
