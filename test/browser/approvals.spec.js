@@ -77,16 +77,17 @@ test(
 );
 
 test(
-  'a double click decides one item and not the next',
+  'a double click decides one item and not the next, and the filter stays',
   { tag: '@desktop' },
   async ({ server, openAs }) => {
     const { lena, ben, cleo, ask } = await createTeam(server);
     await ask(ben, '2027-03-01');
     await ask(cleo, '2027-04-01');
-    const page = await openAs(lena, '/approvals');
+    const page = await openAs(lena, '/approvals?kind=leave');
 
     await button(page, 'Approve').dblclick({ delay: 100 });
     await expect(button(page.getByRole('region', { name: 'Cleo Crust' }), 'Approve')).toBeEnabled();
     expect(await lena.get('/approvals/count')).toEqual({ count: 1 });
+    await expect(button(page, 'Kind: Requests')).toBeVisible();
   },
 );

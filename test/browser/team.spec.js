@@ -11,6 +11,9 @@ test('a lead goes away and the deputy decides', async ({ server, openAs }) => {
   await pickOption(lead, 'Deputy', 'Omar Other');
   await button(lead, 'Save').click();
   await expect(button(lead, 'Remove Omar Other as deputy, Mon 18 Jan – Fri 22 Jan')).toBeVisible();
+  await button(lead, 'Back').click();
+  await expect(shown(lead, 'History')).toBeVisible();
+  await expect(shown(lead, 'Who approves while you are away?')).toBeHidden();
 
   await server.travelTo('2027-01-19');
   const { id } = await ask(ben, '2027-03-01');

@@ -18,7 +18,8 @@ export function HolidaySheet({ calendar, holiday, onSaved, onClose }) {
 
   const form = useForm({
     schema: holidaySchema,
-    initialValues: { name, date, part, calendarId: calendar.id },
+    initialValues: { name, date, part },
+    toInput: values => ({ ...values, calendarId: calendar.id }),
     async onSubmit(fields) {
       const saved = await save({ id, ...fields }, { done: id ? 'Holiday saved' : 'Holiday added' });
       if (saved) onSaved(saved);

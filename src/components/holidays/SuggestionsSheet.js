@@ -91,8 +91,8 @@ export function SuggestionsSheet({ calendar, year, onYearChange, onClose }) {
   const add = useCheckedChange(useAddHolidaysMutation());
   const form = useForm({
     schema: holidayBatchSchema,
-    initialValues: { calendarId: calendar.id },
-    toInput: values => ({ ...values, ...place, holidays }),
+    initialValues: {},
+    toInput: () => ({ calendarId: calendar.id, ...place, holidays }),
     onSubmit: async batch => (await add(batch, { done: `${counted} added` })) && onClose(),
   });
   const tick = (date, ticked) => setChoice({ ...place, ticks: { ...ticks, [date]: ticked } });

@@ -1,7 +1,7 @@
 // What a request's page says first: where the request stands, and anything that needs a look.
 import { formatDays } from '@awaybook/rules/format';
+import { isWaiting } from '@awaybook/rules/requests/states';
 import { describeDates, describeHalves } from '@awaybook/rules/requests/wording';
-import { isWaiting } from '../../store/queue/changes';
 import { namesOf, whyThem } from '../approvals/reviewerWords';
 
 function waiting({ status, reviewers, replaces }) {
