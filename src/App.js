@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { CrashGuard } from './components/shell/CrashGuard';
@@ -8,10 +8,11 @@ import { Overlays } from './components/ui/Overlays';
 import { useConnectionWatch } from './hooks/useConnectionWatch';
 import { Navigation } from './navigation/Navigation';
 import { PlatformContext, usePlatform } from './platform/PlatformContext';
-import { useGetMeQuery } from './services/session.service';
+import { sessionApi } from './services/session.service';
 import { selectAccountId, selectStarted } from './store/session/slice';
 import { startStore } from './store/startStore';
-import { useTheme } from './theme/useTheme';
+import { themes } from './theme/tokens';
+import { ThemeContext } from './theme/useTheme';
 
 function StoreProvider({ children }) {
   const platform = usePlatform();
@@ -30,25 +31,29 @@ function StoreProvider({ children }) {
 
 function Session() {
   const started = useSelector(selectStarted);
-  useGetMeQuery(undefined, { skip: !useSelector(selectAccountId) });
+  sessionApi.endpoints.getMe.useQuerySubscription(undefined, {
+    skip: !useSelector(selectAccountId),
+  });
   useConnectionWatch();
   return started ? <Navigation /> : <Launch />;
 }
 
 /** The whole app. `platform` is what the phone's or the browser's entry point hands in. */
 export function App({ platform }) {
-  const { dark } = useTheme();
+  const theme = themes[useColorScheme()] ?? themes.light;
   return (
     <PlatformContext value={platform}>
-      <SafeAreaProvider>
-        <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-        <CrashGuard>
-          <StoreProvider>
-            <Session />
-            <Overlays />
-          </StoreProvider>
-        </CrashGuard>
-      </SafeAreaProvider>
+      <ThemeContext value={theme}>
+        <SafeAreaProvider>
+          <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+          <CrashGuard>
+            <StoreProvider>
+              <Session />
+              <Overlays />
+            </StoreProvider>
+          </CrashGuard>
+        </SafeAreaProvider>
+      </ThemeContext>
     </PlatformContext>
   );
 }

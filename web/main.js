@@ -4,6 +4,7 @@ import { App } from '../src/App';
 import { webPlatform } from '../src/platform/web/webPlatform';
 import { followArrowKeys } from './arrowKeys';
 import { followReleases } from './followReleases';
+import { preloadScreens } from './preloadScreens';
 
 // Off by default in browsers, where the keyboard would then reach the tabs that are out of sight.
 enableScreens();
@@ -11,3 +12,4 @@ enableScreens();
 createRoot(document.getElementById('root')).render(<App platform={webPlatform} />);
 followArrowKeys();
 followReleases();
+preloadScreens();

@@ -4,6 +4,9 @@ import { useMe } from './useMe';
 /** How many notices in this person's inbox are new. */
 export function useUnreadCount() {
   const { member, alone } = useMe();
-  const { currentData } = useGetUnreadCountQuery(undefined, { skip: !member || alone });
-  return currentData?.count ?? 0;
+  const { count } = useGetUnreadCountQuery(undefined, {
+    skip: !member || alone,
+    selectFromResult: ({ currentData }) => ({ count: currentData?.count ?? 0 }),
+  });
+  return count;
 }

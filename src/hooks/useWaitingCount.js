@@ -4,6 +4,9 @@ import { useMe } from './useMe';
 /** How many items wait for this person's decision. */
 export function useWaitingCount() {
   const { isApprover, alone } = useMe();
-  const { currentData } = useGetWaitingCountQuery(undefined, { skip: !isApprover || alone });
-  return currentData?.count ?? 0;
+  const { count } = useGetWaitingCountQuery(undefined, {
+    skip: !isApprover || alone,
+    selectFromResult: ({ currentData }) => ({ count: currentData?.count ?? 0 }),
+  });
+  return count;
 }

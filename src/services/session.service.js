@@ -9,4 +9,4 @@ export const sessionApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetMeQuery, useSignUpMutation, useSignInMutation } = sessionApi;
+export const { useSignUpMutation, useSignInMutation } = sessionApi;

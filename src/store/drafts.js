@@ -8,7 +8,9 @@ const newestFirst = drafts => [...drafts].sort((a, b) => b.savedAt - a.savedAt);
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: [],
-  reducers: {},
+  reducers: {
+    draftDiscarded: (drafts, { payload: id }) => drafts.filter(draft => draft.id !== id),
+  },
   extraReducers: builder =>
     builder
       .addCase(sessionOpened, (_drafts, { payload }) => newestFirst(payload.drafts))
@@ -23,4 +25,8 @@ export const selectDrafts = draftsSlice.selectSlice;
 export const keepDraft = draft =>
   editShelf('drafts', shelf => shelf.put({ ...draft, savedAt: Date.now() }));
 
-export const discardDraft = id => editShelf('drafts', shelf => shelf.remove([id]));
+/** It leaves the screen at once, so that a form just sent does not show as a draft too. */
+export const discardDraft = id => dispatch => {
+  dispatch(draftsSlice.actions.draftDiscarded(id));
+  return dispatch(editShelf('drafts', shelf => shelf.remove([id])));
+};

@@ -1,13 +1,6 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance } from 'react-native';
+import { createContext, useContext } from 'react';
 import { themes } from './tokens';
 
-function subscribe(onChange) {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+export const ThemeContext = createContext(themes.light);
 
-const currentTheme = () => themes[Appearance.getColorScheme()] ?? themes.light;
-
-/** Follows the system. Not useColorScheme, which on the web subscribes again at every render. */
-export const useTheme = () => useSyncExternalStore(subscribe, currentTheme);
+export const useTheme = () => useContext(ThemeContext);

@@ -1,6 +1,7 @@
 import { useLayout } from '../../hooks/useLayout';
 import { useOffline } from '../../hooks/useOffline';
 import { makeStyles } from '../../theme/makeStyles';
+import { memoByValue } from '../../utils/memoByValue';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
 import { PagedList } from '../ui/PagedList';
@@ -10,25 +11,26 @@ import { WaitingRow } from './ItemRow';
 import { whatOf } from './itemWords';
 import { useTicks } from './useTicks';
 
+const TickableRow = memoByValue(function TickableRow({ ticked, onTick, ...props }) {
+  const { wide } = useLayout();
+  if (!onTick) return <WaitingRow {...props} />;
+
+  const label = `Select ${props.item.memberName}, ${whatOf(props.item)}`;
+  return (
+    <WaitingRow
+      {...props}
+      leading={<Checkbox hideLabel label={label} checked={ticked} onChange={onTick} />}
+      // A phone has no room for both the box and the monogram.
+      {...(!wide && { left: null })}
+    />
+  );
+});
+
 export function WaitingList({ paging, shown, empty, onOpen, onApproveSeveral }) {
   const styles = useStyles();
-  const { wide } = useLayout();
   const offline = useOffline();
   const ticks = useTicks(paging.items);
   const several = paging.items.length > 1;
-
-  const tickBox = item => ({
-    leading: (
-      <Checkbox
-        hideLabel
-        label={`Select ${item.memberName}, ${whatOf(item)}`}
-        checked={ticks.has(item)}
-        onChange={on => ticks.set(item, on)}
-      />
-    ),
-    // A phone has no room for both the box and the monogram.
-    ...(!wide && { left: null }),
-  });
 
   return (
     <>
@@ -52,11 +54,12 @@ export function WaitingList({ paging, shown, empty, onOpen, onApproveSeveral }) 
         keyOf={keyOf}
         empty={empty}
         renderItem={item => (
-          <WaitingRow
+          <TickableRow
             item={item}
             selected={item === shown}
             onPress={() => onOpen(item)}
-            {...(several && tickBox(item))}
+            ticked={ticks.has(item)}
+            onTick={several ? on => ticks.set(item, on) : undefined}
           />
         )}
       />

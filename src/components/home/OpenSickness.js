@@ -4,7 +4,12 @@ import {
   useGetCurrentRequestsQuery,
   useGetUnattendedSicknessQuery,
 } from '../../services/requests.service';
-import { SicknessCard } from '../sickness/SicknessCard';
+import { lazyComponent } from '../../utils/lazyComponent';
+
+// Most visits need neither the card nor the libraries behind its forms.
+const SicknessCard = lazyComponent(() => import('../sickness/SicknessCard'), {
+  name: 'SicknessCard',
+});
 
 /** One's own open sickness and that of one's people with no login or, with `memberId`, theirs. */
 export function OpenSickness({ memberId }) {

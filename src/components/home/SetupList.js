@@ -6,10 +6,15 @@ import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { useDismissSetupMutation, useGetSetupQuery } from '../../services/organization.service';
+import { lazyComponent } from '../../utils/lazyComponent';
 import { HolidayReminder } from '../holidays/HolidayReminder';
-import { YearlyAllowanceSheet } from '../leaveTypes/YearlyAllowanceSheet';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
+
+// Loaded on first use, which keeps the form libraries out of the first download.
+const YearlyAllowanceSheet = lazyComponent(() => import('../leaveTypes/YearlyAllowanceSheet'), {
+  name: 'YearlyAllowanceSheet',
+});
 
 const STEPS = [
   {

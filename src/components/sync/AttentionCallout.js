@@ -1,13 +1,13 @@
 import { formatCount } from '@awaybook/rules/format';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectRefusedChanges } from '../../store/queue/slice';
+import { selectRefusedCount } from '../../store/queue/slice';
 import { Callout } from '../ui/Callout';
 
 /** Points to the entries that the server refused, for as long as there are any. */
 export function AttentionCallout() {
   const navigation = useNavigation();
-  const count = useSelector(selectRefusedChanges).length;
+  const count = useSelector(selectRefusedCount);
   if (count === 0) return null;
   return (
     <Callout

@@ -4,11 +4,14 @@ import { useGetLeaveTypesQuery } from '../../services/leaveTypes.service';
 import { useGetRequestsInfiniteQuery } from '../../services/requests.service';
 import { useGetWeekQuery } from '../../services/weeks.service';
 
+// The answers are only stored, so their arrival need not render anything.
+const nothing = () => ({});
+
 /** Keeps on the device what is wanted offline and that Home does not read by itself. */
 export function useOfflineSupplies() {
   const { member, today } = useMe();
-  const skip = !member;
-  useGetWeekQuery(member && { isoWeek: addWeeks(isoWeekOf(today), -1) }, { skip });
-  useGetRequestsInfiniteQuery({}, { skip });
-  useGetLeaveTypesQuery(undefined, { skip });
+  const options = { skip: !member, selectFromResult: nothing };
+  useGetWeekQuery(member && { isoWeek: addWeeks(isoWeekOf(today), -1) }, options);
+  useGetRequestsInfiniteQuery({}, options);
+  useGetLeaveTypesQuery(undefined, options);
 }

@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { memoByValue } from '../../utils/memoByValue';
 import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +15,7 @@ const looks = ({ colors, tones: { danger } }) => ({
   destructive: { fill: danger.ink, active: colors.dangerStrong, ink: colors.onAccent },
 });
 
-export function Button({
+export const Button = memoByValue(function Button({
   title,
   variant = 'primary',
   icon,
@@ -50,7 +51,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ space, radius }) => ({
   button: {

@@ -1,9 +1,16 @@
 import { Feather } from '@react-native-vector-icons/feather/static';
+import { memo } from 'react';
 import { inkOf } from '../../theme/inkOf';
 import { useTheme } from '../../theme/useTheme';
 
 /** Always decoration: the control around it carries the label. */
-export function FeatherIcon({ name, size = 18, tone = 'soft', color, style }) {
+export const FeatherIcon = memo(function FeatherIcon({
+  name,
+  size = 18,
+  tone = 'soft',
+  color,
+  style,
+}) {
   const theme = useTheme();
   return (
     <Feather
@@ -14,4 +21,4 @@ export function FeatherIcon({ name, size = 18, tone = 'soft', color, style }) {
       style={[{ minWidth: size, height: size, lineHeight: size }, style]}
     />
   );
-}
+});

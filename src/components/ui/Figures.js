@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme/makeStyles';
+import { memoByValue } from '../../utils/memoByValue';
 import { Amount } from './Amount';
 import { Card } from './Card';
 import { Text } from './Text';
 
 /** A quiet strip of numbers. One that could not be loaded is a dash, never a 0. */
-export function Figures({ items }) {
+export const Figures = memoByValue(function Figures({ items }) {
   const styles = useStyles();
   const { wide } = useLayout();
   const figures = items.filter(Boolean);
@@ -38,7 +39,7 @@ export function Figures({ items }) {
       </View>
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space }) => ({
   // The card clips the outer lines, which leaves only those between figures.

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
+import { memoByValue } from '../../utils/memoByValue';
 import { FeatherIcon } from './FeatherIcon';
 import { useBoxStyles } from './useBoxStyles';
 
 const IN_BROWSER = Platform.OS === 'web';
 
-export function Input({
+export const Input = memoByValue(function Input({
   label,
   icon,
   after,
@@ -59,7 +60,7 @@ export function Input({
       {after}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   icon: { marginLeft: 12, marginRight: -4 },

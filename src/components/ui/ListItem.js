@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
+import { memoByValue } from '../../utils/memoByValue';
 import { FeatherIcon } from './FeatherIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A line of a list. `leading` and `actions` hold controls, so they stay outside its button. */
-export function ListItem({
+export const ListItem = memoByValue(function ListItem({
   title,
   titleLines = 2,
   subtitle,
@@ -66,7 +67,7 @@ export function ListItem({
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space }) => ({
   row: { flexDirection: 'row' },

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
+import { memoByValue } from '../../utils/memoByValue';
 import { Button } from './Button';
 import { IconAction } from './IconAction';
 import { Text } from './Text';
 
 /** Steps through weeks, months or years. The arrows stay put, so they can be tapped repeatedly. */
-export function Stepper({
+export const Stepper = memoByValue(function Stepper({
   title,
   caption,
   unit,
@@ -38,7 +39,7 @@ export function Stepper({
       />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space }) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: 6 },

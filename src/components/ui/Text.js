@@ -1,9 +1,18 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { inkOf } from '../../theme/inkOf';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
 
-export function Text({ variant = 'body', tone, align, heading, lines, style, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  align,
+  heading,
+  lines,
+  style,
+  ...props
+}) {
   const theme = useTheme();
   const styles = useStyles();
   return (
@@ -19,6 +28,6 @@ export function Text({ variant = 'body', tone, align, heading, lines, style, ...
       ]}
     />
   );
-}
+});
 
 const useStyles = makeStyles(({ text }) => text);

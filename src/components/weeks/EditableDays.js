@@ -16,20 +16,15 @@ export function EditableDays({ week, memberId }) {
   const locked = isLocked(week.status);
   const explains = !locked && !wide && week.entries.length > 0;
 
-  const renderEntry = props => (
-    <SwipeableEntry
-      {...props}
-      onOpen={({ id, date }) => open({ id, date })}
-      onDelete={locked ? undefined : remove}
-    />
-  );
   // The gesture root is here and not around the app, which keeps its library out of the first load.
   return (
     <GestureHandlerRootView style={styles.root}>
       <WeekDays
         week={week}
-        renderEntry={renderEntry}
+        Entry={SwipeableEntry}
         onAdd={locked ? undefined : date => open({ date })}
+        onOpen={({ id, date }) => open({ id, date })}
+        onDelete={locked ? undefined : remove}
         note={explains && 'Tap an entry to change it, or swipe it left to delete it.'}
       />
     </GestureHandlerRootView>

@@ -5,6 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { makeStyles } from '../../theme/makeStyles';
 import { useTheme } from '../../theme/useTheme';
+import { memoByValue } from '../../utils/memoByValue';
 import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
 import { EntryLine, remarksOn, tagsOf } from './EntryLine';
@@ -38,7 +39,12 @@ function DeleteGround({ translation }) {
 const renderGround = (_progress, translation) => <DeleteGround translation={translation} />;
 
 /** An entry that opens on a press and, with `onDelete`, goes on a swipe to the left. */
-export function SwipeableEntry({ entry, targetMinutes, onOpen, onDelete }) {
+export const SwipeableEntry = memoByValue(function SwipeableEntry({
+  entry,
+  targetMinutes,
+  onOpen,
+  onDelete,
+}) {
   const styles = useStyles();
   const swipeable = useRef(null);
   const [hovered, setHovered] = useState(false);
@@ -75,7 +81,7 @@ export function SwipeableEntry({ entry, targetMinutes, onOpen, onDelete }) {
       </Pressable>
     </Swipeable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, tones, space }) => ({
   surface: { backgroundColor: colors.surface },

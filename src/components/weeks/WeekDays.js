@@ -1,9 +1,9 @@
 import { formatLongDate } from '@awaybook/rules/format';
 import { formatMinutes } from '@awaybook/rules/hours/words';
-import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';
+import { memoByValue } from '../../utils/memoByValue';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { DateBlock } from './DateBlock';
@@ -23,7 +23,7 @@ function DayTotal({ day }) {
   );
 }
 
-function LoggedDay({ day, entries, renderEntry }) {
+function LoggedDay({ day, entries, Entry = EntryLine, ...props }) {
   const styles = useStyles();
   const isSplit = entries.length > 1;
   return (
@@ -34,40 +34,49 @@ function LoggedDay({ day, entries, renderEntry }) {
         </View>
       )}
       {entries.map(entry => (
-        <Fragment key={entry.id}>
-          {renderEntry({ entry, targetMinutes: isSplit ? 0 : day.targetMinutes })}
-        </Fragment>
+        <Entry
+          key={entry.id}
+          {...props}
+          entry={entry}
+          targetMinutes={isSplit ? 0 : day.targetMinutes}
+        />
       ))}
       {isSplit && <DayTotal day={day} />}
     </>
   );
 }
 
-const renderReadOnly = props => <EntryLine {...props} />;
-
-/** A week's seven days with their entries. It only shows them, unless given ways to change them. */
-export function WeekDays({ week, onAdd, renderEntry = renderReadOnly, note }) {
+const Day = memoByValue(function Day({ isToday, onAdd, ...props }) {
   const styles = useStyles();
+  const { day, entries } = props;
+  const isEmpty = entries.length === 0;
+  return (
+    <View role="group" aria-label={formatLongDate(day.date)} style={styles.day}>
+      <DateBlock date={day.date} isToday={isToday} muted={isEmpty && !day.targetMinutes} />
+      <View style={styles.lines}>
+        {isEmpty ? <EmptyDay day={day} onAdd={onAdd} /> : <LoggedDay {...props} />}
+      </View>
+    </View>
+  );
+});
+
+/**
+ * A week's seven days with their entries. It only shows them, unless given `onAdd` and an `Entry`
+ * to draw, which gets any further props.
+ */
+export function WeekDays({ week, note, ...props }) {
   const { today } = useMe();
   return (
     <Section note={note}>
-      {week.days.map(day => {
-        const { date } = day;
-        const entries = week.entries.filter(entry => entry.date === date);
-        const isEmpty = entries.length === 0;
-        return (
-          <View key={date} role="group" aria-label={formatLongDate(date)} style={styles.day}>
-            <DateBlock date={date} isToday={date === today} muted={isEmpty && !day.targetMinutes} />
-            <View style={styles.lines}>
-              {isEmpty ? (
-                <EmptyDay day={day} onAdd={onAdd} />
-              ) : (
-                <LoggedDay day={day} entries={entries} renderEntry={renderEntry} />
-              )}
-            </View>
-          </View>
-        );
-      })}
+      {week.days.map(day => (
+        <Day
+          key={day.date}
+          {...props}
+          day={day}
+          entries={week.entries.filter(entry => entry.date === day.date)}
+          isToday={day.date === today}
+        />
+      ))}
     </Section>
   );
 }

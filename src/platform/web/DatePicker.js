@@ -1,13 +1,7 @@
-import { lazy, Suspense } from 'react';
+import { lazyComponent } from '../../utils/lazyComponent';
 
-// Loaded on first use, which keeps the month grid out of the first download.
-const DateSheet = lazy(() => import('./DateSheet'));
-
-/** Open while mounted. It ends with `onPick(date)` or `onClose()`. */
-export function DatePicker(props) {
-  return (
-    <Suspense>
-      <DateSheet {...props} />
-    </Suspense>
-  );
-}
+/**
+ * Open while mounted. It ends with `onPick(date)` or `onClose()`. It is loaded on first use, which
+ * keeps the month grid out of the first download.
+ */
+export const DatePicker = lazyComponent(() => import('./DateSheet'));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { IconAction } from '../../components/ui/IconAction';
 import { Input } from '../../components/ui/Input';
 import { useTypedText } from '../../hooks/useTypedText';
+import { memoByValue } from '../../utils/memoByValue';
 import { parseTime } from '../../utils/typedValues';
 import { TimeSheet } from './TimeSheet';
 
@@ -10,7 +11,13 @@ const parse = text => parseTime(text) ?? (text.trim() || null);
 const format = value => value ?? '';
 
 /** A 24-hour time, typed ("830") or picked. */
-export function TimePicker({ label, value, onChange, clearable, ...props }) {
+export const TimePicker = memoByValue(function TimePicker({
+  label,
+  value,
+  onChange,
+  clearable,
+  ...props
+}) {
   const [picking, setPicking] = useState(false);
   const text = useTypedText({ value, onChange, parse, format });
   return (
@@ -43,4 +50,4 @@ export function TimePicker({ label, value, onChange, clearable, ...props }) {
       )}
     </>
   );
-}
+});

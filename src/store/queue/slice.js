@@ -23,6 +23,8 @@ export const selectChanges = queueSlice.selectSlice;
 
 export const selectRefusedChanges = createSelector(selectChanges, all => all.filter(isRefused));
 
+export const selectRefusedCount = state => selectRefusedChanges(state).length;
+
 /** How many entries wait to be sent, however often each was edited. */
 export const selectUnsentCount = createSelector(
   selectChanges,
