@@ -8,7 +8,7 @@ import { Overlays } from './components/ui/Overlays';
 import { useConnectionWatch } from './hooks/useConnectionWatch';
 import { Navigation } from './navigation/Navigation';
 import { PlatformContext, usePlatform } from './platform/PlatformContext';
-import { sessionApi } from './services/session.service';
+import { useGetMeQuery } from './services/session.service';
 import { selectAccountId, selectStarted } from './store/session/slice';
 import { startStore } from './store/startStore';
 import { themes } from './theme/tokens';
@@ -29,11 +29,14 @@ function StoreProvider({ children }) {
   return store ? <Provider store={store}>{children}</Provider> : <Launch />;
 }
 
+/** Keeps `me` fresh. It stands apart so that each fetch does not render the navigation again. */
+function FollowMe() {
+  useGetMeQuery(undefined, { skip: !useSelector(selectAccountId) });
+  return null;
+}
+
 function Session() {
   const started = useSelector(selectStarted);
-  sessionApi.endpoints.getMe.useQuerySubscription(undefined, {
-    skip: !useSelector(selectAccountId),
-  });
   useConnectionWatch();
   return started ? <Navigation /> : <Launch />;
 }
@@ -48,6 +51,7 @@ export function App({ platform }) {
           <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
           <CrashGuard>
             <StoreProvider>
+              <FollowMe />
               <Session />
               <Overlays />
             </StoreProvider>

@@ -9,4 +9,4 @@ export const sessionApi = api.injectEndpoints({
   }),
 });
 
-export const { useSignUpMutation, useSignInMutation } = sessionApi;
+export const { useGetMeQuery, useSignUpMutation, useSignInMutation } = sessionApi;

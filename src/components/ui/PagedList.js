@@ -15,7 +15,6 @@ export function PagedList({
   loadingMore,
   header,
   empty,
-  footer,
   onRefresh,
   label,
 }) {
@@ -45,9 +44,7 @@ export function PagedList({
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={empty}
         ListFooterComponent={
-          <View style={styles.footer}>
-            {loadingMore ? <Spinner label="Loading more" /> : footer}
-          </View>
+          <View style={styles.footer}>{loadingMore ? <Spinner label="Loading more" /> : null}</View>
         }
       />
     </View>
