@@ -84,6 +84,8 @@ export default defineConfig(({ mode }) => {
     build: {
       outDir: inProject('dist'),
       emptyOutDir: true,
+      // The navigation library’s pictures, which are never shown, would be part of the first load.
+      assetsInlineLimit: 0,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 1300,
       rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },

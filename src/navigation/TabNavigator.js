@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBadgeCounts } from '../components/shell/useBadgeCounts';
@@ -26,7 +27,7 @@ function optionsFor({ name, label, icon }, count) {
   };
 }
 
-export function TabNavigator() {
+function BottomTabs() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { sideNavigation } = useLayout();
@@ -62,6 +63,9 @@ export function TabNavigator() {
     </Tabs.Navigator>
   );
 }
+
+/** Takes no notice of the stack's props, which would redraw the bar at every move between screens. */
+export const TabNavigator = memo(BottomTabs, () => true);
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: {

@@ -3,6 +3,7 @@ import { formatWithPart } from '@awaybook/rules/format';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { initials } from '../../utils/initials';
+import { memoByValue } from '../../utils/memoByValue';
 import { spokenDay } from '../ui/DayCell';
 import { FeatherIcon } from '../ui/FeatherIcon';
 import { Text } from '../ui/Text';
@@ -19,7 +20,7 @@ function shortName(name) {
 }
 
 /** A day of the team calendar. It shows names where it is `roomy`, and initials elsewhere. */
-export function CalendarDay({
+export const CalendarDay = memoByValue(function CalendarDay({
   day: { date, items, holiday, localHolidays },
   inMonth,
   today,
@@ -90,7 +91,7 @@ export function CalendarDay({
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, tones, space, radius }) => ({
   day: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { FeatherIcon } from '../ui/FeatherIcon';
 import { Stack } from '../ui/Stack';
@@ -17,7 +18,7 @@ function Key({ label, children }) {
 }
 
 /** Explains only what the month in view shows. */
-export function Legend({ items, holidays }) {
+export const Legend = memo(function Legend({ items, holidays }) {
   const markOf = typeMarks(items);
   const looks = [...new Map(items.map(item => [item.leaveTypeId, item])).values()];
   return (
@@ -51,7 +52,7 @@ export function Legend({ items, holidays }) {
       )}
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: { rowGap: 8, paddingHorizontal: 4 },

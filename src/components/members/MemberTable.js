@@ -1,5 +1,5 @@
 import { ROLE_NAMES } from '@awaybook/rules/roles';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { Monogram } from '../ui/Monogram';
@@ -55,15 +55,10 @@ const columnsFor = (me, onEdit) => [
 export function MemberTable({ members, onOpen }) {
   const me = useMe();
   const [editing, setEditing] = useState(null);
+  const columns = useMemo(() => columnsFor(me, setEditing), [me]);
   return (
     <>
-      <Table
-        label="Members"
-        columns={columnsFor(me, setEditing)}
-        rows={members}
-        minWidth={760}
-        onRowPress={onOpen}
-      />
+      <Table label="Members" columns={columns} rows={members} minWidth={760} onRowPress={onOpen} />
       {editing && <EditMemberSheet member={editing} onClose={() => setEditing(null)} />}
     </>
   );

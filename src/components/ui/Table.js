@@ -2,6 +2,7 @@ import { isValidElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { TARGET } from '../../theme/tokens';
+import { memoByValue } from '../../utils/memoByValue';
 import { Card } from './Card';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
@@ -35,7 +36,7 @@ function Cell({ column, row, onPress }) {
 }
 
 /** A pointer can press anywhere on the row; keyboards and screen readers use its first cell. */
-function TableRow({ columns, row, onPress }) {
+const TableRow = memoByValue(function TableRow({ columns, row, onPress }) {
   const styles = useStyles();
   const style = [styles.row, styles.ruled];
   const cells = columns.map((column, index) => (
@@ -58,7 +59,7 @@ function TableRow({ columns, row, onPress }) {
       {cells}
     </Pressable>
   );
-}
+});
 
 export function Table({
   label,

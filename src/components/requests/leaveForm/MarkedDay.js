@@ -3,6 +3,7 @@ import { HALVES } from '@awaybook/rules/schedule';
 import { View } from 'react-native';
 import { makeStyles } from '../../../theme/makeStyles';
 import { useTheme } from '../../../theme/useTheme';
+import { memoByValue } from '../../../utils/memoByValue';
 import { DayCell } from '../../ui/DayCell';
 import { BookingMark, HolidayMark, nameOfBooking } from './marks';
 
@@ -19,7 +20,12 @@ function inWords({ part, holiday, bookings }) {
 }
 
 /** A day to pick, shaded where it is not worked and marked with its holiday and bookings. */
-export function MarkedDay({ marks = UNKNOWN, inMonth, selected, ...props }) {
+export const MarkedDay = memoByValue(function MarkedDay({
+  marks = UNKNOWN,
+  inMonth,
+  selected,
+  ...props
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { part, holiday, bookings } = marks;
@@ -44,7 +50,7 @@ export function MarkedDay({ marks = UNKNOWN, inMonth, selected, ...props }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   day: { marginHorizontal: 1 },
