@@ -42,8 +42,7 @@ function loadGrants({ db, org }, memberIds, { eachWeekFor = [], bankFor = member
 
 /** Home days and sickness are most of the records, and touch no balance unless one of them deducts. */
 const onBalanceOrWithin = ({ org }, { from, to }) => sql`
-  kind = 'leave' or given_back <> '{}' or give_back_due_on is not null
-  or (reach >= ${from} and start_date <= ${to})
+  kind = 'leave' or fell_on_leave or (reach >= ${from} and start_date <= ${to})
   or exists (select from leave_types where org_id = ${org.id} and deducts_balance and kind <> 'leave')`;
 
 /**

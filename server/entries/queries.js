@@ -7,8 +7,7 @@ const RECENT_ENTRIES = 30;
 const ENTRY_COLUMNS = sql`
   e.id, e.member_id, e.week_id, e.date, e.start_time as start, e.end_time as end, e.ends_next_day,
   e.break_minutes, e.minutes, e.clock_change_minutes, e.location, e.note, e.version, e.updated_at,
-  case when e.changed_by <> e.member_id
-    then (select name from members where id = e.changed_by) end as changed_by_name`;
+  (select name from members where id = e.changed_by) as changed_by_name`;
 
 export const entriesOfWeeks = ({ db }, weekIds) =>
   weekIds.length === 0
@@ -51,7 +50,8 @@ export const writeEntry = ({ db, org, member, now }, entry) =>
       updated_at)
     values (${entry.id}, ${org.id}, ${entry.memberId}, ${entry.weekId}, ${entry.date},
       ${entry.start}, ${entry.end}, ${entry.endsNextDay}, ${entry.breakMinutes}, ${entry.minutes},
-      ${entry.clockChangeMinutes}, ${entry.location}, ${entry.note}, ${member.id}, ${now})
+      ${entry.clockChangeMinutes}, ${entry.location}, ${entry.note},
+      nullif(${member.id}::uuid, ${entry.memberId}), ${now})
     on conflict (id) do update set
       (week_id, date, start_time, end_time, ends_next_day, break_minutes, minutes,
         clock_change_minutes, location, note, changed_by, updated_at, version) =

@@ -29,6 +29,8 @@ create table requests (
   kept_as_leave text[] not null default '{}',
   give_back_due_on date,
   give_back_told boolean not null default false,
+  fell_on_leave boolean not null
+    generated always as (given_back <> '{}' or give_back_due_on is not null) stored,
   waiting_since timestamptz,
   -- Rises with each change, so that a decision can name what the reviewer saw.
   version integer not null default 1,
@@ -42,10 +44,14 @@ create table requests (
   foreign key (org_id, reviewer_id) references members (org_id, id) deferrable initially deferred,
   foreign key (org_id, replaces_id) references requests (org_id, id) deferrable initially deferred
 );
-create index requests_by_member on requests (member_id, reach, start_date);
+-- Holds what balances and calendars count, since one member's rows lie all over the table.
+create index requests_by_member on requests (member_id, reach, start_date) include (id, leave_type_id,
+  kind, status, end_date, expected_end_date, start_half, end_half, replaces_id, fell_on_leave);
 create index requests_in_order on requests (member_id, start_date, id);
 create index requests_by_date on requests (org_id, reach, start_date);
 create index on requests (leave_type_id);
 create index on requests (replaces_id) where replaces_id is not null;
+create index on requests (reviewer_id);
 create index requests_waiting on requests (org_id, member_id)
-  where status in ('pending', 'cancel_requested') or give_back_due_on is not null;
+  include (id, status, leave_type_id, waiting_since) where status in ('pending', 'cancel_requested');
+create index give_backs_waiting on requests (org_id, member_id) where give_back_due_on is not null;

@@ -19,7 +19,9 @@ create table weeks (
   foreign key (org_id, member_id) references members (org_id, id) on delete cascade,
   foreign key (org_id, reviewer_id) references members (org_id, id) deferrable initially deferred
 );
-create index weeks_waiting on weeks (org_id, member_id) where status = 'submitted';
+create index weeks_waiting on weeks (org_id, member_id) include (id, waiting_since)
+  where status = 'submitted';
+create index on weeks (reviewer_id);
 create index weeks_not_approved on weeks (member_id, monday) where status <> 'approved';
 
 create table entries (
@@ -40,7 +42,8 @@ create table entries (
   location text not null check (location in ('office', 'home')),
   note text not null default '',
   version integer not null default 1,
-  changed_by uuid not null,
+  -- Null where the last write was the owner's.
+  changed_by uuid,
   updated_at timestamptz not null,
   check ((end_time is null) = (minutes = 0)),
   foreign key (org_id, member_id) references members (org_id, id) on delete cascade,
@@ -48,6 +51,7 @@ create table entries (
 );
 create index entries_by_member on entries (member_id, date) include (minutes, location);
 create index on entries (week_id);
+create index on entries (changed_by) where changed_by is not null;
 create unique index one_running_clock on entries (member_id) where end_time is null;
 
 -- Keeps a late repeat of an entry's write from bringing it back.

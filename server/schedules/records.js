@@ -1,6 +1,6 @@
 import { groupBy } from '@awaybook/rules/lists';
 import { sql, when } from '../db/sql.js';
-import { inScope, IS_LIVE } from '../requests/conditions.js';
+import { GIVEN_BACK, inScope, IS_LIVE } from '../requests/conditions.js';
 
 /**
  * The waiting and approved records (see rules/coverage.js) of the members named, or else of
@@ -10,7 +10,7 @@ import { inScope, IS_LIVE } from '../requests/conditions.js';
 export async function loadRecords({ db, org }, { memberIds, from, to, where } = {}) {
   const records = await db.all(sql`
     select id, member_id, leave_type_id, kind, status, start_date, end_date, expected_end_date,
-      start_half, end_half, replaces_id, nullif(given_back, '{}') as given_back
+      start_half, end_half, replaces_id, ${GIVEN_BACK} as given_back
     from requests r
     where ${inScope({ org }, { memberIds, from, to })} and ${IS_LIVE}
       ${when(where, sql`and (${where})`)}

@@ -1,5 +1,5 @@
 import { sql } from '../db/sql.js';
-import { IS_LIVE } from '../requests/conditions.js';
+import { GIVEN_BACK, IS_LIVE } from '../requests/conditions.js';
 
 /**
  * For each span, { memberId, from, to }, in order: the member's team and their colleagues in it,
@@ -22,7 +22,7 @@ export function teamsAround({ db, org }, spans) {
         select json_agg(json_build_object(
           'kind', r.kind, 'status', r.status, 'startDate', r.start_date, 'endDate', r.end_date,
           'expectedEndDate', r.expected_end_date, 'startHalf', r.start_half, 'endHalf', r.end_half,
-          'givenBack', r.given_back,
+          'givenBack', ${GIVEN_BACK},
           'type', (select json_build_object('id', id, 'name', name, 'color', color, 'private', private)
             from leave_types where id = r.leave_type_id))) as records
         from requests r
