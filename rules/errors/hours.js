@@ -1,5 +1,5 @@
 import { formatDate } from '../format.js';
-import { formatEntry } from '../hours/words.js';
+import { formatEntry } from '../hours/wording.js';
 import { brokenRule, stale } from './general.js';
 
 export const endNotAfterStart = () =>

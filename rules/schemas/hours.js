@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { DAY_MINUTES } from '../hours/times.js';
-import { LOCATION_NAMES } from '../hours/words.js';
+import { LOCATION_NAMES } from '../hours/wording.js';
 import * as field from './fields.js';
 
 const version = () => field.version(0, 'Give the version that was last read.');

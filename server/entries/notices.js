@@ -1,6 +1,6 @@
 import { isoWeekOf } from '@awaybook/rules/dates';
 import { formatDate } from '@awaybook/rules/format';
-import { formatEntry, formatMinutes } from '@awaybook/rules/hours/words';
+import { formatEntry, formatMinutes } from '@awaybook/rules/hours/wording';
 import { distinct } from '@awaybook/rules/lists';
 import { recordHistory } from '../history/history.js';
 import { announceAbout } from '../live/announce.js';

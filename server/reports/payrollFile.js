@@ -1,6 +1,6 @@
 import { eachDate, isoWeekOf } from '@awaybook/rules/dates';
 import { withOvertime } from '@awaybook/rules/hours/overtime';
-import { LOCATION_NAMES } from '@awaybook/rules/hours/words';
+import { LOCATION_NAMES } from '@awaybook/rules/hours/wording';
 import { groupBy } from '@awaybook/rules/lists';
 import { reportFileName } from '@awaybook/rules/reports/files';
 import { workWeekOn } from '@awaybook/rules/schedule';

@@ -1,5 +1,5 @@
 import { formatWeek } from '@awaybook/rules/format';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { announceAbout } from '../live/announce.js';
 import { approvalPath, ownWeekPath } from '../notices/paths.js';
 import { actorName, notify, notifyReviewers } from '../notices/send.js';

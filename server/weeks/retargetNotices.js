@@ -1,6 +1,6 @@
 import { isoWeekOf } from '@awaybook/rules/dates';
 import { formatWeek } from '@awaybook/rules/format';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { distinct, groupBy } from '@awaybook/rules/lists';
 import { routing } from '../access/routing.js';
 import { sql } from '../db/sql.js';

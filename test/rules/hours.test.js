@@ -5,7 +5,7 @@ import { measureEntry, refusalOfEntry } from '@awaybook/rules/hours/entries';
 import { withOvertime } from '@awaybook/rules/hours/overtime';
 import { tallyWeek } from '@awaybook/rules/hours/tally';
 import { isWorkedThrough } from '@awaybook/rules/hours/weekStates';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import fc from 'fast-check';
 import { minutesIn } from '../../server/entries/zoneMinutes.js';
 import { plannedWeek, shift } from '../support/hoursFixtures.js';

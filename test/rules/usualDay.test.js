@@ -8,7 +8,7 @@ import {
   suggestEntry,
   usualDayOn,
 } from '@awaybook/rules/hours/usualDay';
-import { formatEntry, formatTimes } from '@awaybook/rules/hours/words';
+import { formatEntry, formatTimes } from '@awaybook/rules/hours/wording';
 import { booked, plannedWeek, shift } from '../support/hoursFixtures.js';
 
 const FRIDAY = '2027-01-15';

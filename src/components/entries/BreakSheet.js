@@ -1,5 +1,5 @@
 import { measureEntry } from '@awaybook/rules/hours/entries';
-import { formatBreak, formatMinutes } from '@awaybook/rules/hours/words';
+import { formatBreak, formatMinutes } from '@awaybook/rules/hours/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';

@@ -6,7 +6,7 @@ import {
   wasLeftRunning,
 } from '@awaybook/rules/hours/clock';
 import { measureEntry, refusalOfEntry } from '@awaybook/rules/hours/entries';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';

@@ -1,5 +1,5 @@
 import { formatDate } from '@awaybook/rules/format';
-import { formatTimes } from '@awaybook/rules/hours/words';
+import { formatTimes } from '@awaybook/rules/hours/wording';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { shallowEqual, useDispatch } from 'react-redux';

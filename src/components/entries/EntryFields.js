@@ -1,4 +1,4 @@
-import { LOCATION_NAMES } from '@awaybook/rules/hours/words';
+import { LOCATION_NAMES } from '@awaybook/rules/hours/wording';
 import { reachFrom } from '@awaybook/rules/limits';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../hooks/useMe';

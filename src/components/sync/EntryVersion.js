@@ -1,5 +1,5 @@
 import { formatDate } from '@awaybook/rules/format';
-import { formatBreak, formatTimes, LOCATION_NAMES } from '@awaybook/rules/hours/words';
+import { formatBreak, formatTimes, LOCATION_NAMES } from '@awaybook/rules/hours/wording';
 import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';

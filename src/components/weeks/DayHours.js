@@ -1,4 +1,4 @@
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui/Text';
 

@@ -5,7 +5,7 @@ import {
   formatMinutes,
   formatTimes,
   LOCATION_NAMES,
-} from '@awaybook/rules/hours/words';
+} from '@awaybook/rules/hours/wording';
 import { View } from 'react-native';
 import { Stack } from '../ui/Stack';
 import { Lozenge } from '../ui/Lozenge';

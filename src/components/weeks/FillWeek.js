@@ -1,6 +1,6 @@
 import { formatCount } from '@awaybook/rules/format';
 import { fillEmptyDays } from '@awaybook/rules/hours/usualDay';
-import { formatTimes } from '@awaybook/rules/hours/words';
+import { formatTimes } from '@awaybook/rules/hours/wording';
 import { distinct, groupBy } from '@awaybook/rules/lists';
 import { useStore } from 'react-redux';
 import { useAction } from '../../hooks/useAction';

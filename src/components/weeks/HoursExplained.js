@@ -1,6 +1,6 @@
 import { formatChange } from '@awaybook/rules/format';
 import { isLocked } from '@awaybook/rules/hours/weekStates';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { distinct } from '@awaybook/rules/lists';
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';

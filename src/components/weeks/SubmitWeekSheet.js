@@ -1,6 +1,6 @@
 import { formatHours, formatWeek } from '@awaybook/rules/format';
 import { isRunning } from '@awaybook/rules/hours/entries';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { useDispatch } from 'react-redux';
 import { useMe } from '../../hooks/useMe';
 import { useGetTimeBankQuery } from '../../services/balances.service';

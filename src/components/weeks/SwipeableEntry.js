@@ -1,4 +1,4 @@
-import { formatEntry, formatMinutes } from '@awaybook/rules/hours/words';
+import { formatEntry, formatMinutes } from '@awaybook/rules/hours/wording';
 import { useRef, useState } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';

@@ -1,5 +1,5 @@
 import { formatLongDate } from '@awaybook/rules/format';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { makeStyles } from '../../theme/makeStyles';

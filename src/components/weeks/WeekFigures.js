@@ -1,5 +1,5 @@
 import { formatChange } from '@awaybook/rules/format';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { Figures } from '../ui/Figures';
 import { useBankChange } from './useBankChange';
 

@@ -1,5 +1,5 @@
 import { isRunning } from '@awaybook/rules/hours/entries';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { Amount } from '../ui/Amount';

@@ -1,5 +1,5 @@
 import { formatWeek } from '@awaybook/rules/format';
-import { formatMinutes } from '@awaybook/rules/hours/words';
+import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../hooks/useMe';
 import { ListItem } from '../ui/ListItem';
