@@ -39,9 +39,13 @@ test(
 
       await release(webRoot, 'third');
       await page.reload();
-      await expect(button(page, 'Update').or(page.locator('[data-release=third]'))).toBeVisible();
-      await page.reload();
-      await expect(page.locator('body')).toHaveAttribute('data-release', 'third');
+      await expect(button(page, 'Update')).toBeVisible();
+      const releaseAtNextVisit = async () => {
+        await page.goto('about:blank');
+        await page.goto(site.url);
+        return page.locator('body').getAttribute('data-release');
+      };
+      await expect.poll(releaseAtNextVisit).toBe('third');
     } finally {
       await site.stop();
     }

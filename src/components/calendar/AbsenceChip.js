@@ -40,7 +40,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
-    paddingHorizontal: 1,
+    paddingHorizontal: 2,
     borderRadius: 4,
     borderWidth: 1,
   },
