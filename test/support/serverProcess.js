@@ -7,7 +7,8 @@ import { systemClock } from '../../server/clock.js';
 import { TEST_SECRET_KEY } from './server.js';
 import { waitFor } from './waitFor.js';
 
-const START_ARGUMENTS = JSON.parse(readFileSync('package.json')).scripts.start.split(' ').slice(1);
+// What follows `exec node` in the start script.
+const START_ARGUMENTS = JSON.parse(readFileSync('package.json')).scripts.start.split(' ').slice(2);
 
 export async function freePort() {
   const probe = createServer();
