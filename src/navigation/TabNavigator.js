@@ -74,7 +74,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     elevation: 0,
   },
-  label: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '600' },
+  // At 320 px "Timesheet" needs its tab's padding too.
+  label: { minWidth: 62, fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '600' },
   badge: {
     end: -8,
     fontFamily: 'System',
