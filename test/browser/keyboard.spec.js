@@ -23,11 +23,18 @@ async function tabAndEnter(control) {
 
 const title = (page, name) => page.getByRole('heading', { name, level: 1 });
 
+/** Home takes the focus as it opens, so a key pressed before then may go astray. */
+async function atHome(opening) {
+  const page = await opening;
+  await expect(title(page, /^Good /)).toBeFocused();
+  return page;
+}
+
 test('Escape closes a picker, then its form, and the focus goes back each time', async ({
   server,
   openAs,
 }) => {
-  const page = await openAs((await createOrganization(server)).admin);
+  const page = await atHome(openAs((await createOrganization(server)).admin));
   await tabAndEnter(button(page, 'Log hours'));
   await tabAndEnter(button(page, 'Date: Fri 15 Jan'));
   await expect(field(page, 'Type a date')).toBeVisible();
@@ -43,7 +50,7 @@ test(
   { tag: '@desktop' },
   async ({ server, openAs }) => {
     const { ben, lena } = await createTeam(server);
-    const page = await openAs(ben);
+    const page = await atHome(openAs(ben));
     await tabAndEnter(button(page, 'Request leave'));
     await tabAndEnter(dayButton(page, '2027-01-15'));
     await press(page, 'ArrowDown', 'ArrowLeft', 'Enter');
@@ -51,7 +58,7 @@ test(
     await tabAndEnter(button(page, 'Send request'));
     await expect(shown(page, 'Request sent')).toBeVisible();
 
-    const lenas = await openAs(lena);
+    const lenas = await atHome(openAs(lena));
     await lenas.getByRole('link', { name: 'Approvals' }).press('Enter');
     await expect(title(lenas, 'Approvals')).toBeFocused();
     await tabAndEnter(button(lenas, 'Approve'));
