@@ -2,6 +2,9 @@ import { useFormik } from 'formik';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { messageOf } from '../../utils/messageOf';
 
+// Anything quicker is over before a spinner could be seen, and would only wait for it to be drawn.
+const BUSY_AFTER_MS = 100;
+
 const belongsTo = (path, name) => path === name || path.startsWith(`${name}.`);
 
 function errorsOf(result) {
@@ -26,7 +29,6 @@ function useShownFields() {
  */
 export function useForm({ schema, toInput = values => values, onSubmit, ...options }) {
   const [fields, showField] = useShownFields();
-  const [outcome, setOutcome] = useState(null);
   const sending = useRef(false);
   const check = values => schema?.safeParse(toInput(values)) ?? { data: toInput(values) };
 
@@ -35,46 +37,52 @@ export function useForm({ schema, toInput = values => values, onSubmit, ...optio
     validateOnChange: false,
     validateOnBlur: false,
     validate: values => errorsOf(check(values)),
-    async onSubmit(values) {
-      try {
-        await onSubmit(check(values).data, values);
-        setOutcome({ values, saved: true });
-      } catch (error) {
-        setOutcome({ values, refusal: error });
-      }
-    },
   });
-  const { values, submitCount, isSubmitting, validateForm } = formik;
+  const { values, status: lastTry, validateForm } = formik;
+  const tried = Boolean(lastTry);
 
   // Formik's own check on change sees stale values when two fields are set together.
   useEffect(() => {
-    if (submitCount > 0) validateForm();
-  }, [values, submitCount, validateForm]);
+    if (tried) validateForm();
+  }, [values, tried, validateForm]);
 
   // What the server said holds only for the values that it was sent.
-  const { refusal, saved } = outcome?.values === values ? outcome : {};
+  const { refusal, saved } = lastTry?.values === values ? lastTry : {};
   const errors = { ...refusal?.fields, ...formik.errors };
   const paths = Object.keys(errors).filter(path => errors[path]);
   const errorAt = name => errors[paths.find(path => belongsTo(path, name))];
   const homeless = paths.find(path => !fields.some(field => belongsTo(path, field.name)));
   const firstInvalid = fields.find(field => errorAt(field.name));
 
-  const focusedAtTry = useRef(0);
+  const focusedAfter = useRef();
   useEffect(() => {
-    if (isSubmitting || focusedAtTry.current === submitCount) return;
-    focusedAtTry.current = submitCount;
+    if (focusedAfter.current === lastTry) return;
+    focusedAfter.current = lastTry;
     firstInvalid?.ref.current?.focus();
   });
 
+  async function send(input) {
+    const spinner = setTimeout(() => formik.setSubmitting(true), BUSY_AFTER_MS);
+    try {
+      await onSubmit(input, values);
+      return { saved: true };
+    } catch (error) {
+      return { refusal: error };
+    } finally {
+      clearTimeout(spinner);
+    }
+  }
+
+  // Formik's submitForm would draw the whole form twice before it sent anything.
   async function submit() {
     if (sending.current) return;
     sending.current = true;
-    setOutcome(null);
-    try {
-      await formik.submitForm();
-    } finally {
-      sending.current = false;
-    }
+    if (refusal) formik.setStatus({ values });
+    const { data, error } = check(values);
+    const outcome = error ? { errors: await validateForm() } : await send(data);
+    sending.current = false;
+    formik.setSubmitting(false);
+    formik.setStatus({ values, ...outcome });
   }
 
   return {
