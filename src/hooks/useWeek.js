@@ -4,6 +4,7 @@ import { tallyWeek } from '@awaybook/rules/hours/tally';
 import { planDays } from '@awaybook/rules/hours/targets';
 import { indexById } from '@awaybook/rules/lists';
 import { useMemo } from 'react';
+import { ONLY_NEWS } from '../services/api';
 import { useGetRecentEntriesQuery, useGetWeekQuery } from '../services/weeks.service';
 import { useDeviceEntries } from './useDeviceEntries';
 import { useMe } from './useMe';
@@ -31,8 +32,8 @@ function assumedWeek(isoWeek, memberId, { workDays, dailyHours }) {
  */
 export function useWeek(isoWeek, memberId) {
   const { member, organization } = useMe();
-  const query = useGetWeekQuery({ isoWeek, memberId });
-  const recentQuery = useGetRecentEntriesQuery({ memberId });
+  const query = useGetWeekQuery({ isoWeek, memberId }, ONLY_NEWS);
+  const recentQuery = useGetRecentEntriesQuery({ memberId }, ONLY_NEWS);
   const entries = useDeviceEntries(query.currentData, memberId);
   const recent = useDeviceEntries(recentQuery.currentData, memberId);
 

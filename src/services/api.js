@@ -19,3 +19,12 @@ export const api = createApi({ baseQuery, tagTypes: LIVE_KINDS, endpoints: () =>
 export const SHOWS_REQUESTS = ['requests', 'balances', 'weeks', 'approvals', 'calendar', 'reports'];
 
 export const readEverythingAgain = () => api.util.invalidateTags(LIVE_KINDS);
+
+/** A query hook's options, under which reading the same answer again draws nothing. */
+export const ONLY_NEWS = {
+  selectFromResult: ({ currentData, error, isFetching }) => ({
+    currentData,
+    error,
+    isFetching: Boolean(error) && isFetching,
+  }),
+};

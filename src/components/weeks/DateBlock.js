@@ -1,9 +1,10 @@
 import { formatAs } from '@awaybook/rules/format';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { Text } from '../ui/Text';
 
-export function DateBlock({ date, isToday, muted }) {
+export const DateBlock = memo(function DateBlock({ date, isToday, muted }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.column}>
@@ -17,7 +18,7 @@ export function DateBlock({ date, isToday, muted }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   column: { paddingLeft: space.sm, paddingVertical: space.sm },

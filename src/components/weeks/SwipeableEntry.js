@@ -1,18 +1,8 @@
 import { formatEntry, formatMinutes } from '@awaybook/rules/hours/wording';
-import { useRef, useState } from 'react';
-import { Pressable } from 'react-native-gesture-handler';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { makeStyles } from '../../theme/makeStyles';
-import { useTheme } from '../../theme/useTheme';
+import { createContext, useContext, useDeferredValue } from 'react';
 import { memoByValue } from '../../utils/memoByValue';
-import { FeatherIcon } from '../ui/FeatherIcon';
-import { Text } from '../ui/Text';
 import { EntryLine, remarksOn, tagsOf } from './EntryLine';
-
-// Far enough that a wobble while scrolling deletes nothing.
-const SWIPE_TO_DELETE = 96;
-const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
+import { RowGestures } from './RowGestures';
 
 const spoken = entry =>
   [
@@ -22,21 +12,10 @@ const spoken = entry =>
     ...remarksOn(entry),
   ].join(', ');
 
-function DeleteGround({ translation }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const fadingIn = useAnimatedStyle(() => ({ opacity: -translation.value / SWIPE_TO_DELETE }));
-  return (
-    <Animated.View aria-hidden style={[styles.ground, fadingIn]}>
-      <FeatherIcon name="trash-2" color={colors.onAccent} />
-      <Text variant="label" style={{ color: colors.onAccent }}>
-        Delete
-      </Text>
-    </Animated.View>
-  );
-}
-
-const renderGround = (_progress, translation) => <DeleteGround translation={translation} />;
+// The gestures take several times as long to render as the line. So the line goes past them, and
+// they follow when there is time.
+const LineContext = createContext(null);
+const Line = () => useContext(LineContext);
 
 /** An entry that opens on a press and, with `onDelete`, goes on a swipe to the left. */
 export const SwipeableEntry = memoByValue(function SwipeableEntry({
@@ -45,56 +24,19 @@ export const SwipeableEntry = memoByValue(function SwipeableEntry({
   onOpen,
   onDelete,
 }) {
-  const styles = useStyles();
-  const swipeable = useRef(null);
-  const [hovered, setHovered] = useState(false);
-
-  async function remove() {
-    if (!(await onDelete(entry))) swipeable.current?.close();
-  }
+  const label = useDeferredValue(spoken(entry), null);
+  const line = <EntryLine entry={entry} targetMinutes={targetMinutes} noteLines={2} />;
+  if (!label) return line;
 
   return (
-    <Swipeable
-      ref={swipeable}
-      enabled={Boolean(onDelete)}
-      rightThreshold={SWIPE_TO_DELETE}
-      renderRightActions={renderGround}
-      onSwipeableOpen={remove}
-      childrenContainerStyle={styles.surface}
-    >
-      <Pressable
-        // This Pressable is a native button, which takes no aria- props.
-        accessibilityRole="button"
-        accessibilityLabel={spoken(entry)}
-        accessibilityActions={onDelete && DELETE_ACTION}
-        onAccessibilityAction={remove}
-        onPress={() => onOpen(entry)}
-        onHoverIn={() => setHovered(true)}
-        onHoverOut={() => setHovered(false)}
-        style={({ pressed }) => [
-          styles.entry,
-          hovered && styles.hovered,
-          pressed && styles.pressed,
-        ]}
+    <LineContext value={line}>
+      <RowGestures
+        label={label}
+        onOpen={() => onOpen(entry)}
+        onDelete={onDelete && (() => onDelete(entry))}
       >
-        <EntryLine entry={entry} targetMinutes={targetMinutes} noteLines={2} />
-      </Pressable>
-    </Swipeable>
+        <Line />
+      </RowGestures>
+    </LineContext>
   );
 });
-
-const useStyles = makeStyles(({ colors, tones, space }) => ({
-  surface: { backgroundColor: colors.surface },
-  entry: { outlineOffset: -3 },
-  hovered: { backgroundColor: colors.hover },
-  pressed: { backgroundColor: colors.pressed },
-  ground: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.sm,
-    paddingRight: space.lg,
-    backgroundColor: tones.danger.ink,
-  },
-}));
