@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
+import { useContext } from 'react';
 import { useSelector } from 'react-redux';
+import { InFront } from '../navigation/layerContexts';
 
 const unchanged = () => true;
 
 /** Like useSelector, but compares by value, and holds still while another screen is in front. */
 export const useSelectorInFront = selector =>
-  useSelector(selector, useIsFocused() ? isEqual : unchanged);
+  useSelector(selector, useContext(InFront) ? isEqual : unchanged);

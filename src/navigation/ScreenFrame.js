@@ -7,6 +7,7 @@ import { useMe } from '../hooks/useMe';
 import HomeScreen from '../screens/employee/HomeScreen';
 import { lazyScreen } from './lazyScreen';
 import { routeNamed, ROUTES } from './routes';
+import { ScreenLayer } from './ScreenLayer';
 
 // A browser's trail of screens grows all day, so only the last few keep their state.
 const SCREENS_KEPT = 4;
@@ -27,6 +28,7 @@ function depthOf(route, { type, routes, index }) {
 export function ScreenFrame({ route, navigation, children }) {
   const { member } = useMe();
   const depth = useNavigationState(state => depthOf(route, state));
+  const onTop = useNavigationState(({ routes, index }) => routes[index].key === route.key);
   const [seen, setSeen] = useState(false);
   if (depth === 0 && !seen) setSeen(true);
   if (!seen || depth >= SCREENS_KEPT) return null;
@@ -45,7 +47,9 @@ export function ScreenFrame({ route, navigation, children }) {
 
   return (
     <CrashGuard onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
-      {children}
+      <ScreenLayer hidden={depth > 0} underForm={depth === 0 && !onTop}>
+        {children}
+      </ScreenLayer>
     </CrashGuard>
   );
 }

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { AppFrame } from '../components/shell/AppFrame';
 import { useLayout } from '../hooks/useLayout';
 import { FIRST_SCREEN } from './addresses';
@@ -12,7 +13,7 @@ const Stack = createNativeStackNavigator();
 
 const STACK_ROUTES = ROUTES.filter(route => !isTab(route.name));
 
-const DIALOG = {
+const OVERLAY = {
   presentation: 'transparentModal',
   animation: 'none',
   contentStyle: { backgroundColor: 'transparent' },
@@ -21,7 +22,8 @@ const DIALOG = {
 const inAppFrame = ({ state, children }) => <AppFrame state={state}>{children}</AppFrame>;
 
 export function StackNavigator({ stage }) {
-  const { wide } = useLayout();
+  // A browser would otherwise hide the screen under a form, and lay it out afresh on return.
+  const formsOverlay = useLayout().wide || Platform.OS === 'web';
   return (
     <Stack.Navigator
       initialRouteName={FIRST_SCREEN[stage]}
@@ -36,7 +38,7 @@ export function StackNavigator({ stage }) {
           key={name}
           name={name}
           component={SCREENS[name]}
-          options={{ title, ...(form && wide && DIALOG) }}
+          options={{ title, ...(form && formsOverlay && OVERLAY) }}
         />
       ))}
     </Stack.Navigator>

@@ -12,7 +12,6 @@ import { Callout } from '../ui/Callout';
 import { EntryFields } from './EntryFields';
 import { useDeleteEntry } from './useDeleteEntry';
 import { useEntryForm } from './useEntryForm';
-import { useSaveEntry } from './useSaveEntry';
 
 /** `end` is one to propose, as after a clock-out that could not be saved as it stood. */
 export function EditEntryForm({ entry, end = entry.end, memberId, subtitle }) {
@@ -22,9 +21,8 @@ export function EditEntryForm({ entry, end = entry.end, memberId, subtitle }) {
   const remove = useDeleteEntry();
   const leftRunning = isRunning(entry) && wasLeftRunning(entry, deviceNow());
   const mayKeepRunning = isRunning(entry) && !leftRunning;
-  const onSave = useSaveEntry({ entry, memberId });
   const initialValues = { ...entry, end };
-  const state = useEntryForm({ initialValues, entry, memberId, mayKeepRunning, onSave });
+  const state = useEntryForm({ initialValues, entry, memberId, mayKeepRunning });
 
   // Leaving waits for a render in which the form no longer guards what was typed.
   const [deleted, setDeleted] = useState(false);
@@ -46,7 +44,7 @@ export function EditEntryForm({ entry, end = entry.end, memberId, subtitle }) {
       title={leftRunning ? 'When did the shift end?' : 'Edit entry'}
       subtitle={subtitle}
       form={state.form}
-      submitLabel="Save"
+      submitLabel={state.submitLabel}
       keepsDraft={deleted}
       footer={wide && deleteButton}
     >

@@ -9,7 +9,6 @@ import { FormPage } from '../form/FormPage';
 import { Callout } from '../ui/Callout';
 import { EntryFields } from './EntryFields';
 import { useEntryForm } from './useEntryForm';
-import { useSaveEntry } from './useSaveEntry';
 
 function DraftedForm({ date, memberId, week, known, subtitle, draftId, onStartAfresh }) {
   const navigation = useNavigation();
@@ -17,8 +16,7 @@ function DraftedForm({ date, memberId, week, known, subtitle, draftId, onStartAf
   const [initialValues] = useState(
     () => draft.values ?? { ...suggestEntry(date, week.days, known), memberId },
   );
-  const onSave = useSaveEntry({ memberId, draft });
-  const state = useEntryForm({ initialValues, memberId, onSave });
+  const state = useEntryForm({ initialValues, memberId, draft });
 
   const clock = known.find(entry => isRunning(entry) && entry.date === state.form.values.date);
   const finishClock = () => navigation.setParams({ id: clock.id, date: clock.date });
@@ -29,7 +27,13 @@ function DraftedForm({ date, memberId, week, known, subtitle, draftId, onStartAf
   }
 
   return (
-    <FormPage title="Log hours" subtitle={subtitle} form={state.form} submitLabel="Save" keepsDraft>
+    <FormPage
+      title="Log hours"
+      subtitle={subtitle}
+      form={state.form}
+      submitLabel={state.submitLabel}
+      keepsDraft
+    >
       <DraftKeeper draft={draft} />
       {draft.values ? (
         <Callout icon="edit-3" action={{ label: 'Start afresh', onPress: startAfresh }}>

@@ -7,6 +7,7 @@ import { entrySchema } from '@awaybook/rules/schemas/hours';
 import { time } from '@awaybook/rules/schemas/fields';
 import { useWeek } from '../../hooks/useWeek';
 import { useForm } from '../form/useForm';
+import { useSaveEntry } from './useSaveEntry';
 
 const timeSchema = time();
 const isTime = value => timeSchema.safeParse(value).success;
@@ -17,7 +18,9 @@ const endsByItsStart = ({ start, end }) => isTime(start) && isTime(end) && end <
  * The form of an entry, checked by the server's own rules against what this device knows. It gives
  * the `problem` with the values as they stand, or else the `tally` of the day with them in it.
  */
-export function useEntryForm({ initialValues, entry, memberId, mayKeepRunning, onSave }) {
+export function useEntryForm({ initialValues, entry, memberId, mayKeepRunning, draft }) {
+  const { save, savedId } = useSaveEntry({ entry, memberId, draft });
+
   // The switch counts only while it is shown, so that it can't stay on unseen.
   const lastsOverADay = entry?.endsNextDay && !endsByItsStart(entry);
   const offersNextDay = values => Boolean(lastsOverADay) || endsByItsStart(values);
@@ -35,12 +38,12 @@ export function useEntryForm({ initialValues, entry, memberId, mayKeepRunning, o
     onSubmit(input) {
       const problem = problemWith(input);
       if (problem) throw problem;
-      return onSave(input);
+      return save(input);
     },
   });
 
   const { week, known } = useWeek(isoWeekOf(form.values.date), memberId);
-  const others = known.filter(other => other.id !== entry?.id);
+  const others = known.filter(other => other.id !== (entry?.id ?? savedId));
   const problemWith = input =>
     isLocked(week?.status) ? weekLocked(week.status) : input && refusalOfEntry(input, others);
 
@@ -48,5 +51,14 @@ export function useEntryForm({ initialValues, entry, memberId, mayKeepRunning, o
   const problem = problemWith(typed);
   const day = week?.days.find(({ date }) => date === form.values.date);
   const tally = day && typed && !problem ? tallyWeek([day], [...others, typed]) : undefined;
-  return { form, day, problem, tally, others, offersNextDay: offersNextDay(form.values) };
+  const submitLabel = savedId ? 'Saved' : 'Save';
+  return {
+    form,
+    submitLabel,
+    day,
+    problem,
+    tally,
+    others,
+    offersNextDay: offersNextDay(form.values),
+  };
 }

@@ -1,16 +1,41 @@
 import { isoWeekOf } from '@awaybook/rules/dates';
-import { useNavigation } from '@react-navigation/native';
+import { findFocusedRoute, useNavigation } from '@react-navigation/native';
+import { useContext, useState } from 'react';
+import { Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useMe } from '../../hooks/useMe';
+import { StepAside } from '../../navigation/layerContexts';
 import { saveEntry } from '../../store/queue/actions';
+import { nextPaint } from '../../utils/nextPaint';
 import { timesheetRoute } from '../weeks/timesheetRoute';
 
-/** Saves a form's values on the device, and goes to the week in which they now show. */
+/** A phone slides its form away to show what lies beneath; a browser has it drawn already. */
+function isDrawnBeneath([name, { week, memberId }], { routes, index }, today) {
+  if (Platform.OS !== 'web') return false;
+  const { name: beneath, params = {} } = findFocusedRoute({ routes, index: index - 1 }) ?? {};
+  const shownWeek = params.week ?? isoWeekOf(today);
+  return beneath === name && params.memberId === memberId && shownWeek === week;
+}
+
+/**
+ * `save` stores a form's values on the device, and goes to the week in which they now show. That
+ * move takes a while, so first the form steps aside for that week, or else learns the `savedId`.
+ */
 export function useSaveEntry({ entry, memberId, draft }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  return async values => {
-    await dispatch(saveEntry({ values, entry, memberId }));
+  const stepAside = useContext(StepAside);
+  const { today } = useMe();
+  const [savedId, setSavedId] = useState();
+
+  async function save(values) {
+    const timesheet = timesheetRoute(isoWeekOf(values.date), memberId);
+    const uncovers = isDrawnBeneath(timesheet, navigation.getState(), today);
+    const onStored = uncovers ? () => stepAside(true) : setSavedId;
+    await dispatch(saveEntry({ values, entry, memberId, onStored }));
+    await nextPaint();
     draft?.discard();
-    navigation.popTo(...timesheetRoute(isoWeekOf(values.date), memberId));
-  };
+    navigation.popTo(...timesheet);
+  }
+  return { save, savedId };
 }

@@ -1,5 +1,5 @@
 import { v4 as makeUuid } from 'uuid';
-import { editShelf } from '../device/shelves';
+import { editShelf, shelfOf } from '../device/shelves';
 import { keepDraft } from '../drafts';
 import { selectAccountId, selectMemberId } from '../session/slice';
 import { nextChangeId } from './changes';
@@ -25,38 +25,42 @@ const basisOf = entry => ({
   ...(entry.unsent ? { after: entry.changeId } : { base: entry }),
 });
 
-const enqueue = fields => async (dispatch, getState) => {
-  if (!selectAccountId(getState())) throw new Error(SIGNED_OUT);
-  const id = nextChangeId(selectChanges(getState()), Date.now(), makeUuid());
-  const change = { deletes: false, ...fields, id, status: 'waiting' };
+const enqueue =
+  (fields, onStored) =>
+  async (dispatch, getState, { tabs }) => {
+    const accountId = selectAccountId(getState());
+    if (!accountId) throw new Error(SIGNED_OUT);
+    const id = nextChangeId(selectChanges(getState()), Date.now(), makeUuid());
+    const change = { deletes: false, ...fields, id, status: 'waiting' };
 
-  async function store(shelf) {
-    await shelf.put(change);
-    // Refused while its form was open. Left under Needs attention, it could be logged once more.
-    const replaced = selectRefusedChanges(getState()).find(other => other.id === change.after);
-    if (replaced) await shelf.put({ ...replaced, status: 'superseded' });
-  }
-
-  try {
-    await dispatch(editShelf('changes', store));
-  } catch (cause) {
-    throw new Error(NOT_STORED, { cause });
-  }
-  dispatch(changeQueued());
-  return change.entryId;
-};
+    try {
+      await dispatch(shelfOf('changes')).put(change);
+      // Refused while its form was open. Left under Needs attention, it could be logged once more.
+      const replaced = selectRefusedChanges(getState()).find(other => other.id === change.after);
+      const supersede = shelf => shelf.put({ ...replaced, status: 'superseded' });
+      if (replaced) await dispatch(editShelf('changes', supersede));
+    } catch (cause) {
+      throw new Error(NOT_STORED, { cause });
+    }
+    // The entry shows without waiting for the whole shelf to be read again.
+    if (accountId === selectAccountId(getState())) dispatch(changeQueued(change));
+    onStored?.(change.entryId);
+    tabs.tell({ shelf: 'changes' });
+    return change.entryId;
+  };
 
 /**
  * Stores an entry on the device and resolves with its id; sending follows. `entry` is the one being
- * edited, as it was shown when the person opened it.
+ * edited, as it was shown when the person opened it. What `onStored(id)` changes is drawn in the
+ * same render as the entry.
  */
 export const saveEntry =
-  ({ values, entry, memberId }) =>
+  ({ values, entry, memberId, onStored }) =>
   (dispatch, getState) => {
     const basis = entry
       ? basisOf(entry)
       : { entryId: makeUuid(), memberId: memberId ?? selectMemberId(getState()) };
-    return dispatch(enqueue({ ...basis, values: valuesOf(values) }));
+    return dispatch(enqueue({ ...basis, values: valuesOf(values) }, onStored));
   };
 
 export const deleteEntry = entry =>

@@ -3,6 +3,7 @@ import { shelfRead } from '../device/shelves';
 import { sessionClosed, sessionOpened } from '../session/slice';
 import { inOrder, isRefused, isWaiting } from './changes';
 
+/** Carries the change just stored, unless it was another tab that stored it. */
 export const changeQueued = createAction('queue/changeQueued');
 
 /** The store's copy of the changes on the device. */
@@ -14,6 +15,11 @@ export const queueSlice = createSlice({
     builder
       .addCase(sessionOpened, (_changes, { payload }) => inOrder(payload.changes))
       .addCase(sessionClosed, () => [])
+      .addCase(changeQueued, (changes, { payload: change }) =>
+        change && !changes.some(({ id }) => id === change.id)
+          ? inOrder([...changes, change])
+          : changes,
+      )
       .addCase(shelfRead, (changes, { payload }) =>
         payload.name === 'changes' ? inOrder(payload.records) : changes,
       ),
