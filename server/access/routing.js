@@ -23,12 +23,13 @@ export function currentMember(alias, today) {
  */
 export const routing = ({ org, today }) => sql`
   reviewer as not materialized (
-    select r.id, r.role, r.user_id from members r
+    select r.id, r.role, r.user_id, r.end_date from members r
     where r.org_id = ${org.id} and r.role <> 'employee' and ${currentMember('r', today)}
   ),
   choice as not materialized (
     select m.id, m.role, own.id as own_id, lead.id as lead_id,
-      case when own.id is null then lead.user_id else own.user_id end as approver_login
+      case when own.id is null then lead.user_id else own.user_id end as approver_login,
+      case when own.id is null then lead.end_date else own.end_date end as approver_leaves_on
     from members m
     left join reviewer own on own.id = m.approver_id and own.id <> m.id
     left join (teams t join reviewer lead on lead.id = t.lead_id)
@@ -45,7 +46,7 @@ export const routing = ({ org, today }) => sql`
   usual as not materialized (
     select member_id, approver_id as reviewer_id, 'approver' as via from approval
     union all
-    select m.id, admin.id, 'admin'
+    select m.id, admin.id, 'unattended'
     from reviewer admin join unattended m on m.id <> admin.id
     where admin.role = 'admin'
   ),
@@ -76,6 +77,14 @@ export const routing = ({ org, today }) => sql`
   )`;
 
 /**
+ * A subquery for what an item notes as it begins to wait: whether its owner is `unattended`. It is
+ * null where the approver has a leaving date, since the answer then changes with no write.
+ */
+export const unattendedNote = (ctx, memberId) => sql`(
+  with ${routing(ctx)}
+  select approver_login is null from choice where id = ${memberId} and approver_leaves_on is null)`;
+
+/**
  * A subquery for the ids of the people whose records the caller may read in full, those who have
  * left included: everyone for an admin, and for an approver those whom they approve.
  */
@@ -96,7 +105,7 @@ export const reviewersOf = (ctx, memberId, { confidential }) =>
     with ${routing(ctx)}
     select reviewer_id as id, (select name from members where id = reviewer_id),
       (select user_id is not null from members where id = reviewer_id) as signs_in,
-      bool_or(via in ('approver', 'admin')) as manages
+      bool_or(via in ('approver', 'unattended', 'admin')) as manages
     from route
     where member_id = ${memberId} and ${raw(confidential ? 'confidential' : 'ordinary')}
     group by reviewer_id order by name`);

@@ -4,22 +4,35 @@ import { coversEveryone, itemFilters, ownerColumns } from './filters.js';
 import { presentItems } from './present.js';
 import { waitingItems } from './waiting.js';
 
-/** Definitions that end in `queue`: the rows of `waiting` that the caller asks for and may see. */
-function queueOf(ctx, filters) {
-  const { id } = ctx.member;
-  // Finding the caller's people first keeps the cost to the size of their own queue.
-  const routed = sql`
-    with own_route as materialized (select * from route where reviewer_id = ${id})
-    select * from waiting
-    where member_id = any(array(select member_id from own_route))
-      and case when confidential
-        then member_id in (select member_id from own_route where confidential)
-        else member_id in (select member_id from own_route where ordinary) end`;
-  const everyones = sql`select * from waiting where member_id <> ${id}`;
+const OF_UNATTENDED = sql`
+  unattended is not false
+  and coalesce(unattended, exists (select from unattended m where m.id = member_id offset 0))`;
+
+// Finding the caller's people first keeps the cost to the size of their own queue.
+const routedTo = ({ id }) => sql`(
+  with own_route as materialized (
+    select * from route where reviewer_id = ${id} and via <> 'unattended')
+  select * from waiting
+  where member_id = any(array(select member_id from own_route))
+    and case when confidential
+      then member_id in (select member_id from own_route where confidential)
+      else member_id in (select member_id from own_route where ordinary) end)`;
+
+function itemsFor(ctx, filters) {
+  const { member } = ctx;
+  const everyones = sql`select * from waiting where member_id <> ${member.id}`;
+  if (coversEveryone(ctx, filters)) return everyones;
+  if (member.role !== 'admin') return routedTo(member);
+  // Anyone may be unattended, so these are found from the items and not from the people.
   return sql`
-    ${waitingItems(ctx)},
-    queue as (${coversEveryone(ctx, filters) ? everyones : routed} ${itemFilters(filters)})`;
+    ${everyones} and ${OF_UNATTENDED}
+    union all select * from ${routedTo(member)} routed where not (${OF_UNATTENDED})`;
 }
+
+/** Definitions that end in `queue`: the rows of `waiting` that the caller asks for and may see. */
+const queueOf = (ctx, filters) => sql`
+  ${waitingItems(ctx)},
+  queue as (select * from (${itemsFor(ctx, filters)}) item where true ${itemFilters(filters)})`;
 
 export const countWaiting = (ctx, filters) =>
   ctx.db.one(sql`with ${queueOf(ctx, filters)} select count(*) from queue`);

@@ -1,11 +1,11 @@
-import { routing } from '../access/routing.js';
-import { sql } from '../db/sql.js';
+import { routing, unattendedNote } from '../access/routing.js';
+import { raw, sql } from '../db/sql.js';
 import { IS_WAITING } from '../requests/conditions.js';
 
 /**
  * Definitions to follow `with`: those of access/routing.js, and all that waits for a decision.
  *
- *   waiting (kind, id, member_id, since, confidential)
+ *   waiting (kind, id, member_id, since, confidential, unattended)
  *
  * A sick record can wait twice at once, as a cancellation and as a give-back.
  */
@@ -15,16 +15,31 @@ export const waitingItems = ctx => sql`
     select case r.status when 'pending' then 'leave' else 'cancellation' end as kind,
       r.id, r.member_id, r.waiting_since::timestamptz(3) as since,
       r.leave_type_id in (select id from leave_types where org_id = ${ctx.org.id} and private)
-        as confidential
+        as confidential, r.unattended
     from requests r
     where r.org_id = ${ctx.org.id} and ${IS_WAITING}
     union all
     select 'giveBack', r.id, r.member_id,
-      greatest(r.give_back_due_on::timestamp at time zone 'UTC', r.created_at)::timestamptz(3), true
+      greatest(r.give_back_due_on::timestamp at time zone 'UTC', r.created_at)::timestamptz(3),
+      true, null::boolean
     from requests r
     where r.org_id = ${ctx.org.id} and r.give_back_due_on <= ${ctx.today}
     union all
-    select 'week', w.id, w.member_id, w.waiting_since::timestamptz(3), false
+    select 'week', w.id, w.member_id, w.waiting_since::timestamptz(3), false, w.unattended
     from weeks w
     where w.org_id = ${ctx.org.id} and w.status = 'submitted'
   )`;
+
+/** A chore: renews the notes that a change to people or teams wiped. They only save time. */
+export async function noteUnattended(ctx) {
+  const renew = (table, waits) =>
+    ctx.db.run(sql`
+      update ${raw(table)} item set unattended = ${unattendedNote(ctx, raw('item.member_id'))}
+      where id = any(array(
+        select id from ${raw(table)} where org_id = ${
+      ctx.org.id
+    } and ${waits} and unattended is null
+        for no key update skip locked))`);
+  await renew('requests', IS_WAITING);
+  await renew('weeks', sql`status = 'submitted'`);
+}

@@ -1,4 +1,5 @@
 import { settleUnreviewed } from '../approvals/unreviewed.js';
+import { noteUnattended } from '../approvals/waiting.js';
 import { sweepExpired } from '../auth/sweep.js';
 import { lockOrganization } from '../db/locks.js';
 import { sql } from '../db/sql.js';
@@ -12,6 +13,7 @@ import { retargetUnderOpenSickness } from '../weeks/retarget.js';
 const ORGANIZATION_CHORES = [
   sweepInvites,
   settleUnreviewed,
+  noteUnattended,
   askForGiveBacks,
   retargetUnderOpenSickness,
   sendReminders,

@@ -21,6 +21,7 @@ export function announceAbout(ctx, memberIds, kinds) {
     with ${routing(ctx)}
     select unnest(${memberIds}::uuid[])
     union select id from reviewer where role = 'admin'
-    union select reviewer_id from route where via <> 'admin' and member_id = any(${memberIds})`;
+    union select reviewer_id from route
+      where via <> 'unattended' and via <> 'admin' and member_id = any(${memberIds})`;
   return ctx.db.run(announceToEach(concerned, kinds));
 }

@@ -1,4 +1,5 @@
 import { notFound } from '@awaybook/rules/errors/general';
+import { unattendedNote } from '../access/routing.js';
 import { assignments, raw, sql, when } from '../db/sql.js';
 import { IS_LIVE, IS_WAITING, touches } from './conditions.js';
 
@@ -54,17 +55,17 @@ export function pageOfRequests(ctx, memberId, { status, from, to, current, curso
 }
 
 /** Gives nothing when the id is taken. Weeks share the history table, so their ids count too. */
-export const insertRequest = ({ db, org, now }, request) =>
+export const insertRequest = ({ db, org, now, today }, request) =>
   db.one(sql`
     with saved as (
       insert into requests (id, org_id, member_id, leave_type_id, kind, start_date, end_date,
         expected_end_date, start_half, end_half, days, reason, status, reviewer_id, replaces_id,
-        waiting_since, created_at, updated_at)
+        waiting_since, unattended, created_at, updated_at)
       select ${request.id}, ${org.id}, ${request.memberId}, ${request.leaveTypeId},
         ${request.kind}, ${request.startDate}, ${request.endDate}, ${request.expectedEndDate},
         ${request.startHalf}, ${request.endHalf}, ${request.days}, ${request.reason},
         ${request.status}, ${request.reviewerId}, ${request.replacesId}, ${request.waitingSince},
-        ${now}, ${now}
+        ${unattendedNote({ org, today }, request.memberId)}, ${now}, ${now}
       where not exists (select from weeks where id = ${request.id})
       on conflict do nothing
       returning *)

@@ -2,6 +2,7 @@
 import { isApproved } from '@awaybook/rules/coverage';
 import { assertUnchanged, isWaiting } from '@awaybook/rules/requests/states';
 import { describeDates } from '@awaybook/rules/requests/wording';
+import { unattendedNote } from '../access/routing.js';
 import { memberToActFor, memberToDecideFor } from '../access/standing.js';
 import { recordHistory } from '../history/history.js';
 import { announceAbout } from '../live/announce.js';
@@ -43,6 +44,7 @@ export async function takeStep(ctx, request, { status, action, comment, columns 
   const saved = await updateRequest(ctx, request.id, {
     status,
     waiting_since: isWaiting({ status }) ? ctx.now : null,
+    unattended: unattendedNote(ctx, request.memberId),
     ...columns,
   });
   await recordHistory(ctx, [{ subjectId: request.id, action, comment: comment || null }]);

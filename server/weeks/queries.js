@@ -1,6 +1,7 @@
 import { later, mondayOf } from '@awaybook/rules/dates';
 import { isLocked } from '@awaybook/rules/hours/weekStates';
 import { groupBy } from '@awaybook/rules/lists';
+import { unattendedNote } from '../access/routing.js';
 import { json, sql, when } from '../db/sql.js';
 
 /** A week `w`, as presentWeeks takes it. */
@@ -47,14 +48,16 @@ export const submittedWeeksOf = ({ db, org }, memberId) =>
     select ${WEEK_COLUMNS} from weeks w
     where w.org_id = ${org.id} and w.member_id = ${memberId} and w.status = 'submitted'`);
 
-export function writeStatus({ db, now }, week, { status, reviewerId = null, comment = null }) {
+export function writeStatus(ctx, week, { status, reviewerId = null, comment = null }) {
+  const { db, now } = ctx;
   const ifLocked = minutes => (isLocked(status) ? minutes : null);
   return db.one(sql`
     update weeks w set status = ${status}, version = version + 1,
       reviewer_id = ${reviewerId}, comment = ${comment},
       worked_minutes = ${ifLocked(week.workedMinutes)},
       target_minutes = ${ifLocked(week.targetMinutes)},
-      waiting_since = ${status === 'submitted' ? now : null}
+      waiting_since = ${status === 'submitted' ? now : null},
+      unattended = ${unattendedNote(ctx, week.memberId)}
     where w.id = ${week.id} returning ${WEEK_COLUMNS}`);
 }
 

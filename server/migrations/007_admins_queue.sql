@@ -1,0 +1,39 @@
+-- Lets the admins' queue be read without looking at every member. A waiting item notes whether its
+-- owner is unattended (see server/access/routing.js). Null means that it is worked out when read.
+
+alter table requests add column unattended boolean;
+alter table weeks add column unattended boolean;
+
+create index requests_unattended on requests (org_id)
+  include (id, member_id, status, leave_type_id, waiting_since, unattended)
+  where status in ('pending', 'cancel_requested') and unattended is not false;
+create index weeks_unattended on weeks (org_id) include (id, member_id, waiting_since, unattended)
+  where status = 'submitted' and unattended is not false;
+
+-- A note may be missing but never wrong: any change that it could depend on wipes it.
+create function forget_unattended() returns trigger language plpgsql as $$
+declare
+  -- new.id is a member's or a team's.
+  owners uuid[] := array(
+    select new.id
+    union all select id from members where approver_id = new.id
+    union all select id from members
+      where team_id = any(new.id || array(select id from teams where lead_id = new.id)));
+begin
+  update requests set unattended = null
+  where org_id = new.org_id and member_id = any(owners)
+    and status in ('pending', 'cancel_requested') and unattended is not null;
+  update weeks set unattended = null
+  where org_id = new.org_id and member_id = any(owners)
+    and status = 'submitted' and unattended is not null;
+  return null;
+end $$;
+
+create trigger forget_unattended after update on members for each row
+  when ((old.role, old.approver_id, old.team_id, old.user_id, old.end_date, old.deactivated_on)
+    is distinct from
+    (new.role, new.approver_id, new.team_id, new.user_id, new.end_date, new.deactivated_on))
+  execute function forget_unattended();
+create trigger forget_unattended after update on teams for each row
+  when (old.lead_id is distinct from new.lead_id)
+  execute function forget_unattended();
