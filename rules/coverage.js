@@ -20,6 +20,10 @@ export const halfKey = (date, half) => `${date}:${half}`;
 export const lastDateOf = (record, today) =>
   record.endDate ?? record.expectedEndDate ?? later(record.startDate, today);
 
+/** Whether the record has a date in the range, which may have no end. */
+export const touches = (record, { from, to, today }) =>
+  (!to || record.startDate <= to) && lastDateOf(record, today) >= from;
+
 // `endHalf` belongs to a stated end, never to the moving end of open sickness.
 const skipsHalf = (record, date, half) =>
   half === 'morning'

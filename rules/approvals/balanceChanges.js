@@ -2,7 +2,7 @@
 import { compareBalances } from '../balances/balance.js';
 import { usesTimeBank } from '../balances/leaveTypes.js';
 import { leaveYearOf } from '../balances/leaveYears.js';
-import { bankHoursWith, firstBankMonday, timeBankOf } from '../balances/timeBank.js';
+import { bankHoursOf, bankHoursWith, firstBankMonday } from '../balances/timeBank.js';
 import { lastDateOf } from '../coverage.js';
 
 const changeOfBank = (leaveTypeId, [before, remaining]) => ({
@@ -69,6 +69,6 @@ export function changesByRequest(ledger, kind, request) {
 export function changesByWeek(ledger, { monday, workedMinutes, targetMinutes }) {
   if (!ledger?.timeBankFrom || monday < firstBankMonday(ledger.timeBankFrom)) return [];
   const weeks = [...ledger.weeks, { monday, workedMinutes, targetMinutes, status: 'approved' }];
-  const hours = [ledger, { ...ledger, weeks }].map(each => timeBankOf(each).remaining);
+  const hours = [ledger, { ...ledger, weeks }].map(bankHoursOf);
   return [changeOfBank(null, hours)];
 }

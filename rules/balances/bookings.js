@@ -4,12 +4,10 @@ import {
   isApproved,
   isLive,
   lastDateOf,
+  touches,
   workingHalvesOf,
 } from '../coverage.js';
 import { earlier, later } from '../dates.js';
-
-const touches = (record, { from, to, today }) =>
-  (!to || record.startDate <= to) && lastDateOf(record, today) >= from;
 
 // A waiting record takes nothing from an approved one, and from a waiting one only of its kind.
 const mayTakeFrom = (record, other) =>

@@ -11,7 +11,7 @@ import { indexById } from '../lists.js';
 import { HALVES, workingMinutesOn } from '../schedule.js';
 import { bookingsOf } from './bookings.js';
 import { usesTimeBank } from './leaveTypes.js';
-import { addUp, adjustmentLine, bookingLine } from './statement.js';
+import { addUp, adjustmentLine, bookingLine, totalOf } from './statement.js';
 
 /** The bank counts whole weeks, starting with the one in which its date falls. */
 export const firstBankMonday = timeBankFrom => timeBankFrom && mondayOf(timeBankFrom);
@@ -27,6 +27,7 @@ const weekLine = ({ monday, workedMinutes, targetMinutes }) => ({
 });
 
 function linesInMinutes(ledger) {
+  if (!ledger.timeBankFrom) return [];
   const types = ledger.types.filter(usesTimeBank);
   return [
     ...ledger.weeks.filter(week => week.status === 'approved').map(weekLine),
@@ -39,9 +40,12 @@ function linesInMinutes(ledger) {
   ];
 }
 
+/** What the bank holds, where no statement is wanted. */
+export const bankHoursOf = ledger => toHours(totalOf(linesInMinutes(ledger)));
+
 /** The bank's balance and statement, summed in minutes and given in hours. */
 export function timeBankOf(ledger) {
-  const { terms, statement } = addUp(ledger.timeBankFrom ? linesInMinutes(ledger) : []);
+  const { terms, statement } = addUp(linesInMinutes(ledger));
   return {
     unit: 'hours',
     from: ledger.timeBankFrom,
@@ -69,7 +73,7 @@ export function bankHoursWith(ledger, records) {
     );
     return { monday, status: 'approved', workedMinutes: 0, targetMinutes: then - now };
   });
-  return timeBankOf({ ...ledger, records, weeks: [...ledger.weeks, ...corrections] }).remaining;
+  return bankHoursOf({ ...ledger, records, weeks: [...ledger.weeks, ...corrections] });
 }
 
 /** The submitted weeks, and the hours that each will bring once it is approved. */

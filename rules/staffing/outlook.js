@@ -2,24 +2,25 @@
 //
 // A colleague is { id, name, schedule, records }, and each record (see ../coverage.js) is leave or
 // sickness with its `type`. Home days are work, so they have no place here.
-import { countedDays, coversHalf, workingHalvesOf } from '../coverage.js';
+import { countedDays, coversHalf, touches, workingHalvesOf } from '../coverage.js';
 import { distinct } from '../lists.js';
 import { appearanceOf } from '../privacy.js';
 import { workingMinutesOn } from '../schedule.js';
+
+export const ALL_CLEAR = { overlaps: [], shortDates: [], tightDates: [] };
 
 const NOT_WORKING = 'notWorking';
 const PRESENT = 'present';
 
 /** For each of the halves: the record that keeps the colleague away, or why there is none. */
-function whereaboutsOf({ schedule, records }, halves, today) {
-  const range = { today, from: halves[0].date, to: halves.at(-1).date };
+function whereaboutsOf({ schedule, records }, halves, range) {
   const approved = countedDays(schedule, records, range);
   const waiting = records.filter(record => record.status === 'pending');
   return halves.map(({ date, half }) => {
     if (!workingMinutesOn(schedule, date)[half]) return NOT_WORKING;
     return (
       approved.get(date)?.[half] ??
-      waiting.find(record => coversHalf(record, date, half, today)) ??
+      waiting.find(record => coversHalf(record, date, half, range.today)) ??
       PRESENT
     );
   });
@@ -54,10 +55,14 @@ function stretchesAway(colleague, whereabouts, halves) {
  */
 export function outlookOf(request, { schedule, colleagues, minPresent, today }) {
   const halves = workingHalvesOf(schedule, request, { today });
-  if (halves.length === 0) return { overlaps: [], shortDates: [], tightDates: [] };
+  if (halves.length === 0) return ALL_CLEAR;
 
-  const team = colleagues.map(colleague => whereaboutsOf(colleague, halves, today));
+  const range = { today, from: halves[0].date, to: halves.at(-1).date };
   const needed = request.kind === 'wfh' ? 0 : minPresent ?? 0;
+  const counted = colleagues.filter(
+    ({ records }) => needed > 0 || records.some(record => touches(record, range)),
+  );
+  const team = counted.map(colleague => whereaboutsOf(colleague, halves, range));
   const datesShortOf = isThere =>
     distinct(
       halves
@@ -68,7 +73,7 @@ export function outlookOf(request, { schedule, colleagues, minPresent, today }) 
   const short = new Set(shortDates);
 
   return {
-    overlaps: colleagues.flatMap((each, index) => stretchesAway(each, team[index], halves)),
+    overlaps: counted.flatMap((each, index) => stretchesAway(each, team[index], halves)),
     shortDates,
     tightDates: datesShortOf(where => where === PRESENT).filter(date => !short.has(date)),
   };

@@ -1,72 +1,50 @@
-import { changesByRequest, changesByWeek } from '@awaybook/rules/approvals/balanceChanges';
-import { unsubmittedWeeksOf } from '@awaybook/rules/balances/timeBank';
-import { distinct, indexById } from '@awaybook/rules/lists';
-import { loadLedgers } from '../balances/ledgers.js';
+import { indexById } from '@awaybook/rules/lists';
+import { ALL_CLEAR } from '@awaybook/rules/staffing/outlook';
 import { loadRequests } from '../requests/present.js';
-import { ALL_CLEAR, teamOutlook } from '../staffing/outlook.js';
-import { bankedWeeksUnder } from '../weeks/queries.js';
+import { teamOutlook } from '../staffing/outlook.js';
 import { loadSubmittedTotals } from '../weeks/totals.js';
+import { loadBalanceChanges } from './balanceChanges.js';
 
 const isWeek = item => item.kind === 'week';
-const isPending = request => request.status === 'pending';
-const isLieu = request => request.source === 'timeBank';
-const asksForLieu = request => isPending(request) && isLieu(request);
 const idsOf = items => items.map(item => item.id);
-const ownersOf = items => distinct(items.map(item => item.memberId));
-
-/** Sickness may have fallen on leave of any type, so it counts as bearing on every balance. */
-function loadLedgersFor(ctx, requests, weeks) {
-  const banked = ctx.org.timeBankFrom ? weeks : [];
-  const ownersWhere = bears =>
-    ownersOf([...banked, ...requests.filter(each => each.kind === 'sick' || bears(each))]);
-  const onAnyBalance = ownersWhere(request => request.deductsBalance);
-  return loadLedgers(ctx, onAnyBalance, {
-    around: { from: ctx.today, to: ctx.today },
-    bankFor: ownersWhere(isLieu),
-    eachWeekFor: ownersOf(requests.filter(asksForLieu)),
-  });
-}
 
 const STILL_WAITS = {
-  leave: isPending,
+  leave: request => request.status === 'pending',
   cancellation: request => request.status === 'cancel_requested',
   giveBack: request => request.giveBack !== null,
   week: week => week.status === 'submitted',
 };
 
-const withBalances = balances => ({ balance: balances[0] ?? null, balances });
+/** Gives each row its `request` or `week`. One decided since it was listed is dropped. */
+async function withSubjects(ctx, rows) {
+  const loaded = await Promise.all([
+    loadRequests(ctx, idsOf(rows.filter(row => !isWeek(row)))),
+    loadSubmittedTotals(ctx, idsOf(rows.filter(isWeek))),
+  ]);
+  const subjects = indexById(loaded.flat());
+  return rows
+    .filter(({ kind, id }) => subjects.has(id) && STILL_WAITS[kind](subjects.get(id)))
+    .map(row => {
+      const subject = subjects.get(row.id);
+      const { isoWeek } = subject;
+      return Object.assign(row, isWeek(row) ? { isoWeek, week: subject } : { request: subject });
+    });
+}
 
 /**
- * Rows of the queue, each with its `request` or `week`, what approving it does to the `balances`,
- * and how the team stands, in a fixed number of queries. One decided since it was listed is dropped.
+ * Rows of the queue, each with its subject, what approving it does to the `balances`, and how the
+ * team stands, in a fixed number of queries.
  */
-export async function presentItems(ctx, items) {
-  const requests = await loadRequests(ctx, idsOf(items.filter(item => !isWeek(item))));
-  const pending = requests.filter(isPending);
-  const [weeks, ledgers, outlooks, weeksUnderLieu] = await Promise.all([
-    loadSubmittedTotals(ctx, idsOf(items.filter(isWeek))),
-    loadLedgersFor(ctx, requests, items.filter(isWeek)),
+export async function presentItems(ctx, rows) {
+  const items = await withSubjects(ctx, rows);
+  const pending = items.filter(item => item.kind === 'leave').map(item => item.request);
+  const [outlooks, changes] = await Promise.all([
     teamOutlook(ctx, pending),
-    bankedWeeksUnder(ctx, requests.filter(isLieu)),
+    loadBalanceChanges(ctx, items),
   ]);
-  const subjects = indexById([...requests, ...weeks]);
-
-  function detailsOf({ kind, memberId }, subject) {
-    const ledger = ledgers.get(memberId);
-    if (kind === 'week') {
-      const { isoWeek } = subject;
-      return { isoWeek, week: subject, ...withBalances(changesByWeek(ledger, subject)) };
-    }
-    const weeksAtStake = weeksUnderLieu.get(memberId);
-    return {
-      request: subject,
-      ...withBalances(ledger ? changesByRequest({ ...ledger, weeksAtStake }, kind, subject) : []),
-      ...outlooks[pending.indexOf(subject)],
-      unsubmittedWeeks: ledger && asksForLieu(subject) ? unsubmittedWeeksOf(ledger) : [],
-    };
-  }
-
-  return items
-    .filter(({ kind, id }) => subjects.has(id) && STILL_WAITS[kind](subjects.get(id)))
-    .map(item => ({ ...item, ...ALL_CLEAR, ...detailsOf(item, subjects.get(item.id)) }));
+  return items.map((item, index) => {
+    const outlook = outlooks[pending.indexOf(item.request)] ?? ALL_CLEAR;
+    const balance = changes[index].balances[0] ?? null;
+    return Object.assign(item, { balance }, changes[index], outlook);
+  });
 }

@@ -1,18 +1,21 @@
 import { lastDateOf } from '@awaybook/rules/coverage';
-import { earlier, later } from '@awaybook/rules/dates';
-import { distinct } from '@awaybook/rules/lists';
+import { distinct, groupBy } from '@awaybook/rules/lists';
 import { outlookOf } from '@awaybook/rules/staffing/outlook';
-import { loadSchedules } from '../schedules/schedules.js';
 import { teamsAround } from './queries.js';
 
-export const ALL_CLEAR = { overlaps: [], shortDates: [], tightDates: [] };
-
-const needsCounting = team => team.minPresent || team.colleagues.length > 0;
+/** Those who are away come first, by name, which is the order of the overlaps. */
+function peopleOf({ absences, memberIds }, schedules) {
+  const away = groupBy(absences, absence => absence.memberId);
+  return distinct([...away.keys(), ...memberIds]).map(id => {
+    const records = away.get(id) ?? [];
+    return { id, name: records[0]?.name, records, schedule: schedules.get(id) };
+  });
+}
 
 /**
  * How each request's team stands on its dates (see rules/staffing/outlook.js), in the same order:
  * [{ team, minPresent, overlaps, shortDates, tightDates }]. A request, saved or not, is
- * { memberId, kind, startDate, endDate, startHalf, endHalf }. It takes two queries at most.
+ * { memberId, kind, startDate, endDate, startHalf, endHalf }. It takes one query.
  */
 export async function teamOutlook(ctx, requests) {
   if (requests.length === 0) return [];
@@ -22,32 +25,19 @@ export async function teamOutlook(ctx, requests) {
     from: request.startDate,
     to: lastDateOf(request, today),
   }));
-  const teams = await teamsAround(ctx, spans);
+  const { teams, schedules } = await teamsAround(ctx, spans);
+  const people = teams.map(team => peopleOf(team, schedules));
 
-  const memberIds = distinct(
-    teams
-      .filter(needsCounting)
-      .flatMap(team => [team.memberId, ...team.colleagues.map(colleague => colleague.id)]),
-  );
-  const schedules =
-    memberIds.length > 0 &&
-    (await loadSchedules(ctx, {
-      memberIds,
-      from: spans.map(span => span.from).reduce(earlier),
-      to: spans.map(span => span.to).reduce(later),
-    }));
-
-  const count = (request, { minPresent, colleagues }) =>
-    outlookOf(request, {
-      today,
+  return requests.map(request => {
+    const { memberId } = request;
+    const place = teams.findIndex(team => team.askerIds.includes(memberId));
+    const { name, minPresent } = teams[place];
+    const colleagues = people[place].filter(({ id }) => id !== memberId);
+    const schedule = schedules.get(memberId);
+    return {
+      team: name,
       minPresent,
-      schedule: schedules.get(request.memberId),
-      colleagues: colleagues.map(each => ({ ...each, schedule: schedules.get(each.id) })),
-    });
-
-  return teams.map((team, index) => ({
-    team: team.name,
-    minPresent: team.minPresent,
-    ...(needsCounting(team) ? count(requests[index], team) : ALL_CLEAR),
-  }));
+      ...outlookOf(request, { today, minPresent, schedule, colleagues }),
+    };
+  });
 }

@@ -1,39 +1,71 @@
-import { sql } from '../db/sql.js';
+import { earlier, later } from '@awaybook/rules/dates';
+import { json, sql } from '../db/sql.js';
 import { GIVEN_BACK, IS_LIVE } from '../requests/conditions.js';
+import { scheduleParts, schedulesFrom } from '../schedules/schedules.js';
+
+// From this size on it is quicker to start from the dates than to look at each member.
+const LARGE_TEAM = 200;
+
+/** Each team with a request, the `dates` asked for, and its members' ids as far as LARGE_TEAM. */
+const teamsAsking = (org, spans) => sql`
+  select team_id, array_agg("memberId") as asker_ids,
+    range_agg(daterange("from", "to", '[]')) as dates,
+    array(
+      select id from members m where m.team_id = span.team_id
+      union all
+      select id from members m
+      where span.team_id is null and m.team_id is null and org_id = ${org.id}
+      limit ${LARGE_TEAM}) as first_ids
+  from (
+    select *, (select team_id from members where id = "memberId")
+    from jsonb_to_recordset(${json(spans)}) as given ("memberId" uuid, "from" date, "to" date)
+    offset 0
+  ) span
+  group by team_id`;
+
+const absencesWhere = condition => sql`
+  select r.member_id as "memberId", (select name from members where id = r.member_id),
+    r.kind, r.status, r.start_date as "startDate", r.end_date as "endDate",
+    r.expected_end_date as "expectedEndDate", r.start_half as "startHalf", r.end_half as "endHalf",
+    ${GIVEN_BACK} as "givenBack",
+    (select json_build_object('id', id, 'name', name, 'color', color, 'private', private)
+      from leave_types where id = r.leave_type_id) as type
+  from requests r
+  where ${condition} and r.kind <> 'wfh' and ${IS_LIVE}
+    and r.reach >= lower(dates) and r.start_date < upper(dates)
+    and daterange(r.start_date, r.reach, '[]') && dates`;
+
+const teamsAbsences = org => sql`
+  ${absencesWhere(sql`cardinality(first_ids) < ${LARGE_TEAM} and r.member_id = any(first_ids)`)}
+  union all
+  ${absencesWhere(sql`cardinality(first_ids) = ${LARGE_TEAM} and r.org_id = ${org.id}
+    and (select team_id from members where id = r.member_id) is not distinct from asking.team_id`)}`;
 
 /**
- * For each span, { memberId, from, to }, in order: the member's team and their colleagues in it,
- * each with the leave and sickness that touch the span. Those with no team count as one team.
- * Colleagues who are not away are left out, unless the team has a fewest-present number.
+ * The `teams` of the members in some spans, { memberId, from, to }. Those with no team count as one
+ * team. Each has its `askerIds`, the `absences` that touch their spans, by name, and the
+ * `memberIds` whose `schedules` are given: those, and all where it has a fewest-present number.
  */
-export function teamsAround({ db, org }, spans) {
-  const column = key => spans.map(span => span[key]);
-  return db.all(sql`
-    select m.id as member_id, t.name, t.min_present, (
-      select coalesce(json_agg(json_build_object(
-        'id', c.id, 'name', c.name, 'records', coalesce(away.records, '[]')) order by c.name), '[]')
-      from (
-        select id, name from members where team_id = m.team_id
-        union all
-        select id, name from members
-        where m.team_id is null and team_id is null and org_id = ${org.id}
-      ) c
+export async function teamsAround(ctx, spans) {
+  const parts = scheduleParts(ctx, {
+    memberIds: sql`array(select unnest("memberIds") from team)`,
+    from: spans.map(span => span.from).reduce(earlier),
+    to: spans.map(span => span.to).reduce(later),
+  });
+  const row = await ctx.db.one(sql`
+    with team as materialized (
+      select t.name, t.min_present as "minPresent", asker_ids as "askerIds", away.absences,
+        case when t.min_present is null then asker_ids || away.ids
+          else array(select id from members where team_id = t.id) end as "memberIds"
+      from (${teamsAsking(ctx.org, spans)}) asking
+      left join teams t on t.id = asking.team_id
       cross join lateral (
-        select json_agg(json_build_object(
-          'kind', r.kind, 'status', r.status, 'startDate', r.start_date, 'endDate', r.end_date,
-          'expectedEndDate', r.expected_end_date, 'startHalf', r.start_half, 'endHalf', r.end_half,
-          'givenBack', ${GIVEN_BACK},
-          'type', (select json_build_object('id', id, 'name', name, 'color', color, 'private', private)
-            from leave_types where id = r.leave_type_id))) as records
-        from requests r
-        where r.member_id = c.id and r.reach >= span.from_date and r.start_date <= span.to_date
-          and r.kind <> 'wfh' and ${IS_LIVE}
+        select coalesce(json_agg(absence order by absence.name), '[]') as absences,
+          array_agg("memberId") as ids
+        from (${teamsAbsences(ctx.org)}) absence
       ) away
-      where c.id <> m.id and (away.records is not null or t.min_present is not null)
-    ) as colleagues
-    from unnest(${column('memberId')}::uuid[], ${column('from')}::date[], ${column('to')}::date[])
-      with ordinality as span (member_id, from_date, to_date, position)
-    join members m on m.id = span.member_id
-    left join teams t on t.id = m.team_id
-    order by span.position`);
+    )
+    select (select json_agg(team) from team) as teams, parts.* from (${parts}) parts`);
+  const memberIds = row.teams.flatMap(team => team.memberIds);
+  return { teams: row.teams, schedules: schedulesFrom(ctx, memberIds, row) };
 }
