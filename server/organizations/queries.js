@@ -27,11 +27,13 @@ export async function formerOrganization({ db, user, member }) {
   return former ?? { name: null };
 }
 
+// Without the order, PostgreSQL reads through all requests in the hope of an early hit.
 const isBookedFrom = (org, source) => sql`
   exists (
     select from leave_types t
-    cross join lateral (select from requests r where r.leave_type_id = t.id
-      and ${IS_LIVE} limit 1) booked
+    cross join lateral (
+      select from requests where leave_type_id = any(array[t.id]) and ${IS_LIVE}
+      order by leave_type_id limit 1) booked
     where t.org_id = ${org.id} and t.deducts_balance and t.source = ${source})`;
 
 /** The settings that booked leave now depends on. */
