@@ -1,7 +1,8 @@
 import { firstBankMonday } from '@awaybook/rules/balances/timeBank';
-import { sql } from '../db/sql.js';
+import { indexById } from '@awaybook/rules/lists';
+import { raw, sql } from '../db/sql.js';
 import { typesWithPolicies } from '../leaveTypes/queries.js';
-import { loadRecords } from '../schedules/records.js';
+import { loadRecords, recordsIn } from '../schedules/records.js';
 import { loadSchedules } from '../schedules/schedules.js';
 
 const ALLOWANCES = sql`
@@ -45,6 +46,30 @@ const onBalanceOrWithin = ({ org }, { from, to }) => sql`
   kind = 'leave' or fell_on_leave or (reach >= ${from} and start_date <= ${to})
   or exists (select from leave_types where org_id = ${org.id} and deducts_balance and kind <> 'leave')`;
 
+/** Reads all but the records, and gives `(memberId, records) => ledger`. */
+async function ledgerMaker(ctx, memberIds, bankOptions) {
+  const [types, schedules, grants] = await Promise.all([
+    typesWithPolicies(ctx),
+    loadSchedules(ctx, { memberIds }),
+    loadGrants(ctx, memberIds, bankOptions).then(indexById),
+  ]);
+  return (memberId, records) => {
+    const { allowances, adjustments, weeks, ...member } = grants.get(memberId);
+    return {
+      today: ctx.today,
+      startMonth: ctx.org.leaveYearStartMonth,
+      timeBankFrom: ctx.org.timeBankFrom,
+      types,
+      member,
+      schedule: schedules.get(memberId),
+      records: records ?? [],
+      allowances: allowances ?? [],
+      adjustments: adjustments ?? [],
+      weeks: weeks ?? [],
+    };
+  };
+}
+
 /**
  * The ledgers (see rules/balances/balance.js) of the members named, by member id, in a fixed
  * number of queries. The options read more or less:
@@ -55,31 +80,24 @@ const onBalanceOrWithin = ({ org }, { from, to }) => sql`
  */
 export async function loadLedgers(ctx, memberIds, { around, ...bankOptions } = {}) {
   if (memberIds.length === 0) return new Map();
-  const [types, schedules, records, grants] = await Promise.all([
-    typesWithPolicies(ctx),
-    loadSchedules(ctx, { memberIds }),
+  const [records, ledgerOf] = await Promise.all([
     loadRecords(ctx, { memberIds, where: around && onBalanceOrWithin(ctx, around) }),
-    loadGrants(ctx, memberIds, bankOptions),
+    ledgerMaker(ctx, memberIds, bankOptions),
   ]);
-  const { leaveYearStartMonth: startMonth, timeBankFrom } = ctx.org;
-  return new Map(
-    grants.map(({ allowances, adjustments, weeks, ...member }) => [
-      member.id,
-      {
-        today: ctx.today,
-        startMonth,
-        timeBankFrom,
-        types,
-        member,
-        schedule: schedules.get(member.id),
-        records: records.get(member.id) ?? [],
-        allowances: allowances ?? [],
-        adjustments: adjustments ?? [],
-        weeks: weeks ?? [],
-      },
-    ]),
-  );
+  return new Map(memberIds.map(id => [id, ledgerOf(id, records.get(id))]));
 }
 
 export const loadLedger = async (ctx, memberId, options) =>
   (await loadLedgers(ctx, [memberId], options)).get(memberId);
+
+/** Hands `visit` one ledger at a time, since years of records of thousands would not fit in memory. */
+export async function eachLedger(ctx, memberIds, visit) {
+  const ledgerOf = await ledgerMaker(ctx, memberIds, {});
+  const where = onBalanceOrWithin(ctx, { from: ctx.today, to: ctx.today });
+  const records = recordsIn(ctx, { memberIds: raw('array[m.id]'), where });
+  await ctx.db.each(
+    sql`select m.id, (select json_agg(record) from (${records}) record) as records
+      from unnest(${memberIds}::uuid[]) as m (id)`,
+    row => visit(ledgerOf(row.id, row.records)),
+  );
+}

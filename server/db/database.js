@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import pLimit from 'p-limit';
 import pg from 'pg';
 
@@ -55,17 +56,33 @@ function queriesThrough(send) {
   };
 }
 
+/** Hands `visit` each row as it arrives, and keeps none. */
+async function eachRow(client, { text, values }, visit) {
+  let failure;
+  const query = new pg.Query({ name: statementFor(text).name, text, values }).on('row', row => {
+    // Thrown from here, inside pg's reading of its socket, it would end the process.
+    try {
+      if (!failure) visit(row);
+    } catch (error) {
+      failure = error;
+    }
+  });
+  await once(client.query(query), 'end').catch(rethrowOutage);
+  if (failure) throw failure;
+}
+
 /** A connection takes one query at a time; this lets code use Promise.all in a transaction too. */
 function inTurn(client) {
   const oneAtATime = pLimit(1);
-  const enqueue = query => oneAtATime(() => client.query(query));
   let ended = false;
+  const enqueue = task =>
+    ended ? Promise.reject(new Error('The transaction has ended.')) : oneAtATime(task);
   return {
-    send: query =>
-      ended ? Promise.reject(new Error('The transaction has ended.')) : enqueue(query),
+    send: query => enqueue(() => client.query(query)),
+    each: (query, visit) => enqueue(() => eachRow(client, query, visit)),
     end(statement) {
       ended = true;
-      return enqueue(statement);
+      return oneAtATime(() => client.query(statement));
     },
   };
 }
@@ -73,11 +90,11 @@ function inTurn(client) {
 export function createDatabase(pool) {
   async function transaction(work, { commit = true } = {}) {
     const client = await pool.connect().catch(rethrowOutage);
-    const { send, end } = inTurn(client);
+    const { send, each, end } = inTurn(client);
     let broken;
     try {
       await send('begin').catch(rethrowOutage);
-      const result = await work(queriesThrough(send));
+      const result = await work({ ...queriesThrough(send), each });
       await end(commit ? 'commit' : 'rollback').catch(rethrowOutage);
       return result;
     } catch (error) {

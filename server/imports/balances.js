@@ -6,8 +6,8 @@ import { usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
 import { policyFor } from '@awaybook/rules/balances/policies';
 import { timeBankOf } from '@awaybook/rules/balances/timeBank';
 import { formatAmount } from '@awaybook/rules/format';
-import { distinct, groupBy } from '@awaybook/rules/lists';
-import { loadLedgers } from '../balances/ledgers.js';
+import { distinct } from '@awaybook/rules/lists';
+import { eachLedger } from '../balances/ledgers.js';
 import { balanceNotice } from '../balances/notices.js';
 import { saveAdjustments, saveAllowances } from '../balances/queries.js';
 import { chosenLeaveYear } from '../balances/years.js';
@@ -79,14 +79,16 @@ function openingAdjustment(ledger, { type, left }, year) {
   };
 }
 
-// New members have no records. Years of them for thousands of others would not fit in memory.
-const LEDGERS_AT_ONCE = 500;
-
-function inBatches(people) {
-  let count = 0;
-  return groupBy(people, ({ before }) =>
-    before ? Math.floor(count++ / LEDGERS_AT_ONCE) : 'new',
-  ).values();
+async function saveOpenings(ctx, people) {
+  if (people.length === 0) return;
+  const year = chosenLeaveYear(ctx);
+  const openingsById = new Map(people.map(({ after, openings }) => [after.id, openings]));
+  const adjustments = [];
+  await eachLedger(ctx, [...openingsById.keys()], ledger => {
+    const openings = openingsById.get(ledger.member.id);
+    adjustments.push(...openings.map(opening => openingAdjustment(ledger, opening, year)));
+  });
+  await saveAdjustments(ctx, adjustments);
 }
 
 export const changesBalances = ({ allowances, openings }) =>
@@ -94,22 +96,14 @@ export const changesBalances = ({ allowances, openings }) =>
 
 /** Comes after the members are saved, since an opening depends on start date and allowance. */
 export async function saveBalances(ctx, people) {
-  const year = chosenLeaveYear(ctx);
   await saveAllowances(
     ctx,
     people.flatMap(person => person.allowances),
   );
-  for (const batch of inBatches(people.filter(person => person.openings.length > 0))) {
-    const ledgers = await loadLedgers(
-      ctx,
-      batch.map(({ after }) => after.id),
-      { around: { from: ctx.today, to: ctx.today } },
-    );
-    const adjustments = batch.flatMap(({ after, openings }) =>
-      openings.map(opening => openingAdjustment(ledgers.get(after.id), opening, year)),
-    );
-    await saveAdjustments(ctx, adjustments);
-  }
+  await saveOpenings(
+    ctx,
+    people.filter(person => person.openings.length > 0),
+  );
   const signingIn = people.filter(person => person.after.userId && changesBalances(person));
   const detail = 'It was brought in from a spreadsheet.';
   await notify(

@@ -3,7 +3,8 @@ import { REPORT_DEADLINE_MS } from '@awaybook/rules/reports/files';
 import { managedMemberIds } from '../access/routing.js';
 import { cursorReader } from '../db/cursor.js';
 import { sql, when } from '../db/sql.js';
-import { GIVEN_BACK, IS_APPROVED, touches } from '../requests/conditions.js';
+import { IS_APPROVED, touches } from '../requests/conditions.js';
+import { RECORD_COLUMNS } from '../schedules/records.js';
 
 // Payroll files go at the pace of their download, so they queue apart from reports.
 const readReportRows = cursorReader({ atOnce: 2, deadlineMs: REPORT_DEADLINE_MS });
@@ -33,12 +34,11 @@ export async function* workOfEach({ pool }, memberIds, { from, to }) {
       (select json_agg(monday) from weeks where member_id = m.id and status <> 'approved'
         and monday between ${mondays[0]} and ${to}) as "openMondays",
       (select json_agg(record) from (
-        select id, leave_type_id as "leaveTypeId", kind, status, start_date as "startDate",
-          end_date as "endDate", expected_end_date as "expectedEndDate", start_half as "startHalf",
-          end_half as "endHalf", ${GIVEN_BACK} as "givenBack"
-        from requests r
-        where member_id = m.id and ${touches({ from, to })}
-          and ${IS_APPROVED}) as record) as records
+        select ${RECORD_COLUMNS} from requests r
+        where member_id = m.id and ${touches({
+          from,
+          to,
+        })} and ${IS_APPROVED}) as record) as records
     from unnest(${memberIds}::uuid[]) with ordinality as m (id, place), lateral (
       select to_json(array_agg(date - ${from}::date)) as days,
         to_json(array_agg(minutes)) as minutes, to_json(array_agg(location = 'home')) as "atHome"

@@ -18,7 +18,3 @@ export const touches = ({ from, to }) => sql`
 export const inScope = ({ org }, { memberIds, ...range }) => sql`
   ${memberIds ? sql`r.member_id = any(${memberIds})` : sql`r.org_id = ${org.id}`}
   and ${touches(range)}`;
-
-/** Its given-back halves. They are too long for an index, so only the few rows with any are read. */
-export const GIVEN_BACK = sql`
-  case when r.fell_on_leave then (select given_back from requests where id = r.id) end`;

@@ -1,19 +1,26 @@
 import { groupBy } from '@awaybook/rules/lists';
 import { sql, when } from '../db/sql.js';
-import { GIVEN_BACK, inScope, IS_LIVE } from '../requests/conditions.js';
+import { inScope, IS_LIVE } from '../requests/conditions.js';
 
 /**
- * The waiting and approved records (see rules/coverage.js) of the members named, or else of
- * everyone, by member id and in date order. They carry no reason, and members with none are absent.
- * `where` is a further condition in SQL.
+ * A request `r` as a record (see rules/coverage.js), which carries no reason. It comes straight from
+ * an index, but for the given-back halves, which are too long for one.
  */
-export async function loadRecords({ db, org }, { memberIds, from, to, where } = {}) {
-  const records = await db.all(sql`
-    select id, member_id, leave_type_id, kind, status, start_date, end_date, expected_end_date,
-      start_half, end_half, replaces_id, ${GIVEN_BACK} as given_back
-    from requests r
-    where ${inScope({ org }, { memberIds, from, to })} and ${IS_LIVE}
-      ${when(where, sql`and (${where})`)}
-    order by start_date, start_half`);
-  return groupBy(records, record => record.memberId);
-}
+export const RECORD_COLUMNS = sql`
+  r.id, r.leave_type_id as "leaveTypeId", r.kind, r.status, r.start_date as "startDate",
+  r.end_date as "endDate", r.expected_end_date as "expectedEndDate", r.start_half as "startHalf",
+  r.end_half as "endHalf", r.replaces_id as "replacesId",
+  case when r.fell_on_leave then (select given_back from requests where id = r.id) end as "givenBack"`;
+
+/**
+ * The waiting and approved records of the members named, or else of everyone, in date order. `where`
+ * is a further condition in SQL.
+ */
+export const recordsIn = (ctx, { where, ...scope }) => sql`
+  select r.member_id as "memberId", ${RECORD_COLUMNS} from requests r
+  where ${inScope(ctx, scope)} and ${IS_LIVE} ${when(where, sql`and (${where})`)}
+  order by start_date, start_half`;
+
+/** Those records by member id. Members with none are absent. */
+export const loadRecords = async (ctx, scope) =>
+  groupBy(await ctx.db.all(recordsIn(ctx, scope)), record => record.memberId);

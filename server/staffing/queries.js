@@ -1,6 +1,7 @@
 import { earlier, later } from '@awaybook/rules/dates';
 import { json, sql } from '../db/sql.js';
-import { GIVEN_BACK, IS_LIVE } from '../requests/conditions.js';
+import { IS_LIVE } from '../requests/conditions.js';
+import { RECORD_COLUMNS } from '../schedules/records.js';
 import { scheduleParts, schedulesFrom } from '../schedules/schedules.js';
 
 // From this size on it is quicker to start from the dates than to look at each member.
@@ -25,9 +26,7 @@ const teamsAsking = (org, spans) => sql`
 
 const absencesWhere = condition => sql`
   select r.member_id as "memberId", (select name from members where id = r.member_id),
-    r.kind, r.status, r.start_date as "startDate", r.end_date as "endDate",
-    r.expected_end_date as "expectedEndDate", r.start_half as "startHalf", r.end_half as "endHalf",
-    ${GIVEN_BACK} as "givenBack",
+    ${RECORD_COLUMNS},
     (select json_build_object('id', id, 'name', name, 'color', color, 'private', private)
       from leave_types where id = r.leave_type_id) as type
   from requests r
