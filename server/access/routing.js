@@ -97,22 +97,27 @@ export function managedMemberIds(ctx) {
 }
 
 /**
- * Those whose queue shows a member's item: [{ id, name, manages }]. One who does not manage the
- * member only stands in, and sees the waiting item and nothing else.
+ * For each of some members, those whose queue shows their item: [{ memberId, id, name, signsIn,
+ * manages }]. One who does not manage the member only stands in, and sees the waiting item and
+ * nothing else.
  */
-export const reviewersOf = (ctx, memberId, { confidential }) =>
+export const reviewersOfEach = (ctx, memberIds, { confidential }) =>
   ctx.db.all(sql`
     with ${routing(ctx)}
-    select reviewer_id as id, (select name from members where id = reviewer_id),
+    select member_id, reviewer_id as id, (select name from members where id = reviewer_id),
       (select user_id is not null from members where id = reviewer_id) as signs_in,
       bool_or(via in ('approver', 'unattended', 'admin')) as manages
     from route
-    where member_id = ${memberId} and ${raw(confidential ? 'confidential' : 'ordinary')}
-    group by reviewer_id order by name`);
+    where member_id = any(${memberIds}) and ${raw(confidential ? 'confidential' : 'ordinary')}
+    group by member_id, reviewer_id order by name`);
 
-/** False where nobody else could review, so that the member's items take effect at once. */
-export async function needsReviewer(ctx, memberId) {
-  const { needed } = await ctx.db.one(sql`
-    with ${routing(ctx)} select exists (select from reviewer where id <> ${memberId}) as needed`);
-  return needed;
+export const reviewersOf = async (ctx, memberId, item) =>
+  (await reviewersOfEach(ctx, [memberId], item)).map(({ memberId: _, ...reviewer }) => reviewer);
+
+/** The id of the one person who can review, whose own items take effect at once. Else null. */
+export async function onlyReviewerId(ctx) {
+  const reviewers = await ctx.db.all(sql`with ${routing(ctx)} select id from reviewer limit 2`);
+  return reviewers.length === 1 ? reviewers[0].id : null;
 }
+
+export const needsReviewer = async (ctx, memberId) => (await onlyReviewerId(ctx)) !== memberId;

@@ -14,25 +14,51 @@ export async function findMember(ctx, memberId, { lock = false } = {}) {
   return member;
 }
 
-/**
- * `manages`: the caller is the member's approver or an admin, and so sees all of their records.
- * `mayDecide({confidential})`: the caller may see and decide a waiting item, as a deputy also may.
- */
-export async function standingTowards(ctx, memberId = ctx.member.id, { lock } = {}) {
-  const isSelf = memberId === ctx.member.id;
-  const [member, routes] = await Promise.all([
-    findMember(ctx, memberId, { lock }),
-    !isSelf && ctx.member.role === 'approver'
-      ? ctx.db.all(sql`
-          with ${routing(ctx)} select via, ordinary, confidential from route
-          where member_id = ${memberId} and reviewer_id = ${ctx.member.id}`)
-      : [],
-  ]);
+/** An admin manages everyone and an employee nobody, so only an approver's are looked up. */
+function routesToCaller(ctx, memberIds) {
+  const { id, role } = ctx.member;
+  if (role !== 'approver' || memberIds.every(memberId => memberId === id)) return [];
+  return ctx.db.all(sql`
+    with ${routing(ctx)} select member_id, via, ordinary, confidential from route
+    where member_id = any(${memberIds}) and reviewer_id = ${id}`);
+}
+
+function standingOf(ctx, member, anyRoutes) {
+  const routes = anyRoutes.filter(route => route.memberId === member.id);
+  const isSelf = member.id === ctx.member.id;
   const manages =
     !isSelf && (ctx.member.role === 'admin' || routes.some(route => route.via === 'approver'));
   const mayDecide = ({ confidential }) =>
     manages || routes.some(route => (confidential ? route.confidential : route.ordinary));
   return { member, isSelf, manages, mayDecide };
+}
+
+/**
+ * `manages`: the caller is the member's approver or an admin, and so sees all of their records.
+ * `mayDecide({confidential})`: the caller may see and decide a waiting item, as a deputy also may.
+ */
+export async function standingTowards(ctx, memberId = ctx.member.id, { lock } = {}) {
+  const [member, routes] = await Promise.all([
+    findMember(ctx, memberId, { lock }),
+    routesToCaller(ctx, [memberId]),
+  ]);
+  return standingOf(ctx, member, routes);
+}
+
+/**
+ * The same by member id, for those whom a subquery names. They are locked in one order, so that two
+ * callers at once cannot deadlock.
+ */
+export async function lockedStandings(ctx, memberIds) {
+  const members = await ctx.db.all(sql`
+    select ${MEMBER_COLUMNS} from members m
+    where m.org_id = ${ctx.org.id} and m.id = any(array(${memberIds}))
+    order by m.id for no key update`);
+  const routes = await routesToCaller(
+    ctx,
+    members.map(member => member.id),
+  );
+  return new Map(members.map(member => [member.id, standingOf(ctx, member, routes)]));
 }
 
 async function ownOrManaged(ctx, memberId, options) {
@@ -49,10 +75,14 @@ export const memberToSee = (ctx, memberId) => ownOrManaged(ctx, memberId);
 /** The member whose records are to be changed, the caller by default, locked. */
 export const memberToActFor = (ctx, memberId) => ownOrManaged(ctx, memberId, { lock: true });
 
-/** The member whose waiting item is to be decided, locked. */
-export async function memberToDecideFor(ctx, memberId, { confidential = false } = {}) {
-  const { member, isSelf, mayDecide } = await standingTowards(ctx, memberId, { lock: true });
+export function assertMayDecide({ isSelf, mayDecide }, { confidential = false } = {}) {
   if (isSelf) throw selfApproval();
   if (!mayDecide({ confidential })) throw notAllowed('This is for another approver to decide.');
-  return member;
+}
+
+/** The caller's standing towards the member whose waiting item is to be decided, who is locked. */
+export async function standingToDecide(ctx, memberId, item) {
+  const standing = await standingTowards(ctx, memberId, { lock: true });
+  assertMayDecide(standing, item);
+  return standing;
 }

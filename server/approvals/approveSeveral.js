@@ -1,65 +1,91 @@
-import { isoWeekOf } from '@awaybook/rules/dates';
-import { notFound } from '@awaybook/rules/errors/general';
+import { alreadyChanged, notFound } from '@awaybook/rules/errors/general';
 import { Refusal } from '@awaybook/rules/errors/Refusal';
+import { statusAfter } from '@awaybook/rules/hours/weekStates';
 import { indexById } from '@awaybook/rules/lists';
+import { assertUnchanged } from '@awaybook/rules/requests/states';
+import { assertMayDecide, lockedStandings } from '../access/standing.js';
 import { sql } from '../db/sql.js';
-import { approveRequest } from '../requests/decisions.js';
-import { decideGiveBack } from '../requests/sickness.js';
-import { approveWeek } from '../weeks/actions.js';
+import { decideRequests, decisionOn } from '../requests/decisions.js';
+import { chooseHalves, decideGiveBacks } from '../requests/giveBacks.js';
+import { presentRequests } from '../requests/present.js';
+import { requestsWhere } from '../requests/queries.js';
+import { moveWeeks } from '../weeks/actions.js';
+import { presentWeeks } from '../weeks/present.js';
+import { weeksWithIds } from '../weeks/queries.js';
 
-const approveAs =
-  expectedStatus =>
-  (ctx, { id, version }) =>
-    approveRequest(ctx, id, { expectedStatus, expectedVersion: version });
-
-const APPROVE = {
-  leave: approveAs('pending'),
-  cancellation: approveAs('cancel_requested'),
-  giveBack: (ctx, { id, halves }) => decideGiveBack(ctx, id, { accept: true, halves }),
-  week(ctx, { version }, week) {
-    if (!week) throw notFound('week');
-    return approveWeek(ctx, isoWeekOf(week.monday), { memberId: week.memberId, version });
-  },
-};
-
-/** All at the start and in one order, so that two reviewers at once cannot deadlock. */
-const lockOwners = ({ db, org }, ids) =>
-  db.run(sql`
-    select from members
-    where org_id = ${org.id} and id in (
-      select member_id from requests where id = any(${ids})
-      union select member_id from weeks where id = any(${ids}))
-    order by id for no key update`);
-
-/** Undoes a refused action and gives its error, so that the others still count. */
-async function attempt({ db }, action) {
-  await db.run(sql`savepoint attempt`);
-  try {
-    await action();
-    await db.run(sql`release attempt`);
-    return { approved: true, error: null };
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    await db.run(sql`rollback to attempt`);
-    const { status, code, message } = error;
-    return { approved: false, error: { status, code, message } };
-  }
+/** Locks the owners of the items, and then reads what the items stand for. */
+async function openItems(ctx, ids) {
+  const standings = await lockedStandings(
+    ctx,
+    sql`select member_id from requests where id = any(${ids})
+      union select member_id from weeks where id = any(${ids})`,
+  );
+  const isLocked = row => standings.has(row.memberId);
+  const requests = (await requestsWhere(ctx, sql`r.id = any(${ids})`)).filter(isLocked);
+  const weeks = (await weeksWithIds(ctx, ids)).filter(isLocked);
+  return {
+    standings,
+    requests: indexById(requests),
+    presented: indexById(await presentRequests(ctx, requests)),
+    weeks: indexById(await presentWeeks(ctx, weeks)),
+  };
 }
 
-/** Approves each item by itself, and gives the results in the same order. */
+const WAITS_AS = { leave: 'pending', cancellation: 'cancel_requested' };
+
+/** What approving an item comes to: a `week`, a `giveBack` or a `decision`. Or else it throws. */
+function planFor(ctx, { kind, id, version, halves }, { standings, requests, presented, weeks }) {
+  const subject = (kind === 'week' ? weeks : requests).get(id);
+  if (!subject) throw notFound(kind === 'week' ? 'week' : 'request');
+  assertMayDecide(standings.get(subject.memberId), { confidential: subject.private });
+
+  if (kind === 'week') {
+    statusAfter('approve', subject, version);
+    return { week: subject };
+  }
+  if (kind === 'giveBack') {
+    return { giveBack: chooseHalves(subject, presented.get(id).giveBack, halves) };
+  }
+  assertUnchanged(subject, { expectedStatus: WAITS_AS[kind], expectedVersion: version });
+  return { decision: decisionOn(ctx, subject, 'approve') };
+}
+
+function planEach(ctx, items, opened) {
+  const planned = new Set();
+  return items.map(item => {
+    try {
+      if (planned.has(item.kind + item.id)) throw alreadyChanged();
+      const plan = planFor(ctx, item, opened);
+      planned.add(item.kind + item.id);
+      return plan;
+    } catch (refusal) {
+      if (!(refusal instanceof Refusal)) throw refusal;
+      return { refusal };
+    }
+  });
+}
+
+function resultOf({ kind, id }, refusal) {
+  const { status, code, message } = refusal ?? {};
+  return { kind, id, approved: !refusal, error: refusal ? { status, code, message } : null };
+}
+
+/**
+ * Approves all the items that can be, in a fixed number of queries, and gives a result for each.
+ * They are checked before any is approved, so that one does not make the next look stale.
+ */
 export async function approveSeveral(ctx, items) {
   const ids = items.map(item => item.id);
-  await lockOwners(ctx, ids);
-  const weeks = indexById(
-    await ctx.db.all(sql`
-      select id, member_id, monday from weeks where id = any(${ids}) and org_id = ${ctx.org.id}`),
-  );
+  const plans = planEach(ctx, items, await openItems(ctx, ids));
+  const all = part => plans.flatMap(plan => plan[part] ?? []);
 
-  const results = [];
-  for (const item of items) {
-    const { kind, id } = item;
-    const outcome = await attempt(ctx, () => APPROVE[kind](ctx, item, weeks.get(id)));
-    results.push({ kind, id, ...outcome });
-  }
-  return { results };
+  // Weeks go first, so that what an absence then does to a target is written in their history.
+  const approval = { action: 'approved', status: 'approved', reviewerId: ctx.member.id };
+  await moveWeeks(ctx, all('week'), approval);
+  await decideGiveBacks(ctx, all('giveBack'), { accept: true });
+  const taken = (await decideRequests(ctx, all('decision'))).map(step => step.request);
+
+  const refusalOf = ({ decision, refusal }) =>
+    decision && !taken.includes(decision.request) ? alreadyChanged() : refusal;
+  return { results: items.map((item, index) => resultOf(item, refusalOf(plans[index]))) };
 }

@@ -1,23 +1,14 @@
 import { isWaiting } from '@awaybook/rules/requests/states';
+import { onlyReviewerId } from '../access/routing.js';
 import { findMember } from '../access/standing.js';
 import { sql } from '../db/sql.js';
-import { decide } from '../requests/decisions.js';
+import { decideRequests, decisionOn } from '../requests/decisions.js';
 import { followUp } from '../requests/followUp.js';
-import { findRequest } from '../requests/queries.js';
-import { moveWeek } from '../weeks/actions.js';
+import { requestsWhere } from '../requests/queries.js';
+import { moveWeeks } from '../weeks/actions.js';
 import { presentWeeks } from '../weeks/present.js';
-import { submittedWeeksOf } from '../weeks/queries.js';
+import { weeksWithIds } from '../weeks/queries.js';
 import { waitingItems } from './waiting.js';
-
-// The latest wish goes first: a cancellation also ends new dates that were asked for before it.
-const itemsOfOnlyReviewer = ctx =>
-  ctx.db.all(sql`
-    with ${waitingItems(ctx)}
-    select kind, id, member_id from waiting
-    where member_id = (
-      select id from reviewer admin
-      where role = 'admin' and not exists (select from reviewer where id <> admin.id))
-    order by kind = 'giveBack' desc, since desc`);
 
 /**
  * Nobody is left waiting for a reviewer who does not exist. When the last other one goes, or open
@@ -25,15 +16,24 @@ const itemsOfOnlyReviewer = ctx =>
  */
 export async function settleUnreviewed(callerCtx) {
   const ctx = { ...callerCtx, member: null };
-  const items = await itemsOfOnlyReviewer(ctx);
-  if (items.length === 0) return;
+  const memberId = await onlyReviewerId(ctx);
+  if (!memberId) return;
 
-  const admin = await findMember(ctx, items[0].memberId, { lock: true });
-  for (const { id } of items.filter(({ kind }) => kind !== 'week')) {
-    const request = await findRequest(ctx, id);
-    await (isWaiting(request) ? decide(ctx, request, 'approve') : followUp(ctx, [request]));
-  }
-  for (const week of await presentWeeks(ctx, await submittedWeeksOf(ctx, admin.id))) {
-    await moveWeek(ctx, week, { action: 'approved', status: 'approved' });
-  }
+  await findMember(ctx, memberId, { lock: true });
+  const { ids } = await ctx.db.one(sql`
+    with ${waitingItems(
+      ctx,
+    )} select json_agg(id) as ids from waiting where member_id = ${memberId}`);
+  if (!ids) return;
+
+  // The latest wish goes first: a cancellation also ends new dates that were asked for before it.
+  const requests = await requestsWhere(ctx, sql`r.id = any(${ids}) order by r.waiting_since desc`);
+  const onLeave = requests.filter(request => request.giveBackDueOn);
+  if (onLeave.length > 0) await followUp(ctx, onLeave);
+  await decideRequests(
+    ctx,
+    requests.filter(isWaiting).map(request => decisionOn(ctx, request, 'approve')),
+  );
+  const weeks = await presentWeeks(ctx, await weeksWithIds(ctx, ids));
+  await moveWeeks(ctx, weeks, { action: 'approved', status: 'approved' });
 }

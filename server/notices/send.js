@@ -1,5 +1,5 @@
-import { distinct } from '@awaybook/rules/lists';
-import { currentMember, reviewersOf } from '../access/routing.js';
+import { distinct, groupBy } from '@awaybook/rules/lists';
+import { currentMember, reviewersOfEach } from '../access/routing.js';
 import { json, sql } from '../db/sql.js';
 import { announceTo } from '../live/announce.js';
 import { linkTo, queueMail } from '../mail/queue.js';
@@ -46,20 +46,23 @@ export async function notify(ctx, notices) {
 }
 
 /**
- * The same notice to each of those whose queue shows the member's items of this sort. One who only
- * stands in hears of nothing but the queue and, since an inbox outlasts the wait, gets no `detail`.
+ * Sends each notice to those whose queue shows its member's items of this sort. One who only stands
+ * in hears of nothing but the queue and, since an inbox outlasts the wait, gets no `detail`.
  */
-export async function notifyReviewers(ctx, memberId, { confidential = false, ...notice }) {
-  const reviewers = await reviewersOf(ctx, memberId, { confidential });
-  const isAboutQueue = notice.path.startsWith('/approvals');
-  await notify(
-    ctx,
-    reviewers
-      .filter(({ manages }) => manages || isAboutQueue)
+export async function notifyReviewers(ctx, notices, { confidential = false } = {}) {
+  if (notices.length === 0) return;
+  const memberIds = distinct(notices.map(notice => notice.memberId));
+  const reviewers = groupBy(
+    await reviewersOfEach(ctx, memberIds, { confidential }),
+    reviewer => reviewer.memberId,
+  );
+  const toEachReviewer = notice =>
+    (reviewers.get(notice.memberId) ?? [])
+      .filter(({ manages }) => manages || notice.path.startsWith('/approvals'))
       .map(({ id, manages }) => ({
         ...notice,
         memberId: id,
         detail: manages ? notice.detail : null,
-      })),
-  );
+      }));
+  await notify(ctx, notices.flatMap(toEachReviewer));
 }

@@ -17,7 +17,7 @@ import { followUp } from './followUp.js';
 import { tellManagers, tellOwner, tellReviewers } from './notices.js';
 import { presentRequest, presentSaved } from './present.js';
 import { findRequest, insertRequest, lookUpRequest } from './queries.js';
-import { cancelReplaced } from './steps.js';
+import { cancelSubjects, endedAlongWith } from './steps.js';
 
 async function assess(ctx, member, input) {
   // The record that new dates replace may lie anywhere, so then the ledger is read whole.
@@ -108,7 +108,7 @@ export async function createRequest(ctx, input) {
   if (!saved) throw notFound('request');
 
   await recordHistory(ctx, [{ subjectId: saved.id, action: firstAction(saved) }]);
-  if (skipsReview) await cancelReplaced(ctx, saved);
+  await cancelSubjects(ctx, endedAlongWith(saved, saved.status));
   await tellOfNew(ctx, saved);
   await followUp(ctx, [saved]);
   return presentSaved(ctx, saved);

@@ -1,7 +1,8 @@
 import { statusAfter } from '@awaybook/rules/requests/states';
-import { tellOwner } from './notices.js';
+import { notify } from '../notices/send.js';
+import { noticeToOwner } from './notices.js';
 import { presentSaved } from './present.js';
-import { requestToDecide, takeStep } from './steps.js';
+import { requestToDecide, takeSteps } from './steps.js';
 
 // By the status that a decision leads to: the word for its history line, and the owner's notice.
 const OUTCOMES = {
@@ -15,23 +16,28 @@ const OUTCOMES = {
   },
 };
 
-/** Decides a waiting request or cancellation whose member is locked. */
-export async function decide(ctx, request, step, comment) {
-  const status = statusAfter(step, request.status);
-  const { action, event } = OUTCOMES[step][status];
+/** The step that approves or rejects a waiting request or cancellation. */
+export function decisionOn(ctx, request, verb, comment) {
+  const status = statusAfter(verb, request.status);
   const columns = { reviewer_id: ctx.member?.id ?? null, review_comment: comment || null };
-  const saved = await takeStep(ctx, request, { status, action, comment, columns });
-  await tellOwner(ctx, saved, event, { detail: comment });
-  return saved;
+  return { request, status, comment, columns, ...OUTCOMES[verb][status] };
 }
 
-const decideById =
-  step =>
-  async (ctx, id, input = {}) =>
-    presentSaved(
-      ctx,
-      await decide(ctx, await requestToDecide(ctx, id, input), step, input.comment),
-    );
+/** Takes such steps, whose members are locked, and tells the owners. Gives those taken. */
+export async function decideRequests(ctx, decisions) {
+  const taken = await takeSteps(ctx, decisions);
+  await notify(
+    ctx,
+    taken.map(({ saved, event, comment }) => noticeToOwner(ctx, saved, event, { detail: comment })),
+  );
+  return taken;
+}
+
+const decideById = verb => async (ctx, id, input) => {
+  const request = await requestToDecide(ctx, id, input);
+  const [{ saved }] = await decideRequests(ctx, [decisionOn(ctx, request, verb, input.comment)]);
+  return presentSaved(ctx, saved);
+};
 
 /** Each takes (ctx, id, { comment, expectedStatus, expectedVersion }). */
 export const approveRequest = decideById('approve');

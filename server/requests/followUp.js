@@ -1,6 +1,7 @@
 import { usesTimeBank } from '@awaybook/rules/balances/leaveTypes';
 import { isApproved, isLive } from '@awaybook/rules/coverage';
 import { earlier, later } from '@awaybook/rules/dates';
+import { distinct } from '@awaybook/rules/lists';
 import { announceAbout, announceToEveryone } from '../live/announce.js';
 import { retargetWeeks } from '../weeks/retarget.js';
 import { refreshGiveBacks } from './giveBackDates.js';
@@ -12,15 +13,15 @@ function scopeOf(requests) {
   const spans = requests.flatMap(each => [each, each.replaces, each.replacedBy]).filter(Boolean);
   const ends = spans.map(span => span.endDate);
   return {
-    memberIds: [requests[0].memberId],
+    memberIds: distinct(requests.map(request => request.memberId)),
     from: spans.map(span => span.startDate).reduce(earlier),
     to: ends.includes(null) ? undefined : ends.reduce(later),
   };
 }
 
 /**
- * Brings give-backs, weeks' targets and open apps up to date after a change to one member's
- * requests. Takes each changed request both as it was and as it is.
+ * Brings give-backs, weeks' targets and open apps up to date after a change to requests. Takes each
+ * of them both as it was and as it is.
  */
 export async function followUp(ctx, requests) {
   const scope = scopeOf(requests);

@@ -2,14 +2,15 @@
 import { formatDays } from '@awaybook/rules/format';
 import { giveBackDueOn, giveBackHalves } from '@awaybook/rules/requests/giveBack';
 import { describeHalves } from '@awaybook/rules/requests/wording';
-import { needsReviewer } from '../access/routing.js';
+import { onlyReviewerId } from '../access/routing.js';
 import { json, sql } from '../db/sql.js';
 import { recordHistory } from '../history/history.js';
 import { announceAbout } from '../live/announce.js';
+import { notifyReviewers } from '../notices/send.js';
 import { inScope } from './conditions.js';
-import { tellReviewers } from './notices.js';
+import { noticeToReviewers } from './notices.js';
 import { loadRequests, surroundingsOfAll } from './present.js';
-import { updateRequest } from './queries.js';
+import { updateRequests } from './queries.js';
 
 const sicknessNearLeave = (ctx, scope) =>
   ctx.db.all(sql`
@@ -23,26 +24,50 @@ const sicknessNearLeave = (ctx, scope) =>
         where leave.member_id = r.member_id and leave.kind = 'leave'
           and leave.reach >= r.start_date and leave.start_date <= r.reach))`);
 
-/** Stores a decision on some halves of a sick record, and gives the record and a sentence. */
-export async function decideHalves(ctx, sickness, { halves, accept, comment }) {
-  const decided = accept
-    ? { given_back: [...sickness.givenBack, ...halves] }
-    : { kept_as_leave: [...sickness.keptAsLeave, ...halves] };
-  const days = formatDays(halves.length / 2);
-  const outcome = `${days} ${accept ? 'given back' : 'kept as leave'}: ${describeHalves(halves)}.`;
-  const sentence = comment ? `${outcome} ${comment}` : outcome;
+/**
+ * Stores one decision on some halves of sick records, [{ sickness, halves }]. Gives each record as
+ * `saved`, with a `sentence` on what was decided.
+ */
+export async function decideHalves(ctx, choices, { accept, comment }) {
+  const [column, field] = accept ? ['given_back', 'givenBack'] : ['kept_as_leave', 'keptAsLeave'];
+  const saved = await updateRequests(
+    ctx,
+    choices.map(({ sickness, halves }) => ({
+      id: sickness.id,
+      [column]: [...sickness[field], ...halves],
+    })),
+  );
+  const decided = choices.map(({ halves }, index) => {
+    const days = formatDays(halves.length / 2);
+    const outcome = `${days} ${accept ? 'given back' : 'kept as leave'}: ${describeHalves(
+      halves,
+    )}.`;
+    return { saved: saved[index], sentence: comment ? `${outcome} ${comment}` : outcome };
+  });
   const action = accept ? 'gaveBack' : 'keptAsLeave';
-  const saved = await updateRequest(ctx, sickness.id, decided);
-  await recordHistory(ctx, [{ subjectId: sickness.id, action, comment: sentence }]);
-  return { saved, sentence };
+  await recordHistory(
+    ctx,
+    decided.map(each => ({ subjectId: each.saved.id, action, comment: each.sentence })),
+  );
+  return decided;
 }
 
-// Everyone but an admin has the admins to review them, so only an admin is asked about.
-async function givenBackIfUnreviewed(ctx, sickness, { schedule, records }) {
-  if (sickness.role !== 'admin') return sickness;
-  const halves = giveBackHalves(schedule, sickness, records, ctx.today);
-  if (halves.length === 0 || (await needsReviewer(ctx, sickness.memberId))) return sickness;
-  return (await decideHalves({ ...ctx, member: null }, sickness, { halves, accept: true })).saved;
+/** Gives the rows, with the days given back at once where there is nobody to decide on them. */
+async function givenBackIfUnreviewed(ctx, rows, around) {
+  // Everyone but an admin has the admins to review them.
+  const choices = rows
+    .filter(sickness => sickness.role === 'admin')
+    .map(sickness => {
+      const { schedule, records } = around(sickness.memberId);
+      return { sickness, halves: giveBackHalves(schedule, sickness, records, ctx.today) };
+    })
+    .filter(({ halves }) => halves.length > 0);
+  const memberId = choices.length > 0 && (await onlyReviewerId(ctx));
+  const unreviewed = choices.filter(({ sickness }) => sickness.memberId === memberId);
+  if (unreviewed.length === 0) return rows;
+
+  const decided = await decideHalves({ ...ctx, member: null }, unreviewed, { accept: true });
+  return rows.map(row => decided.find(({ saved }) => saved.id === row.id)?.saved ?? row);
 }
 
 /**
@@ -55,12 +80,15 @@ export async function askForGiveBacks(ctx, scope = {}) {
     where ${inScope(ctx, scope)} and give_back_due_on <= ${ctx.today} and not give_back_told
     returning id`);
   const ids = begun.map(({ id }) => id);
-  for (const sickness of await loadRequests(ctx, ids)) {
-    if (!sickness.giveBack) continue;
-    const detail = `Sick on ${formatDays(sickness.giveBack.days)} of leave`;
-    await tellReviewers(ctx, sickness, 'giveBack', { detail });
-    await announceAbout(ctx, [sickness.memberId], ['requests', 'approvals']);
-  }
+  const notices = (await loadRequests(ctx, ids))
+    .filter(sickness => sickness.giveBack)
+    .map(sickness => {
+      const detail = `Sick on ${formatDays(sickness.giveBack.days)} of leave`;
+      return noticeToReviewers(ctx, sickness, 'giveBack', { detail });
+    });
+  await notifyReviewers(ctx, notices, { confidential: true });
+  const owners = notices.map(notice => notice.memberId);
+  await announceAbout(ctx, owners, ['requests', 'approvals']);
 }
 
 /** Works out again from when each sick record in scope, { memberIds?, from?, to? }, needs a decision. */
@@ -69,13 +97,11 @@ export async function refreshGiveBacks(ctx, scope) {
   if (rows.length === 0) return;
 
   const around = await surroundingsOfAll(ctx, rows);
-  const changes = [];
-  for (const row of rows) {
-    const { schedule, records } = around(row.memberId);
-    const sickness = await givenBackIfUnreviewed(ctx, row, { schedule, records });
+  const changes = (await givenBackIfUnreviewed(ctx, rows, around)).flatMap(sickness => {
+    const { schedule, records } = around(sickness.memberId);
     const due = giveBackDueOn(schedule, sickness, records, ctx.today);
-    if (due !== row.giveBackDueOn) changes.push({ id: row.id, due });
-  }
+    return due === sickness.giveBackDueOn ? [] : { id: sickness.id, due };
+  });
   await ctx.db.run(sql`
     update requests r set give_back_due_on = change.due,
       give_back_told = give_back_told and (change.due <= ${ctx.today}) is true

@@ -6,7 +6,8 @@ import { IS_LIVE } from './conditions.js';
 import { followUp } from './followUp.js';
 import { noticeToOwner } from './notices.js';
 import { loadRequests } from './present.js';
-import { markCancelled, requestsWhere, updateRequest } from './queries.js';
+import { requestsWhere, updateRequest } from './queries.js';
+import { cancelSubjects } from './steps.js';
 
 /**
  * Cancels a member's leave and home days that start after their last day, with any new dates that
@@ -23,8 +24,7 @@ export async function cancelLeaveAfter(ctx, member, lastDay) {
 
   const ids = rows.map(row => row.id);
   const comment = `The last day of employment is ${formatDate(lastDay)}.`;
-  await markCancelled(ctx, ids);
-  await recordHistory(
+  await cancelSubjects(
     ctx,
     ids.map(subjectId => ({ subjectId, action: 'cancelled', comment })),
   );

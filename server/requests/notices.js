@@ -53,9 +53,10 @@ const TO_OWNER = {
   recounted: ['recounted', ({ dates }) => `Your request (${dates}) was recounted`],
 };
 
-function noticeOf(ctx, request, [kind, write], extra) {
+function noticeOf(ctx, request, [kind, write], extra = {}) {
   const text = write(wordsFor(ctx, request));
   return {
+    memberId: request.memberId,
     kind,
     text,
     path: `/requests/${request.id}`,
@@ -66,18 +67,20 @@ function noticeOf(ctx, request, [kind, write], extra) {
 
 /** `extra` may give a `detail`, such as a comment, and another `path`. */
 export const noticeToOwner = (ctx, request, event, extra) =>
-  noticeOf(ctx, request, TO_OWNER[event], { memberId: request.memberId, ...extra });
+  noticeOf(ctx, request, TO_OWNER[event], extra);
 
 export const tellOwner = (ctx, ...about) => notify(ctx, [noticeToOwner(ctx, ...about)]);
 
-export function tellReviewers(ctx, request, event, extra) {
+export function noticeToReviewers(ctx, request, event, extra) {
   const path = event === 'withdrawn' ? '/approvals' : approvalPath(request.id);
-  const notice = noticeOf(ctx, request, TO_REVIEWERS[event], { path, ...extra });
-  return notifyReviewers(ctx, request.memberId, { ...notice, confidential: request.private });
+  return noticeOf(ctx, request, TO_REVIEWERS[event], { path, ...extra });
 }
 
+export const tellReviewers = (ctx, request, event) =>
+  notifyReviewers(ctx, [noticeToReviewers(ctx, request, event)], { confidential: request.private });
+
 /** For what takes effect with no decision, which is no business of a deputy's. */
-export function tellManagers(ctx, request, event, extra = {}) {
+export function tellManagers(ctx, request, event, extra) {
   const notice = noticeOf(ctx, request, TO_MANAGERS[event], extra);
-  return notifyReviewers(ctx, request.memberId, { ...notice, confidential: true });
+  return notifyReviewers(ctx, [notice], { confidential: true });
 }

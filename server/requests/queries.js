@@ -1,6 +1,6 @@
 import { notFound } from '@awaybook/rules/errors/general';
 import { unattendedNote } from '../access/routing.js';
-import { assignments, raw, sql, when } from '../db/sql.js';
+import { json, raw, sql, when } from '../db/sql.js';
 import { IS_LIVE, IS_WAITING, touches } from './conditions.js';
 
 const RELATED = sql`
@@ -71,12 +71,23 @@ export const insertRequest = ({ db, org, now, today }, request) =>
       returning *)
     ${selectFrom('saved')}`);
 
-export const updateRequest = ({ db, now }, id, valuesByColumn) =>
-  db.one(sql`
+/** Takes [{ id, …values by column }], all with the same columns, and gives the rows in that order. */
+export async function updateRequests(ctx, changes) {
+  const ids = changes.map(change => change.id);
+  const columns = Object.keys(changes[0]).filter(column => column !== 'id');
+  const rows = await ctx.db.all(sql`
     with saved as (
-      update requests set ${assignments(valuesByColumn)}, version = version + 1, updated_at = ${now}
-      where id = ${id} returning *)
+      update requests item set ${raw(columns.map(name => `${name} = given.${name}`).join())},
+        unattended = ${unattendedNote(ctx, raw('item.member_id'))},
+        version = item.version + 1, updated_at = ${ctx.now}
+      from jsonb_populate_recordset(null::requests, ${json(changes)}) given
+      where item.id = given.id and item.id = any(${ids}) returning item.*)
     ${selectFrom('saved')}`);
+  return ids.map(id => rows.find(row => row.id === id));
+}
+
+export const updateRequest = async (ctx, id, valuesByColumn) =>
+  (await updateRequests(ctx, [{ id, ...valuesByColumn }]))[0];
 
 export const markCancelled = ({ db, now }, ids) =>
   db.run(sql`

@@ -14,8 +14,9 @@ import { route } from '../http/route.js';
 import { createRequest, previewRequest } from './booking.js';
 import { cancelRequest, deleteRequest, withdrawCancellation } from './cancelling.js';
 import { approveRequest, rejectRequest } from './decisions.js';
+import { decideGiveBack } from './giveBacks.js';
 import { describeRequest, listRequests, listUnattendedSickness } from './reading.js';
-import { decideGiveBack, markRecovered, moveExpectedEnd } from './sickness.js';
+import { markRecovered, moveExpectedEnd } from './sickness.js';
 
 const step = (name, { summary, body, action }) =>
   route(`POST /requests/:id/${name}`, {

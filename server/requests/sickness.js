@@ -6,13 +6,12 @@ import { assertSoundDates, overlapRefusal } from '@awaybook/rules/requests/check
 import { decisionsStillCovered } from '@awaybook/rules/requests/giveBack';
 import { recordHistory } from '../history/history.js';
 import { followUp } from './followUp.js';
-import { decideHalves } from './giveBackDates.js';
 import { tellManagers, tellOwner } from './notices.js';
 import { presentRequest, presentSaved, surroundingsOf } from './present.js';
 import { updateRequest } from './queries.js';
-import { requestToActOn, requestToDecide } from './steps.js';
+import { requestToActOn } from './steps.js';
 
-function assertStandingSickness(request) {
+export function assertStandingSickness(request) {
   if (request.kind !== 'sick') throw notSickness();
   if (!isApproved(request)) throw alreadyChanged();
 }
@@ -65,19 +64,4 @@ export async function moveExpectedEnd(ctx, id, { expectedEndDate }) {
     { expectedEndDate, endHalf: false },
     { action: 'extended', comment },
   );
-}
-
-/** Decides the halves that the reviewer was shown. Any that have come since stay in the queue. */
-export async function decideGiveBack(ctx, id, { accept, halves: shown, comment }) {
-  const sickness = await requestToDecide(ctx, id);
-  assertStandingSickness(sickness);
-  const undecided = (await presentRequest(ctx, sickness)).giveBack?.halves ?? [];
-  const wanted = new Set(shown ?? undecided);
-  const halves = undecided.filter(key => wanted.has(key));
-  if (halves.length === 0 || halves.length < wanted.size) throw alreadyChanged();
-
-  const { saved, sentence } = await decideHalves(ctx, sickness, { halves, accept, comment });
-  await tellOwner(ctx, saved, accept ? 'gaveBack' : 'keptAsLeave', { detail: sentence });
-  await followUp(ctx, [saved]);
-  return presentSaved(ctx, saved);
 }

@@ -1,10 +1,11 @@
 import { notAllowed } from '@awaybook/rules/errors/general';
 import { statusAfter } from '@awaybook/rules/hours/weekStates';
+import { indexById } from '@awaybook/rules/lists';
 import { needsReviewer } from '../access/routing.js';
-import { memberToActFor, memberToDecideFor, standingTowards } from '../access/standing.js';
+import { memberToActFor, standingToDecide, standingTowards } from '../access/standing.js';
 import { recordHistory } from '../history/history.js';
 import { isMaskedFor, mayReopen, mondayWithinReach } from './access.js';
-import { tellOfWeek } from './notices.js';
+import { tellOfWeeks } from './notices.js';
 import { presentWeek } from './present.js';
 import { ensureWeek, writeStatus } from './queries.js';
 
@@ -13,12 +14,20 @@ async function loadWeek(ctx, member, isoWeek, { masked } = {}) {
   return presentWeek(ctx, { ...row, masked });
 }
 
-export async function moveWeek(ctx, week, { action, ...outcome }) {
-  const moved = { ...week, ...(await writeStatus(ctx, week, outcome)) };
-  await recordHistory(ctx, [{ subjectId: week.id, action, comment: outcome.comment }]);
-  await tellOfWeek(ctx, moved, action);
+/** Gives presented weeks, whose members are locked, one status and one line of history each. */
+export async function moveWeeks(ctx, weeks, { action, ...outcome }) {
+  if (weeks.length === 0) return [];
+  const written = indexById(await writeStatus(ctx, weeks, outcome));
+  const moved = weeks.map(week => ({ ...week, ...written.get(week.id) }));
+  await recordHistory(
+    ctx,
+    weeks.map(week => ({ subjectId: week.id, action, comment: outcome.comment })),
+  );
+  await tellOfWeeks(ctx, moved, action);
   return moved;
 }
+
+const moveWeek = async (ctx, week, move) => (await moveWeeks(ctx, [week], move))[0];
 
 export async function submitWeek(ctx, isoWeek, { memberId, version }) {
   const member = await memberToActFor(ctx, memberId);
@@ -42,9 +51,8 @@ const reviewBy = (ctx, comment) => ({ reviewerId: ctx.member.id, comment: commen
 const decide =
   step =>
   async (ctx, isoWeek, { memberId, version, comment }) => {
-    const member = await memberToDecideFor(ctx, memberId);
-    const masked = isMaskedFor(await standingTowards(ctx, member.id));
-    const week = await loadWeek(ctx, member, isoWeek, { masked });
+    const standing = await standingToDecide(ctx, memberId);
+    const week = await loadWeek(ctx, standing.member, isoWeek, { masked: isMaskedFor(standing) });
     const status = statusAfter(step, week, version);
     return moveWeek(ctx, week, { action: status, status, ...reviewBy(ctx, comment) });
   };

@@ -12,28 +12,29 @@ const TO_OWNER = {
   reopened: { kind: 'reopened', verb: 'reopened' },
 };
 
-/** Tells the owner what someone else did to their week, and the reviewers of one that now waits. */
-export async function tellOfWeek(ctx, week, action) {
-  const { memberId, isoWeek } = week;
-  const dates = formatWeek(isoWeek, ctx.today);
-  const { kind, verb } = TO_OWNER[action];
+function noticeToOwner(ctx, { memberId, isoWeek, comment }, { kind, verb }) {
+  const text = `${actorName(ctx)} ${verb} your week of ${formatWeek(isoWeek, ctx.today)}`;
+  return { memberId, kind, text, detail: comment, path: ownWeekPath(isoWeek) };
+}
 
-  await notify(ctx, [
-    {
-      memberId,
-      kind,
-      text: `${actorName(ctx)} ${verb} your week of ${dates}`,
-      detail: week.comment,
-      path: ownWeekPath(isoWeek),
-    },
-  ]);
-  if (week.status === 'submitted') {
-    await notifyReviewers(ctx, memberId, {
-      kind: 'waiting',
-      text: `${week.memberName}’s week of ${dates} is waiting for you`,
-      detail: `${formatMinutes(week.workedMinutes)} of ${formatMinutes(week.targetMinutes)}`,
-      path: approvalPath(week.id),
-    });
-  }
-  await announceAbout(ctx, [memberId], ['weeks', 'approvals', 'balances', 'reports']);
+const noticeToReviewers = (ctx, week) => ({
+  memberId: week.memberId,
+  kind: 'waiting',
+  text: `${week.memberName}’s week of ${formatWeek(week.isoWeek, ctx.today)} is waiting for you`,
+  detail: `${formatMinutes(week.workedMinutes)} of ${formatMinutes(week.targetMinutes)}`,
+  path: approvalPath(week.id),
+});
+
+/** Tells the owners what someone else did to their weeks, and the reviewers of those that now wait. */
+export async function tellOfWeeks(ctx, weeks, action) {
+  await notify(
+    ctx,
+    weeks.map(week => noticeToOwner(ctx, week, TO_OWNER[action])),
+  );
+  await notifyReviewers(
+    ctx,
+    weeks.filter(week => week.status === 'submitted').map(week => noticeToReviewers(ctx, week)),
+  );
+  const owners = weeks.map(week => week.memberId);
+  await announceAbout(ctx, owners, ['weeks', 'approvals', 'balances', 'reports']);
 }

@@ -2,7 +2,7 @@ import { later, mondayOf } from '@awaybook/rules/dates';
 import { isLocked } from '@awaybook/rules/hours/weekStates';
 import { groupBy } from '@awaybook/rules/lists';
 import { unattendedNote } from '../access/routing.js';
-import { json, sql, when } from '../db/sql.js';
+import { json, raw, sql, when } from '../db/sql.js';
 
 /** A week `w`, as presentWeeks takes it. */
 export const WEEK_COLUMNS = sql`
@@ -43,22 +43,22 @@ export const weeksOf = ({ db }, memberId, { before, limit }) =>
       and (w.status <> 'draft' or (select true from entries where week_id = w.id limit 1))
     order by w.monday desc limit ${limit}`);
 
-export const submittedWeeksOf = ({ db, org }, memberId) =>
-  db.all(sql`
-    select ${WEEK_COLUMNS} from weeks w
-    where w.org_id = ${org.id} and w.member_id = ${memberId} and w.status = 'submitted'`);
+export const weeksWithIds = ({ db }, ids) =>
+  db.all(sql`select ${WEEK_COLUMNS} from weeks w where w.id = any(${ids})`);
 
-export function writeStatus(ctx, week, { status, reviewerId = null, comment = null }) {
-  const { db, now } = ctx;
-  const ifLocked = minutes => (isLocked(status) ? minutes : null);
-  return db.one(sql`
+export function writeStatus(ctx, weeks, { status, reviewerId = null, comment = null }) {
+  const totals = weeks.map(({ id, workedMinutes: worked, targetMinutes: target }) =>
+    isLocked(status) ? { id, worked, target } : { id },
+  );
+  return ctx.db.all(sql`
     update weeks w set status = ${status}, version = version + 1,
       reviewer_id = ${reviewerId}, comment = ${comment},
-      worked_minutes = ${ifLocked(week.workedMinutes)},
-      target_minutes = ${ifLocked(week.targetMinutes)},
-      waiting_since = ${status === 'submitted' ? now : null},
-      unattended = ${unattendedNote(ctx, week.memberId)}
-    where w.id = ${week.id} returning ${WEEK_COLUMNS}`);
+      worked_minutes = total.worked, target_minutes = total.target,
+      waiting_since = ${status === 'submitted' ? ctx.now : null},
+      unattended = ${unattendedNote(ctx, raw('w.member_id'))}
+    from jsonb_to_recordset(${json(totals)}) as total (id uuid, worked integer, target integer)
+    where w.id = total.id and w.id = any(${weeks.map(week => week.id)})
+    returning ${WEEK_COLUMNS}`);
 }
 
 const WORKED_BY_DATE = sql`

@@ -5,7 +5,7 @@ import { assertRefused } from '../../support/assertions.js';
 import { logHours } from '../../support/hours.js';
 import { createOrganization } from '../../support/people.js';
 import { queueOf } from '../../support/queue.js';
-import { createTeam } from '../../support/team.js';
+import { createTeam, nameDeputy } from '../../support/team.js';
 
 const server = serverForThisFile();
 
@@ -49,6 +49,55 @@ test('what changed since it was seen is refused, and holds up none of the rest',
   assert.deepEqual(await approveAll(lena, seen), [409, 409, 'approved']);
   assert.equal((await cleo.get(`/requests/${unchanged.id}`)).status, 'approved');
   assert.equal((await ben.get('/weeks/2027-W01')).status, 'submitted');
+});
+
+test('leave and the week that it lies in are approved together, and the week says so', async () => {
+  const { lena, ben, ask } = await createTeam(server);
+  await ask(ben, '2027-01-04');
+  await ben.post('/weeks/2027-W01/submit');
+
+  assert.deepEqual(await approveAll(lena, await queueOf(lena)), ['approved', 'approved']);
+  const { targetHours, history } = await ben.get('/weeks/2027-W01');
+  assert.equal(targetHours, 32);
+  assert.match(history.at(-1).comment, /from 40 h to 32 h/);
+});
+
+test('of new dates and a cancellation of the same leave, the one listed first counts', async () => {
+  for (const [order, used] of [
+    [items => items, 2],
+    [items => items.toReversed(), 0],
+  ]) {
+    const { lena, ben, ask } = await createTeam(server);
+    const { id } = await ask(lena, '2027-06-07', '2027-06-11', { memberId: ben.id });
+    await ask(ben, '2027-06-07', '2027-06-08', { replacesId: id });
+    await ben.post(`/requests/${id}/cancel`);
+    assert.deepEqual(await approveAll(lena, order(await queueOf(lena))), ['approved', 409]);
+    const [balance] = (await ben.get('/balances')).items;
+    assert.deepEqual([balance.used, balance.pending], [used, 0]);
+  }
+});
+
+test('an item named twice is approved once', async () => {
+  const { lena, ben, types, ask } = await createTeam(server);
+  await ask(lena, '2027-01-11', '2027-01-15', { memberId: ben.id });
+  await ask(ben, '2027-01-12', '2027-01-12', { leaveTypeId: types.sick });
+  await ask(ben, '2027-03-01');
+  await ben.post('/weeks/2027-W01/submit');
+  const items = await queueOf(lena);
+  const results = await approveAll(lena, [...items, ...items]);
+  assert.deepEqual(results, ['approved', 'approved', 'approved', 409, 409, 409]);
+  const { items: notices } = await ben.get('/notices');
+  assert.equal(notices.filter(notice => notice.kind === 'approved').length, 3);
+});
+
+test('a deputy who approves several gets no say on what is private or their own', async () => {
+  const { admin, team, lena, omar, ben, types, ask } = await createTeam(server);
+  await admin.patch(`/members/${omar.id}`, { teamId: team.id });
+  await nameDeputy(lena, omar);
+  await ask(ben, '2027-03-01');
+  await ask(ben, '2027-03-02', '2027-03-02', { leaveTypeId: types.unpaid });
+  await ask(omar, '2027-03-01');
+  assert.deepEqual(await approveAll(omar, await queueOf(lena)), ['approved', 403, 403]);
 });
 
 test('approving several gives nobody more say than approving one', async () => {
@@ -104,7 +153,7 @@ test('a former approver’s past decisions keep neither hours nor a private type
   await ben.post('/weeks/2027-W01/submit');
   await approveAll(lena, await queueOf(lena));
   const seenByLena = async () => {
-    const [{ week }, { request }] = await decisionsOf(lena);
+    const [{ request }, { week }] = await decisionsOf(lena);
     return [week.totalHours, request.leaveTypeName];
   };
 
