@@ -33,17 +33,15 @@ function changesOfType(ledger, bothRecords, type, years) {
 
 /** The member's records before the item and once it is approved. */
 function recordsAround(records, kind, request) {
-  const others = records.filter(({ id }) => id !== request.id);
+  const own = records.find(({ id }) => id === request.id) ?? request;
+  const others = records.filter(record => record !== own);
   if (kind === 'cancellation') return [records, others];
   if (kind === 'leave') {
     const kept = others.filter(({ id }) => id !== request.replacesId);
-    return [others, [...kept, { ...request, status: 'approved' }]];
+    return [others, [...kept, { ...own, status: 'approved' }]];
   }
-  const earlier = records.find(({ id }) => id === request.id)?.givenBack ?? [];
-  return [
-    records,
-    [...others, { ...request, givenBack: [...earlier, ...request.giveBack.halves] }],
-  ];
+  const givenBack = [...(own.givenBack ?? []), ...request.giveBack.halves];
+  return [records, [...others, { ...own, givenBack }]];
 }
 
 /**

@@ -48,7 +48,7 @@ export function fullAllowanceOf(allowances, type, year) {
   };
 }
 
-/** Adds { days, share, from } to that, where `days` is `fullDays` after pro-rata. */
+/** The `days` after pro-rata and the date `from` which they count. `basis` adds the `share` to the above. */
 export function grantFor(ledger, type, year, range) {
   const { fullDays, personal, planned } = fullAllowanceOf(ledger.allowances, type, year);
   const stretches = employedWithin(employmentOf(ledger), range);
@@ -57,7 +57,7 @@ export function grantFor(ledger, type, year, range) {
     ? Math.min(fullDays, roundedUpShare(fullDays, share, ROUNDING_STEPS[share.unit]))
     : fullDays;
   const { from } = stretches[0] ?? range;
-  return { days, from, fullDays, personal, planned, share };
+  return { days, from, basis: { fullDays, personal, planned, share } };
 }
 
 /** Monthly accrual: [{ date, amount }], in equal parts that add up to the days exactly. */

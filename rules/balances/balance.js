@@ -38,7 +38,7 @@ function unspentBy(useBy, carried, bookings, adjustments) {
 
 function settleYear(ledger, type, year, carried) {
   const range = leaveYearRange(year, ledger.startMonth);
-  const { days, from, ...basis } = grantFor(ledger, type, year, range);
+  const { days, from, basis } = grantFor(ledger, type, year, range);
   const bookings = bookingsOf(ledger, [type], range);
   const adjustments = ledger.adjustments.filter(
     ({ leaveTypeId, date }) => leaveTypeId === type.id && range.from <= date && date <= range.to,

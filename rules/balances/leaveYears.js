@@ -5,10 +5,17 @@ import { assertNearYear } from '../limits.js';
 export const leaveYearOf = (date, startMonth) =>
   yearOf(date) - (monthOf(date) < startMonth ? 1 : 0);
 
-export const leaveYearRange = (year, startMonth) => ({
-  from: dateOf(year, startMonth, 1),
-  to: dateOf(year + 1, startMonth, 0),
-});
+// Each balance asks for several, and there are only so many.
+const ranges = new Map();
+
+export function leaveYearRange(year, startMonth) {
+  const key = year * 12 + startMonth;
+  if (!ranges.has(key)) {
+    const range = { from: dateOf(year, startMonth, 1), to: dateOf(year + 1, startMonth, 0) };
+    ranges.set(key, Object.freeze(range));
+  }
+  return ranges.get(key);
+}
 
 /** "2027", or "2027/28" for a year that does not start in January. */
 export const leaveYearName = (year, startMonth) =>

@@ -28,7 +28,7 @@ function whereaboutsOf({ schedule, records }, halves, range) {
 
 // Stretches are cut by how they appear and not by record, so that nothing shows where one private
 // record ends and the next begins.
-function stretchesAway(colleague, whereabouts, halves) {
+function stretchesAway({ id: memberId, name }, whereabouts, halves) {
   const stretches = [];
   let open = null;
   whereabouts.forEach((record, index) => {
@@ -38,8 +38,7 @@ function stretchesAway(colleague, whereabouts, halves) {
     const { label, color, leaveTypeId } = appearanceOf(record.type, false);
     const pending = record.status === 'pending';
     if (!open || open.leaveTypeId !== leaveTypeId || open.pending !== pending) {
-      const who = { memberId: colleague.id, name: colleague.name };
-      open = { ...who, label, color, leaveTypeId, pending, startDate: date, days: 0 };
+      open = { memberId, name, label, color, leaveTypeId, pending, startDate: date, days: 0 };
       stretches.push(open);
     }
     open.endDate = date;

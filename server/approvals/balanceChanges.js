@@ -10,13 +10,14 @@ const ownersOf = items => distinct(items.map(item => item.memberId));
 
 /** Sickness may have fallen on leave of any type, so it counts as bearing on every balance. */
 function loadLedgersFor(ctx, requests, weeks) {
-  const banked = ctx.org.timeBankFrom ? weeks : [];
   const ownersWhere = bears =>
-    ownersOf([...banked, ...requests.filter(each => each.kind === 'sick' || bears(each))]);
-  const onAnyBalance = ownersWhere(request => request.deductsBalance);
-  return loadLedgers(ctx, onAnyBalance, {
+    ownersOf(requests.filter(each => each.kind === 'sick' || bears(each)));
+  const askers = ownersWhere(request => request.deductsBalance);
+  const banking = ctx.org.timeBankFrom ? ownersOf(weeks) : [];
+  return loadLedgers(ctx, distinct([...askers, ...banking]), {
     around: { from: ctx.today, to: ctx.today },
-    bankFor: ownersWhere(isLieu),
+    bankFor: [...banking, ...ownersWhere(isLieu)],
+    onlyBankFor: banking.filter(id => !askers.includes(id)),
     eachWeekFor: ownersOf(requests.filter(asksForLieu)),
   });
 }

@@ -8,10 +8,16 @@ const OF_UNATTENDED = sql`
   unattended is not false
   and coalesce(unattended, exists (select from unattended m where m.id = member_id offset 0))`;
 
+// Written out, so that PostgreSQL leaves the other routes out of its plan.
+const ROUTES_TO = {
+  approver: sql`via in ('approver', 'deputy', 'onlyAdmin')`,
+  admin: sql`via in ('approver', 'deputy', 'admin')`,
+};
+
 // Finding the caller's people first keeps the cost to the size of their own queue.
-const routedTo = ({ id }) => sql`(
+const routedTo = ({ id, role }) => sql`(
   with own_route as materialized (
-    select * from route where reviewer_id = ${id} and via <> 'unattended')
+    select * from route where reviewer_id = ${id} and ${ROUTES_TO[role]})
   select * from waiting
   where member_id = any(array(select member_id from own_route))
     and case when confidential

@@ -46,6 +46,12 @@ const onBalanceOrWithin = ({ org }, { from, to }) => sql`
   kind = 'leave' or fell_on_leave or (reach >= ${from} and start_date <= ${to})
   or exists (select from leave_types where org_id = ${org.id} and deducts_balance and kind <> 'leave')`;
 
+/** Only time off in lieu makes records matter to the time bank. */
+const withLieuAmong = ({ org }, memberIds) => sql`array(
+  select distinct member_id from requests
+  where member_id = any(${memberIds}) and (leave_type_id = any(array(
+    select id from leave_types where org_id = ${org.id} and source = 'timeBank'))) is true)`;
+
 /** Reads all but the records, and gives `(memberId, records) => ledger`. */
 async function ledgerMaker(ctx, memberIds, bankOptions) {
   const [types, schedules, grants] = await Promise.all([
@@ -76,12 +82,17 @@ async function ledgerMaker(ctx, memberIds, bankOptions) {
  *
  *   eachWeekFor   whose weeks come one by one, for the bank's statement and unsubmitted weeks
  *   bankFor       whose time bank is wanted at all; everyone's by default
+ *   onlyBankFor   of whom nothing else is wanted
  *   around        { from, to }: records that no balance depends on are read only within it
  */
-export async function loadLedgers(ctx, memberIds, { around, ...bankOptions } = {}) {
+export async function loadLedgers(ctx, memberIds, { around, onlyBankFor, ...bankOptions } = {}) {
   if (memberIds.length === 0) return new Map();
+  const inFull = memberIds.filter(id => !onlyBankFor?.includes(id));
   const [records, ledgerOf] = await Promise.all([
-    loadRecords(ctx, { memberIds, where: around && onBalanceOrWithin(ctx, around) }),
+    loadRecords(ctx, {
+      memberIds: onlyBankFor ? sql`${inFull} || ${withLieuAmong(ctx, onlyBankFor)}` : inFull,
+      where: around && onBalanceOrWithin(ctx, around),
+    }),
     ledgerMaker(ctx, memberIds, bankOptions),
   ]);
   return new Map(memberIds.map(id => [id, ledgerOf(id, records.get(id))]));

@@ -5,6 +5,7 @@ import { holidayOn } from '@awaybook/rules/schedule';
 import { leaveTypesOf, typeAmong } from '../leaveTypes/queries.js';
 import { loadRecords } from '../schedules/records.js';
 import { loadSchedules } from '../schedules/schedules.js';
+import { ownCircle } from '../staffing/circles.js';
 import { findTeam } from '../teams/queries.js';
 import { peopleOnCalendar } from './queries.js';
 
@@ -13,18 +14,19 @@ const holidaysIn = (schedule, { from, to }) =>
     .filter(date => holidayOn(schedule, date))
     .map(date => ({ date, ...holidayOn(schedule, date) }));
 
-export async function readCalendar(ctx, { from, to, teamId, leaveTypeId }) {
+export async function readCalendar(ctx, { from, to, teamId, scope, leaveTypeId }) {
   const range = { from, to };
   assertNearToday(range, ctx.today);
   assertRange(range, { field: 'to', days: LIMITS.calendarDays });
 
+  const circle = teamId ?? (scope === 'colleagues' && (await ownCircle(ctx)));
   const [members, types, everyonesRecords] = await Promise.all([
-    peopleOnCalendar(ctx, { ...range, teamId }),
+    peopleOnCalendar(ctx, { ...range, circle }),
     leaveTypesOf(ctx),
-    !teamId && loadRecords(ctx, range),
+    !circle && loadRecords(ctx, range),
+    teamId && findTeam(ctx, teamId),
   ]);
   if (leaveTypeId) typeAmong(types, leaveTypeId);
-  if (teamId && members.length === 0) await findTeam(ctx, teamId);
 
   const viewerId = ctx.member.id;
   const memberIds = members.map(member => member.id);

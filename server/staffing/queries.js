@@ -1,28 +1,24 @@
 import { earlier, later } from '@awaybook/rules/dates';
-import { json, sql } from '../db/sql.js';
+import { json, raw, sql } from '../db/sql.js';
 import { IS_LIVE } from '../requests/conditions.js';
 import { RECORD_COLUMNS } from '../schedules/records.js';
 import { scheduleParts, schedulesFrom } from '../schedules/schedules.js';
+import { circleOf, membersOfCircle } from './circles.js';
 
 // From this size on it is quicker to start from the dates than to look at each member.
 const LARGE_TEAM = 200;
 
-/** Each team with a request, the `dates` asked for, and its members' ids as far as LARGE_TEAM. */
-const teamsAsking = (org, spans) => sql`
-  select team_id, array_agg("memberId") as asker_ids,
+/** Each circle with a request, the `dates` asked for, and its members' ids as far as LARGE_TEAM. */
+const circlesAsking = (org, spans) => sql`
+  select circle, array_agg("memberId") as asker_ids,
     range_agg(daterange("from", "to", '[]')) as dates,
-    array(
-      select id from members m where m.team_id = span.team_id
-      union all
-      select id from members m
-      where span.team_id is null and m.team_id is null and org_id = ${org.id}
-      limit ${LARGE_TEAM}) as first_ids
+    array(${membersOfCircle(org, raw('circle'))} limit ${LARGE_TEAM}) as first_ids
   from (
-    select *, (select team_id from members where id = "memberId")
+    select *, (select ${circleOf(org)} from members m where id = "memberId") as circle
     from jsonb_to_recordset(${json(spans)}) as given ("memberId" uuid, "from" date, "to" date)
     offset 0
   ) span
-  group by team_id`;
+  group by circle`;
 
 const absencesWhere = condition => sql`
   select r.member_id as "memberId", (select name from members where id = r.member_id),
@@ -34,16 +30,16 @@ const absencesWhere = condition => sql`
     and r.reach >= lower(dates) and r.start_date < upper(dates)
     and daterange(r.start_date, r.reach, '[]') && dates`;
 
-const teamsAbsences = org => sql`
+const circlesAbsences = org => sql`
   ${absencesWhere(sql`cardinality(first_ids) < ${LARGE_TEAM} and r.member_id = any(first_ids)`)}
   union all
   ${absencesWhere(sql`cardinality(first_ids) = ${LARGE_TEAM} and r.org_id = ${org.id}
-    and (select team_id from members where id = r.member_id) is not distinct from asking.team_id`)}`;
+    and (select ${circleOf(org)} from members m where id = r.member_id) = circle`)}`;
 
 /**
- * The `teams` of the members in some spans, { memberId, from, to }. Those with no team count as one
- * team. Each has its `askerIds`, the `absences` that touch their spans, by name, and the
- * `memberIds` whose `schedules` are given: those, and all where it has a fewest-present number.
+ * The `teams` of the members in some spans, { memberId, from, to }; any other circle is a team with no
+ * name. Each has its `askerIds`, the `absences` that touch their spans, by name, and the `memberIds`
+ * whose `schedules` are given: those, and all where it has a fewest-present number.
  */
 export async function teamsAround(ctx, spans) {
   const parts = scheduleParts(ctx, {
@@ -56,12 +52,12 @@ export async function teamsAround(ctx, spans) {
       select t.name, t.min_present as "minPresent", asker_ids as "askerIds", away.absences,
         case when t.min_present is null then asker_ids || away.ids
           else array(select id from members where team_id = t.id) end as "memberIds"
-      from (${teamsAsking(ctx.org, spans)}) asking
-      left join teams t on t.id = asking.team_id
+      from (${circlesAsking(ctx.org, spans)}) asking
+      left join teams t on t.id = circle
       cross join lateral (
         select coalesce(json_agg(absence order by absence.name), '[]') as absences,
           array_agg("memberId") as ids
-        from (${teamsAbsences(ctx.org)}) absence
+        from (${circlesAbsences(ctx.org)}) absence
       ) away
     )
     select (select json_agg(team) from team) as teams, parts.* from (${parts}) parts`);

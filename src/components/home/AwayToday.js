@@ -19,12 +19,12 @@ function namesOf(items) {
   return items.length > MOST_SHOWN ? `${names} and ${items.length - MOST_SHOWN} more` : names;
 }
 
-/** Who in one's team is away, or in the whole organization for someone with no team. */
+/** Who in one's team is away. For someone with no team, the server says who their colleagues are. */
 export function AwayToday() {
   const navigation = useNavigation();
   const { member, today, alone } = useMe();
   const query = useGetAwayTodayQuery(
-    { from: today, to: today, teamId: member.teamId ?? undefined },
+    { from: today, to: today, scope: 'colleagues' },
     { skip: alone },
   );
   if (alone || query.isLoading) return null;

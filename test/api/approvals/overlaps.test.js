@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
+import { assertRefused } from '../../support/assertions.js';
 import { queueOf } from '../../support/queue.js';
 import { csv } from '../../support/spreadsheets.js';
 import { createTeam } from '../../support/team.js';
@@ -8,6 +9,9 @@ import { createTeam } from '../../support/team.js';
 const server = serverForThisFile();
 
 const whoIsOut = item => item.overlaps.map(({ name, days }) => `${name} ${days}`);
+
+const addDrivers = (admin, length) =>
+  admin.post('/members/import', csv('Name', ...Array.from({ length }, (_, n) => `Driver ${n}`)));
 
 for (const size of [3, 250]) {
   test(`with ${size} more in a team and in none, each request meets only its own colleagues`, async () => {
@@ -30,3 +34,36 @@ for (const size of [3, 250]) {
     );
   });
 }
+
+test('the calendar of one’s colleagues is the team’s, everyone’s, or in a crowd the approver’s', async () => {
+  const { admin, join, omar, ben, cleo, ask } = await createTeam(server);
+  const dora = await join('Dora Dough', { approverId: omar.id });
+  for (const { id } of [cleo, dora, omar])
+    await ask(admin, '2027-03-01', undefined, { memberId: id });
+  const day = { from: '2027-03-01', to: '2027-03-01' };
+  const seenBy = async person =>
+    (await person.get('/calendar', { ...day, scope: 'colleagues' })).items.map(item => item.name);
+  const everyone = ['Cleo Crust', 'Dora Dough', 'Omar Other'];
+  assert.deepEqual([await seenBy(ben), await seenBy(dora)], [['Cleo Crust'], everyone]);
+
+  await addDrivers(admin, 200);
+  assert.deepEqual([await seenBy(dora), await seenBy(admin)], [['Dora Dough'], everyone]);
+  assertRefused(await ben.try.get('/calendar', { ...day, teamId: omar.id }), 404);
+});
+
+test('people with no team are colleagues, but from 200 on only under the same approver', async () => {
+  const { admin, join, lena, omar, ask } = await createTeam(server);
+  const [dora, emil, finn] = await Promise.all([
+    join('Dora Dough', { approverId: omar.id }),
+    join('Emil Egg', { approverId: omar.id }),
+    join('Finn Flour', { approverId: lena.id }),
+  ]);
+  for (const person of [dora, emil, finn]) await ask(person, '2027-03-01');
+  const besideDora = async () => whoIsOut((await queueOf(omar))[0]);
+
+  // Six have no team so far.
+  await addDrivers(admin, 193);
+  assert.deepEqual(await besideDora(), ['Emil Egg 1', 'Finn Flour 1']);
+  await admin.post('/members', { name: 'One More' });
+  assert.deepEqual(await besideDora(), ['Emil Egg 1']);
+});

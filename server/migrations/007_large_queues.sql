@@ -1,6 +1,10 @@
--- Lets the admins' queue be read without looking at every member. A waiting item notes whether its
--- owner is unattended (see server/access/routing.js). Null means that it is worked out when read.
+-- Lets a queue be read without looking at every member.
 
+create index members_with_no_team on members (org_id, approver_id) include (id, team_id)
+  where team_id is null;
+
+-- A waiting item notes whether its owner is unattended (see server/access/routing.js). Null means
+-- that it is worked out when read.
 alter table requests add column unattended boolean;
 alter table weeks add column unattended boolean;
 
