@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
-import { id, oneOf } from './fields.js';
+import { id, numberInQuery, oneOf, wholeNumber } from './fields.js';
 import { reportQuery } from './reports.js';
 
-/** `scope` counts where no team is named. */
+/** `scope` counts where no team is named. `limit` is a number of people, the first by name. */
 export const calendarQuery = z.extend(reportQuery, {
   scope: z.optional(oneOf(['everyone', 'colleagues'])),
+  limit: z.optional(numberInQuery(wholeNumber(1, 200))),
   leaveTypeId: z.optional(id('Choose a leave type from the list.')),
 });

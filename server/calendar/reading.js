@@ -14,16 +14,16 @@ const holidaysIn = (schedule, { from, to }) =>
     .filter(date => holidayOn(schedule, date))
     .map(date => ({ date, ...holidayOn(schedule, date) }));
 
-export async function readCalendar(ctx, { from, to, teamId, scope, leaveTypeId }) {
+export async function readCalendar(ctx, { from, to, teamId, scope, leaveTypeId, limit }) {
   const range = { from, to };
   assertNearToday(range, ctx.today);
   assertRange(range, { field: 'to', days: LIMITS.calendarDays });
 
   const circle = teamId ?? (scope === 'colleagues' && (await ownCircle(ctx)));
   const [members, types, everyonesRecords] = await Promise.all([
-    peopleOnCalendar(ctx, { ...range, circle }),
+    peopleOnCalendar(ctx, { ...range, circle, limit }),
     leaveTypesOf(ctx),
-    !circle && loadRecords(ctx, range),
+    !circle && !limit && loadRecords(ctx, range),
     teamId && findTeam(ctx, teamId),
   ]);
   if (leaveTypeId) typeAmong(types, leaveTypeId);
@@ -45,6 +45,7 @@ export async function readCalendar(ctx, { from, to, teamId, scope, leaveTypeId }
   return {
     items: leaveTypeId ? items.filter(item => item.leaveTypeId === leaveTypeId) : items,
     nextCursor: null,
+    reachedLimit: members.length === limit,
     holidays: holidaysIn(schedules.get(viewerId), range),
   };
 }

@@ -10,13 +10,16 @@ import { QueryState } from '../ui/QueryState';
 import { ListItem } from '../ui/ListItem';
 
 const MOST_SHOWN = 4;
+// A large organization has hundreds away each day, which Home does not count.
+const MOST_READ = 50;
 
-function namesOf(items) {
+function namesOf(items, reachedLimit) {
   const names = items
     .slice(0, MOST_SHOWN)
     .map(item => item.name)
     .join(', ');
-  return items.length > MOST_SHOWN ? `${names} and ${items.length - MOST_SHOWN} more` : names;
+  if (items.length <= MOST_SHOWN) return names;
+  return `${names} and ${reachedLimit ? 'others' : `${items.length - MOST_SHOWN} more`}`;
 }
 
 /** Who in one's team is away. For someone with no team, the server says who their colleagues are. */
@@ -24,20 +27,20 @@ export function AwayToday() {
   const navigation = useNavigation();
   const { member, today, alone } = useMe();
   const query = useGetAwayTodayQuery(
-    { from: today, to: today, scope: 'colleagues' },
+    { from: today, to: today, scope: 'colleagues', limit: MOST_READ },
     { skip: alone },
   );
   if (alone || query.isLoading) return null;
 
   const openCalendar = () => navigation.navigate('Calendar', { month: yearMonthOf(today) });
 
-  function list({ items }) {
+  function list({ items, reachedLimit }) {
     const colleagues = items.filter(item => item.memberId !== member.id);
     const away = colleagues.filter(item => !item.working);
     const atHome = colleagues.filter(item => item.working);
     return (
       <Section title="Away today" action={{ label: 'Open calendar', onPress: openCalendar }}>
-        {away.length === 0 && (
+        {away.length === 0 && !reachedLimit && (
           <ListItem
             icon="users"
             title={member.teamId ? 'Nobody else in your team is away' : 'No colleagues are away'}
@@ -46,10 +49,10 @@ export function AwayToday() {
         {away.slice(0, MOST_SHOWN).map(item => (
           <AbsenceRow key={keyOfItem(item)} item={item} />
         ))}
-        {away.length > MOST_SHOWN && (
+        {(away.length > MOST_SHOWN || reachedLimit) && (
           <ListItem
             left={<IconDisc icon="users" />}
-            title={`${away.length - MOST_SHOWN} more`}
+            title={reachedLimit ? 'More in the calendar' : `${away.length - MOST_SHOWN} more`}
             onPress={openCalendar}
           />
         )}
@@ -57,7 +60,7 @@ export function AwayToday() {
           <ListItem
             left={<IconDisc icon="home" />}
             title="Working at home"
-            subtitle={namesOf(atHome)}
+            subtitle={namesOf(atHome, reachedLimit)}
           />
         )}
       </Section>

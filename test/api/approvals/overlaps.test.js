@@ -46,6 +46,13 @@ test('the calendar of one’s colleagues is the team’s, everyone’s, or in a 
   const everyone = ['Cleo Crust', 'Dora Dough', 'Omar Other'];
   assert.deepEqual([await seenBy(ben), await seenBy(dora)], [['Cleo Crust'], everyone]);
 
+  const firstTwo = await admin.get('/calendar', { ...day, limit: 2 });
+  assert.deepEqual(
+    firstTwo.items.map(item => item.name),
+    everyone.slice(0, 2),
+  );
+  assert.equal(firstTwo.reachedLimit, true);
+
   await addDrivers(admin, 200);
   assert.deepEqual([await seenBy(dora), await seenBy(admin)], [['Dora Dough'], everyone]);
   assertRefused(await ben.try.get('/calendar', { ...day, teamId: omar.id }), 404);
