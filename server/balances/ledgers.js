@@ -2,7 +2,7 @@ import { firstBankMonday } from '@awaybook/rules/balances/timeBank';
 import { indexById } from '@awaybook/rules/lists';
 import { raw, sql } from '../db/sql.js';
 import { typesWithPolicies } from '../leaveTypes/queries.js';
-import { loadRecords, recordsIn } from '../schedules/records.js';
+import { loadRecords, recordsIn, toRecords } from '../schedules/records.js';
 import { loadSchedules } from '../schedules/schedules.js';
 
 const ALLOWANCES = sql`
@@ -107,8 +107,7 @@ export async function eachLedger(ctx, memberIds, visit) {
   const where = onBalanceOrWithin(ctx, { from: ctx.today, to: ctx.today });
   const records = recordsIn(ctx, { memberIds: raw('array[m.id]'), where });
   await ctx.db.each(
-    sql`select m.id, (select json_agg(record) from (${records}) record) as records
-      from unnest(${memberIds}::uuid[]) as m (id)`,
-    row => visit(ledgerOf(row.id, row.records)),
+    sql`select m.id, (${records}) from unnest(${memberIds}::uuid[]) as m (id)`,
+    row => visit(ledgerOf(row.id, toRecords(row.records))),
   );
 }

@@ -2,9 +2,9 @@ import { countDates, eachDate, mondayOf } from '@awaybook/rules/dates';
 import { REPORT_DEADLINE_MS } from '@awaybook/rules/reports/files';
 import { managedMemberIds } from '../access/routing.js';
 import { cursorReader } from '../db/cursor.js';
-import { sql, when } from '../db/sql.js';
-import { IS_APPROVED, touches } from '../requests/conditions.js';
-import { RECORD_COLUMNS } from '../schedules/records.js';
+import { raw, sql, when } from '../db/sql.js';
+import { IS_APPROVED } from '../requests/conditions.js';
+import { recordsIn, toRecords } from '../schedules/records.js';
 
 // Payroll files go at the pace of their download, so they queue apart from reports.
 const readReportRows = cursorReader({ atOnce: 2, deadlineMs: REPORT_DEADLINE_MS });
@@ -26,19 +26,14 @@ export const peopleToReportOn = (ctx, teamId) =>
  * Each member's approved records and finished entries in the range, from one snapshot. Entries
  * travel as three arrays, straight from the index, which is several times faster than a row each.
  */
-export async function* workOfEach({ pool }, memberIds, { from, to }) {
+export async function* workOfEach(ctx, memberIds, { from, to }) {
   const dates = eachDate(from, to);
   const mondays = dates.map(mondayOf);
   const query = sql`
     select m.id, worked.*,
       (select json_agg(monday) from weeks where member_id = m.id and status <> 'approved'
         and monday between ${mondays[0]} and ${to}) as "openMondays",
-      (select json_agg(record) from (
-        select ${RECORD_COLUMNS} from requests r
-        where member_id = m.id and ${touches({
-          from,
-          to,
-        })} and ${IS_APPROVED}) as record) as records
+      (${recordsIn(ctx, { memberIds: raw('array[m.id]'), from, to, where: IS_APPROVED })})
     from unnest(${memberIds}::uuid[]) with ordinality as m (id, place), lateral (
       select to_json(array_agg(date - ${from}::date)) as days,
         to_json(array_agg(minutes)) as minutes, to_json(array_agg(location = 'home')) as "atHome"
@@ -49,7 +44,7 @@ export async function* workOfEach({ pool }, memberIds, { from, to }) {
     ) as worked
     order by m.place`;
 
-  for await (const row of readReportRows(pool, query, peopleFor(20_000, { from, to }))) {
+  for await (const row of readReportRows(ctx.pool, query, peopleFor(20_000, { from, to }))) {
     const open = new Set(row.openMondays);
     const entries = row.days?.map((day, index) => ({
       date: dates[day],
@@ -57,7 +52,7 @@ export async function* workOfEach({ pool }, memberIds, { from, to }) {
       atHome: row.atHome[index],
       approved: !open.has(mondays[day]),
     }));
-    yield { id: row.id, records: row.records ?? [], entries: entries ?? [] };
+    yield { id: row.id, records: toRecords(row.records), entries: entries ?? [] };
   }
 }
 

@@ -1,15 +1,22 @@
 import { lastDateOf } from '@awaybook/rules/coverage';
 import { distinct, groupBy } from '@awaybook/rules/lists';
 import { outlookOf } from '@awaybook/rules/staffing/outlook';
+import { toRecords } from '../schedules/records.js';
 import { teamsAround } from './queries.js';
 
 /** Those who are away come first, by name, which is the order of the overlaps. */
-function peopleOf({ absences, memberIds }, schedules) {
-  const away = groupBy(absences, absence => absence.memberId);
-  return distinct([...away.keys(), ...memberIds]).map(id => {
-    const records = away.get(id) ?? [];
-    return { id, name: records[0]?.name, records, schedule: schedules.get(id) };
-  });
+function peopleOf(team, { types, schedules }) {
+  const typed = toRecords(team.records).map(record =>
+    Object.assign(record, { type: types[record.leaveTypeId] }),
+  );
+  const records = groupBy(typed, record => record.memberId);
+  const names = new Map(team.away);
+  return distinct([...names.keys(), ...team.memberIds]).map(id => ({
+    id,
+    name: names.get(id),
+    records: records.get(id) ?? [],
+    schedule: schedules.get(id),
+  }));
 }
 
 /**
@@ -25,8 +32,8 @@ export async function teamOutlook(ctx, requests) {
     from: request.startDate,
     to: lastDateOf(request, today),
   }));
-  const { teams, schedules } = await teamsAround(ctx, spans);
-  const people = teams.map(team => peopleOf(team, schedules));
+  const { teams, types, schedules } = await teamsAround(ctx, spans);
+  const people = teams.map(team => peopleOf(team, { types, schedules }));
 
   return requests.map(request => {
     const { memberId } = request;

@@ -1,7 +1,7 @@
 import { earlier, later } from '@awaybook/rules/dates';
 import { json, raw, sql } from '../db/sql.js';
 import { IS_LIVE } from '../requests/conditions.js';
-import { RECORD_COLUMNS } from '../schedules/records.js';
+import { RECORDS } from '../schedules/records.js';
 import { scheduleParts, schedulesFrom } from '../schedules/schedules.js';
 import { circleOf, membersOfCircle } from './circles.js';
 
@@ -21,11 +21,7 @@ const circlesAsking = (org, spans) => sql`
   group by circle`;
 
 const absencesWhere = condition => sql`
-  select r.member_id as "memberId", (select name from members where id = r.member_id),
-    ${RECORD_COLUMNS},
-    (select json_build_object('id', id, 'name', name, 'color', color, 'private', private)
-      from leave_types where id = r.leave_type_id) as type
-  from requests r
+  select * from requests r
   where ${condition} and r.kind <> 'wfh' and ${IS_LIVE}
     and r.reach >= lower(dates) and r.start_date < upper(dates)
     and daterange(r.start_date, r.reach, '[]') && dates`;
@@ -38,8 +34,8 @@ const circlesAbsences = org => sql`
 
 /**
  * The `teams` of the members in some spans, { memberId, from, to }; any other circle is a team with no
- * name. Each has its `askerIds`, the `absences` that touch their spans, by name, and the `memberIds`
- * whose `schedules` are given: those, and all where it has a fewest-present number.
+ * name. Each has its `askerIds`, the `records` that touch their spans, their owners as `away`, by
+ * name, and the `memberIds` whose `schedules` are given: those, or all if it has a fewest present.
  */
 export async function teamsAround(ctx, spans) {
   const parts = scheduleParts(ctx, {
@@ -49,18 +45,25 @@ export async function teamsAround(ctx, spans) {
   });
   const row = await ctx.db.one(sql`
     with team as materialized (
-      select t.name, t.min_present as "minPresent", asker_ids as "askerIds", away.absences,
-        case when t.min_present is null then asker_ids || away.ids
-          else array(select id from members where team_id = t.id) end as "memberIds"
+      select t.name, t.min_present as "minPresent", asker_ids as "askerIds", absent.records,
+        (select json_agg(json_build_array(id, name) order by name) from members
+          where id = any(absent.ids)) as away,
+        case when t.min_present is null then asker_ids || absent.ids
+          else array(select id from members where team_id = circle) end as "memberIds"
       from (${circlesAsking(ctx.org, spans)}) asking
-      left join teams t on t.id = circle
+      left join lateral (select * from teams where id = circle offset 0) t on true
       cross join lateral (
-        select coalesce(json_agg(absence order by absence.name), '[]') as absences,
-          array_agg("memberId") as ids
-        from (${circlesAbsences(ctx.org)}) absence
-      ) away
+        select ${RECORDS} as records, array_agg(member_id) as ids from (${circlesAbsences(
+    ctx.org,
+  )}) r
+      ) absent
     )
-    select (select json_agg(team) from team) as teams, parts.* from (${parts}) parts`);
+    select (select json_agg(team) from team) as teams, parts.*,
+      (select json_object_agg(id, type) from (
+        select id, name, color, private from leave_types where org_id = ${
+          ctx.org.id
+        }) type) as types
+    from (${parts}) parts`);
   const memberIds = row.teams.flatMap(team => team.memberIds);
-  return { teams: row.teams, schedules: schedulesFrom(ctx, memberIds, row) };
+  return { teams: row.teams, types: row.types, schedules: schedulesFrom(ctx, memberIds, row) };
 }
