@@ -1,34 +1,33 @@
 import { routing, unattendedNote } from '../access/routing.js';
-import { raw, sql } from '../db/sql.js';
+import { raw, sql, unionAll } from '../db/sql.js';
 import { IS_WAITING } from '../requests/conditions.js';
 
 /**
- * Definitions to follow `with`: those of access/routing.js, and all that waits for a decision.
- *
- *   waiting (kind, id, member_id, since, confidential, unattended)
- *
+ * Queries for all that waits for a decision: (kind, id, member_id, since, confidential, unattended).
  * A sick record can wait twice at once, as a cancellation and as a give-back.
  */
-export const waitingItems = ctx => sql`
-  ${routing(ctx)},
-  waiting as not materialized (
+export const waitingQueries = ({ org, today }) => [
+  sql`
     select case r.status when 'pending' then 'leave' else 'cancellation' end as kind,
       r.id, r.member_id, r.waiting_since::timestamptz(3) as since,
-      r.leave_type_id in (select id from leave_types where org_id = ${ctx.org.id} and private)
+      r.leave_type_id in (select id from leave_types where org_id = ${org.id} and private)
         as confidential, r.unattended
-    from requests r
-    where r.org_id = ${ctx.org.id} and ${IS_WAITING}
-    union all
-    select 'giveBack', r.id, r.member_id,
-      greatest(r.give_back_due_on::timestamp at time zone 'UTC', r.created_at)::timestamptz(3),
-      true, null::boolean
-    from requests r
-    where r.org_id = ${ctx.org.id} and r.give_back_due_on <= ${ctx.today}
-    union all
-    select 'week', w.id, w.member_id, w.waiting_since::timestamptz(3), false, w.unattended
-    from weeks w
-    where w.org_id = ${ctx.org.id} and w.status = 'submitted'
-  )`;
+    from requests r where r.org_id = ${org.id} and ${IS_WAITING}`,
+  sql`
+    select 'giveBack' as kind, r.id, r.member_id,
+      greatest(r.give_back_due_on::timestamp at time zone 'UTC', r.created_at)::timestamptz(3)
+        as since, true as confidential, null::boolean as unattended
+    from requests r where r.org_id = ${org.id} and r.give_back_due_on <= ${today}`,
+  sql`
+    select 'week' as kind, w.id, w.member_id, w.waiting_since::timestamptz(3) as since,
+      false as confidential, w.unattended
+    from weeks w where w.org_id = ${org.id} and w.status = 'submitted'`,
+];
+
+/** Definitions to follow `with`: those of access/routing.js, and those queries as `waiting`. */
+export const waitingItems = ctx => sql`
+  ${routing(ctx)},
+  waiting as not materialized (${unionAll(waitingQueries(ctx))})`;
 
 /** A chore: renews the notes that a change to people or teams wiped. They only save time. */
 export async function noteUnattended(ctx) {

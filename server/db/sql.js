@@ -7,6 +7,8 @@ export { sql, raw };
 /** A piece of SQL that is there only when the condition holds. */
 export const when = (condition, fragment) => (condition ? fragment : empty);
 
+export const unionAll = queries => join(queries, ' union all ');
+
 /** A value as a jsonb parameter. pg would send a bare array as a PostgreSQL array. */
 export const json = value => sql`${JSON.stringify(value)}::jsonb`;
 

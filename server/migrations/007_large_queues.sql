@@ -1,5 +1,6 @@
--- Lets a queue be read without looking at every member.
+-- Lets Home and the queues be read without looking at every member.
 
+create index requests_still_open on requests (org_id, reach) where end_date is null;
 create index members_with_no_team on members (org_id, approver_id) include (id, team_id)
   where team_id is null;
 
@@ -8,11 +9,14 @@ create index members_with_no_team on members (org_id, approver_id) include (id, 
 alter table requests add column unattended boolean;
 alter table weeks add column unattended boolean;
 
-create index requests_unattended on requests (org_id)
-  include (id, member_id, status, leave_type_id, waiting_since, unattended)
-  where status in ('pending', 'cancel_requested') and unattended is not false;
-create index weeks_unattended on weeks (org_id) include (id, member_id, waiting_since, unattended)
-  where status = 'submitted' and unattended is not false;
+create index requests_unattended
+  on requests (org_id, unattended, (waiting_since::timestamptz(3)), id)
+  include (member_id, status, leave_type_id, waiting_since)
+  where status in ('pending', 'cancel_requested');
+create index weeks_unattended
+  on weeks (org_id, unattended, (waiting_since::timestamptz(3)), id)
+  include (member_id, waiting_since)
+  where status = 'submitted';
 
 -- A note may be missing but never wrong: any change that it could depend on wipes it.
 create function forget_unattended() returns trigger language plpgsql as $$

@@ -82,6 +82,25 @@ test('an item that reaches an admin in two ways is listed once', async () => {
   assert.deepEqual(await idsInQueue(admin), [id]);
 });
 
+test('pages of the admin’s queue keep the order, however each item came to it', async () => {
+  const { admin, lena, omar, ben, cleo, ask } = await createTeam(server);
+  await admin.patch(`/members/${ben.id}`, { approverId: admin.id });
+  const sent = [];
+  for (const person of [omar, ben, cleo, lena]) {
+    sent.push((await ask(person, '2027-03-01')).id);
+    sent.push((await person.post('/weeks/2027-W01/submit')).id);
+  }
+  await admin.patch(`/members/${cleo.id}`, { teamId: null });
+
+  const listed = [];
+  for (let cursor; cursor !== null; ) {
+    const { items, nextCursor } = await admin.get('/approvals', { limit: 3, cursor });
+    listed.push(...items.map(item => item.id));
+    cursor = nextCursor;
+  }
+  assert.deepEqual(listed, sent);
+});
+
 test('items fall to the admins on the morning after their approver’s last day', async () => {
   const { admin, lena, ben, ask } = await createTeam(server);
   const before = await ask(ben, '2027-03-01');
