@@ -10,6 +10,7 @@ import { fieldsFor } from './fields.js';
 import { planCalendars } from './planCalendars.js';
 import { planMembers } from './planMembers.js';
 import { presentPeople } from './preview.js';
+import { refreshStatistics } from './queries.js';
 import { readSpreadsheet } from './reader.js';
 import { newAmong, savePeople } from './savePeople.js';
 
@@ -37,9 +38,13 @@ export async function importMembers(ctx, { people, ...reading }, { dryRun }) {
     lackingAllowance: typesLackingAllowance(people),
     ...presentPeople(people),
   };
-  if (preview.counts.problem === 0) return { ...preview, recounted: await savePeople(ctx, people) };
-  if (dryRun) return { ...preview, recounted: [] };
-  throw rowsHaveProblems(preview);
+  if (preview.counts.problem > 0) {
+    if (dryRun) return { ...preview, recounted: [] };
+    throw rowsHaveProblems(preview);
+  }
+  const recounted = await savePeople(ctx, people);
+  if (!dryRun) await refreshStatistics(ctx, preview.counts.added);
+  return { ...preview, recounted };
 }
 
 /** The caller is the example, so that a row left in by mistake adds nobody. */

@@ -40,3 +40,10 @@ export const openingsOf = async ({ db }, memberIds) =>
       select member_id, leave_type_id from adjustments
       where member_id = any(${memberIds}) and opening`),
   );
+
+const MANY_ADDED = 200;
+
+/** Until autovacuum came by, queries would go on being planned for the few people of before. */
+export async function refreshStatistics({ db }, added) {
+  if (added >= MANY_ADDED) await db.run(sql`analyze (skip_locked) members, teams`);
+}
