@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useMe } from '../../hooks/useMe';
 import { StepAside } from '../../navigation/layerContexts';
-import { saveEntry } from '../../store/queue/actions';
+import { storeEntry } from '../../store/queue/actions';
 import { nextPaint } from '../../utils/nextPaint';
 import { timesheetRoute } from '../weeks/timesheetRoute';
 
@@ -29,11 +29,17 @@ export function useSaveEntry({ entry, memberId, draft }) {
   const [savedId, setSavedId] = useState();
 
   async function save(values) {
+    const { entryId, release } = await dispatch(storeEntry({ values, entry, memberId }));
     const timesheet = timesheetRoute(isoWeekOf(values.date), memberId);
-    const uncovers = isDrawnBeneath(timesheet, navigation.getState(), today);
-    const onStored = uncovers ? () => stepAside(true) : setSavedId;
-    await dispatch(saveEntry({ values, entry, memberId, onStored }));
-    await nextPaint();
+    if (isDrawnBeneath(timesheet, navigation.getState(), today)) {
+      stepAside(true);
+      release();
+      await nextPaint();
+    } else {
+      setSavedId(entryId);
+      await nextPaint();
+      release();
+    }
     draft?.discard();
     navigation.popTo(...timesheet);
   }

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { memo, useLayoutEffect } from 'react';
 import { openQuestion } from '../../hooks/useConfirm';
 import { createLayers } from '../../utils/createLayers';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -21,7 +21,7 @@ function Hosts({ toastAt }) {
 
 export const Overlays = () => modals.useIsEmpty() && <Hosts toastAt="bottom" />;
 
-export function ModalOverlays() {
+export const ModalOverlays = memo(function ModalOverlays() {
   useLayoutEffect(dropOldNews, []);
   return modals.useIsTop() && <Hosts toastAt="top" />;
-}
+});

@@ -25,8 +25,9 @@ const basisOf = entry => ({
   ...(entry.unsent ? { after: entry.changeId } : { base: entry }),
 });
 
-const enqueue =
-  (fields, onStored) =>
+/** Writes a change to the device. `release` then shows it and has it sent. */
+const storeChange =
+  fields =>
   async (dispatch, getState, { tabs }) => {
     const accountId = selectAccountId(getState());
     if (!accountId) throw new Error(SIGNED_OUT);
@@ -42,26 +43,34 @@ const enqueue =
     } catch (cause) {
       throw new Error(NOT_STORED, { cause });
     }
-    // The entry shows without waiting for the whole shelf to be read again.
-    if (accountId === selectAccountId(getState())) dispatch(changeQueued(change));
-    onStored?.(change.entryId);
-    tabs.tell({ shelf: 'changes' });
-    return change.entryId;
+
+    function release() {
+      if (accountId === selectAccountId(getState())) dispatch(changeQueued(change));
+      tabs.tell({ shelf: 'changes' });
+    }
+    return { entryId: change.entryId, release };
   };
 
-/**
- * Stores an entry on the device and resolves with its id; sending follows. `entry` is the one being
- * edited, as it was shown when the person opened it. What `onStored(id)` changes is drawn in the
- * same render as the entry.
- */
-export const saveEntry =
-  ({ values, entry, memberId, onStored }) =>
+const atOnce = storing => async dispatch => {
+  const { entryId, release } = await dispatch(storing);
+  release();
+  return entryId;
+};
+
+const enqueue = fields => atOnce(storeChange(fields));
+
+/** `entry` is the one being edited, as it was shown when the person opened it. */
+export const storeEntry =
+  ({ values, entry, memberId }) =>
   (dispatch, getState) => {
     const basis = entry
       ? basisOf(entry)
       : { entryId: makeUuid(), memberId: memberId ?? selectMemberId(getState()) };
-    return dispatch(enqueue({ ...basis, values: valuesOf(values) }, onStored));
+    return dispatch(storeChange({ ...basis, values: valuesOf(values) }));
   };
+
+/** Stores an entry on the device and resolves with its id; sending follows. */
+export const saveEntry = details => atOnce(storeEntry(details));
 
 export const deleteEntry = entry =>
   enqueue({ ...basisOf(entry), values: valuesOf(entry), deletes: true });
