@@ -2,12 +2,9 @@ import { sql, when } from '../db/sql.js';
 import { inScope, IS_APPROVED } from '../requests/conditions.js';
 import { membersOfCircle } from '../staffing/circles.js';
 
-/**
- * Those in a team or other circle, or else anyone, with an approved record in the range. They are
- * cut to a `limit` by name, since any order of the records would tell which have an open end.
- */
+/** Those in a team or other circle, or else anyone, with an approved record in the range. */
 export function peopleOnCalendar(ctx, { circle, limit, ...range }) {
-  const memberIds = circle && sql`array(${membersOfCircle(ctx.org, circle)})`;
+  const memberIds = circle && sql`array(${membersOfCircle(ctx, circle)})`;
   return ctx.db.all(sql`
     select m.id, m.name from members m
     where m.org_id = ${ctx.org.id} and m.id = any(array(

@@ -13,13 +13,13 @@ const MOST_SHOWN = 4;
 // A large organization has hundreds away each day, which Home does not count.
 const MOST_READ = 50;
 
-function namesOf(items, reachedLimit) {
+function namesOf(items, more) {
   const names = items
     .slice(0, MOST_SHOWN)
     .map(item => item.name)
     .join(', ');
   if (items.length <= MOST_SHOWN) return names;
-  return `${names} and ${reachedLimit ? 'others' : `${items.length - MOST_SHOWN} more`}`;
+  return `${names} and ${more ? 'others' : `${items.length - MOST_SHOWN} more`}`;
 }
 
 /** Who in one's team is away. For someone with no team, the server says who their colleagues are. */
@@ -34,13 +34,13 @@ export function AwayToday() {
 
   const openCalendar = () => navigation.navigate('Calendar', { month: yearMonthOf(today) });
 
-  function list({ items, reachedLimit }) {
+  function list({ items, more }) {
     const colleagues = items.filter(item => item.memberId !== member.id);
     const away = colleagues.filter(item => !item.working);
     const atHome = colleagues.filter(item => item.working);
     return (
       <Section title="Away today" action={{ label: 'Open calendar', onPress: openCalendar }}>
-        {away.length === 0 && !reachedLimit && (
+        {away.length === 0 && !more && (
           <ListItem
             icon="users"
             title={member.teamId ? 'Nobody else in your team is away' : 'No colleagues are away'}
@@ -49,10 +49,10 @@ export function AwayToday() {
         {away.slice(0, MOST_SHOWN).map(item => (
           <AbsenceRow key={keyOfItem(item)} item={item} />
         ))}
-        {(away.length > MOST_SHOWN || reachedLimit) && (
+        {(away.length > MOST_SHOWN || more) && (
           <ListItem
             left={<IconDisc icon="users" />}
-            title={reachedLimit ? 'More in the calendar' : `${away.length - MOST_SHOWN} more`}
+            title={more ? 'More in the calendar' : `${away.length - MOST_SHOWN} more`}
             onPress={openCalendar}
           />
         )}
@@ -60,7 +60,7 @@ export function AwayToday() {
           <ListItem
             left={<IconDisc icon="home" />}
             title="Working at home"
-            subtitle={namesOf(atHome, reachedLimit)}
+            subtitle={namesOf(atHome, more)}
           />
         )}
       </Section>
