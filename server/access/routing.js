@@ -1,5 +1,6 @@
-// Whose items go to whom. It is worked out on each read, so a change of approver, team or deputy
-// moves waiting items along with no write.
+// Whose items go to whom. No reviewer is stored, so a change of approver, team or deputy moves
+// waiting items along.
+import { addDays } from '@awaybook/rules/dates';
 import { raw, sql } from '../db/sql.js';
 
 /** The condition that the member under this alias still belongs to the organization. */
@@ -12,8 +13,9 @@ export function currentMember(alias, today) {
  * Definitions to follow `with`. PostgreSQL folds them into the query, so a condition on either
  * `member_id` or the reviewer's id is answered through indexes.
  *
- *   reviewer (id, role, user_id)         those who can review today
+ *   reviewer (id, role, user_id, …)      those who can review today
  *   approval (member_id, approver_id)    each member's approver, where they have one
+ *   unattended (id, role)                those with no approver who signs in
  *   usual (member_id, reviewer_id, via)  where a member's items go, deputies aside
  *   route (member_id, reviewer_id, via, ordinary, confidential)
  *                                        whose queue shows a member's items, and which of them;
@@ -80,9 +82,13 @@ export const routing = ({ org, today }) => sql`
  * A subquery for what an item notes as it begins to wait: whether its owner is `unattended`. It is
  * null where the approver has a leaving date, since the answer then changes with no write.
  */
-export const unattendedNote = (ctx, memberId) => sql`(
-  with ${routing(ctx)}
-  select approver_login is null from choice where id = ${memberId} and approver_leaves_on is null)`;
+export function unattendedNote({ org, today }, memberId) {
+  // A new time zone can take today back by this much, and an approver who has just left with it.
+  const earliestToday = addDays(today, -2);
+  return sql`(
+    with ${routing({ org, today: earliestToday })}
+    select approver_login is null from choice where id = ${memberId} and approver_leaves_on is null)`;
+}
 
 /**
  * A subquery for the ids of the people whose records the caller may read in full, those who have

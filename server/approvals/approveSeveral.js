@@ -65,6 +65,13 @@ function planEach(ctx, items, opened) {
   });
 }
 
+/** Sickness that is being cancelled has no days to give back. */
+function withoutMoot(plans) {
+  const decided = plans.map(plan => plan.decision?.request);
+  const isMoot = ({ giveBack }) => giveBack && decided.includes(giveBack.sickness);
+  return plans.map(plan => (isMoot(plan) ? { refusal: alreadyChanged() } : plan));
+}
+
 function resultOf({ kind, id }, refusal) {
   const { status, code, message } = refusal ?? {};
   return { kind, id, approved: !refusal, error: refusal ? { status, code, message } : null };
@@ -76,7 +83,7 @@ function resultOf({ kind, id }, refusal) {
  */
 export async function approveSeveral(ctx, items) {
   const ids = items.map(item => item.id);
-  const plans = planEach(ctx, items, await openItems(ctx, ids));
+  const plans = withoutMoot(planEach(ctx, items, await openItems(ctx, ids)));
   const all = part => plans.flatMap(plan => plan[part] ?? []);
 
   // Weeks go first, so that what an absence then does to a target is written in their history.

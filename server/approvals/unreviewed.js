@@ -21,9 +21,8 @@ export async function settleUnreviewed(callerCtx) {
 
   await findMember(ctx, memberId, { lock: true });
   const { ids } = await ctx.db.one(sql`
-    with ${waitingItems(
-      ctx,
-    )} select json_agg(id) as ids from waiting where member_id = ${memberId}`);
+    with ${waitingItems(ctx)}
+    select json_agg(id) as ids from waiting where member_id = ${memberId}`);
   if (!ids) return;
 
   // The latest wish goes first: a cancellation also ends new dates that were asked for before it.

@@ -31,13 +31,13 @@ export const waitingItems = ctx => sql`
 
 /** A chore: renews the notes that a change to people or teams wiped. They only save time. */
 export async function noteUnattended(ctx) {
+  const note = unattendedNote(ctx, raw('item.member_id'));
   const renew = (table, waits) =>
     ctx.db.run(sql`
-      update ${raw(table)} item set unattended = ${unattendedNote(ctx, raw('item.member_id'))}
+      update ${raw(table)} item set unattended = ${note}
       where id = any(array(
-        select id from ${raw(table)} where org_id = ${
-      ctx.org.id
-    } and ${waits} and unattended is null
+        select id from ${raw(table)} item
+        where org_id = ${ctx.org.id} and ${waits} and unattended is null and ${note} is not null
         for no key update skip locked))`);
   await renew('requests', IS_WAITING);
   await renew('weeks', sql`status = 'submitted'`);

@@ -56,7 +56,7 @@ function queriesThrough(send) {
   };
 }
 
-/** Hands `visit` each row as it arrives, and keeps none. */
+/** A transaction's `each`: hands `visit` each row as it arrives, keyed as in SQL, and keeps none. */
 async function eachRow(client, { text, values }, visit) {
   let failure;
   const query = new pg.Query({ name: statementFor(text).name, text, values }).on('row', row => {

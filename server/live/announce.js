@@ -22,6 +22,6 @@ export function announceAbout(ctx, memberIds, kinds) {
     select unnest(${memberIds}::uuid[])
     union select id from reviewer where role = 'admin'
     union select reviewer_id from route
-      where via <> 'unattended' and via <> 'admin' and member_id = any(${memberIds})`;
+      where via not in ('unattended', 'admin') and member_id = any(${memberIds})`;
   return ctx.db.run(announceToEach(concerned, kinds));
 }

@@ -1,8 +1,8 @@
 -- Lets Home and the queues be read without looking at every member.
 
 create index requests_still_open on requests (org_id, reach) where end_date is null;
-create index members_with_no_team on members (org_id, approver_id) include (id, team_id)
-  where team_id is null;
+create index members_with_no_team on members (org_id, approver_id)
+  include (id, team_id, active, end_date) where team_id is null;
 
 -- A waiting item notes whether its owner is unattended (see server/access/routing.js). Null means
 -- that it is worked out when read.
@@ -37,10 +37,11 @@ begin
   return null;
 end $$;
 
+-- A leaver's login bears on no note, and is unlinked without the organization's lock.
 create trigger forget_unattended after update on members for each row
-  when ((old.role, old.approver_id, old.team_id, old.user_id, old.end_date, old.deactivated_on)
-    is distinct from
-    (new.role, new.approver_id, new.team_id, new.user_id, new.end_date, new.deactivated_on))
+  when ((old.role, old.approver_id, old.team_id, old.end_date, old.deactivated_on)
+      is distinct from (new.role, new.approver_id, new.team_id, new.end_date, new.deactivated_on)
+    or old.user_id is distinct from new.user_id and new.active and new.end_date is null)
   execute function forget_unattended();
 create trigger forget_unattended after update on teams for each row
   when (old.lead_id is distinct from new.lead_id)

@@ -37,11 +37,10 @@ export async function decideHalves(ctx, choices, { accept, comment }) {
       [column]: [...sickness[field], ...halves],
     })),
   );
+  const verdict = accept ? 'given back' : 'kept as leave';
   const decided = choices.map(({ halves }, index) => {
     const days = formatDays(halves.length / 2);
-    const outcome = `${days} ${accept ? 'given back' : 'kept as leave'}: ${describeHalves(
-      halves,
-    )}.`;
+    const outcome = `${days} ${verdict}: ${describeHalves(halves)}.`;
     return { saved: saved[index], sentence: comment ? `${outcome} ${comment}` : outcome };
   });
   const action = accept ? 'gaveBack' : 'keptAsLeave';

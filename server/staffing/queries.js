@@ -1,20 +1,20 @@
 import { earlier, later } from '@awaybook/rules/dates';
-import { json, raw, sql } from '../db/sql.js';
+import { json, raw, sql, unionAll } from '../db/sql.js';
 import { IS_LIVE } from '../requests/conditions.js';
 import { RECORDS } from '../schedules/records.js';
 import { scheduleParts, schedulesFrom } from '../schedules/schedules.js';
 import { circleOf, membersOfCircle } from './circles.js';
 
-// From this size on it is quicker to start from the dates than to look at each member.
+// Only a matter of speed: from this size on, starting from the dates beats looking at each member.
 const LARGE_TEAM = 200;
 
 /** Each circle with a request, the `dates` asked for, and its members' ids as far as LARGE_TEAM. */
-const circlesAsking = (org, spans) => sql`
+const circlesAsking = (ctx, spans) => sql`
   select circle, array_agg("memberId") as asker_ids,
     range_agg(daterange("from", "to", '[]')) as dates,
-    array(${membersOfCircle(org, raw('circle'))} limit ${LARGE_TEAM}) as first_ids
+    array(${membersOfCircle(ctx, raw('circle'))} limit ${LARGE_TEAM}) as first_ids
   from (
-    select *, (select ${circleOf(org)} from members m where id = "memberId") as circle
+    select *, (select ${circleOf(ctx)} from members m where id = "memberId") as circle
     from jsonb_to_recordset(${json(spans)}) as given ("memberId" uuid, "from" date, "to" date)
     offset 0
   ) span
@@ -26,11 +26,14 @@ const absencesWhere = condition => sql`
     and r.reach >= lower(dates) and r.start_date < upper(dates)
     and daterange(r.start_date, r.reach, '[]') && dates`;
 
-const circlesAbsences = org => sql`
-  ${absencesWhere(sql`cardinality(first_ids) < ${LARGE_TEAM} and r.member_id = any(first_ids)`)}
-  union all
-  ${absencesWhere(sql`cardinality(first_ids) = ${LARGE_TEAM} and r.org_id = ${org.id}
-    and (select ${circleOf(org)} from members m where id = r.member_id) = circle`)}`;
+function circlesAbsences(ctx) {
+  const isSmall = sql`cardinality(first_ids) < ${LARGE_TEAM}`;
+  const ownersCircle = sql`(select ${circleOf(ctx)} from members m where id = r.member_id)`;
+  return unionAll([
+    absencesWhere(sql`${isSmall} and r.member_id = any(first_ids)`),
+    absencesWhere(sql`not ${isSmall} and r.org_id = ${ctx.org.id} and ${ownersCircle} = circle`),
+  ]);
+}
 
 /**
  * The `teams` of the members in some spans, { memberId, from, to }; any other circle is a team with no
@@ -50,19 +53,17 @@ export async function teamsAround(ctx, spans) {
           where id = any(absent.ids)) as away,
         case when t.min_present is null then asker_ids || absent.ids
           else array(select id from members where team_id = circle) end as "memberIds"
-      from (${circlesAsking(ctx.org, spans)}) asking
+      from (${circlesAsking(ctx, spans)}) asking
       left join lateral (select * from teams where id = circle offset 0) t on true
       cross join lateral (
-        select ${RECORDS} as records, array_agg(member_id) as ids from (${circlesAbsences(
-    ctx.org,
-  )}) r
+        select ${RECORDS} as records, array_agg(member_id) as ids
+        from (${circlesAbsences(ctx)}) r
       ) absent
     )
     select (select json_agg(team) from team) as teams, parts.*,
       (select json_object_agg(id, type) from (
-        select id, name, color, private from leave_types where org_id = ${
-          ctx.org.id
-        }) type) as types
+        select id, name, color, private from leave_types
+        where org_id = ${ctx.org.id}) type) as types
     from (${parts}) parts`);
   const memberIds = row.teams.flatMap(team => team.memberIds);
   return { teams: row.teams, types: row.types, schedules: schedulesFrom(ctx, memberIds, row) };

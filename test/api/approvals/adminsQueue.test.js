@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import fc from 'fast-check';
+import { sql } from '../../../server/db/sql.js';
 import { serverForThisFile } from '../../support/api.js';
 import { signUp } from '../../support/people.js';
 import { idsInQueue, queueOf } from '../../support/queue.js';
@@ -101,6 +103,19 @@ test('pages of the admin’s queue keep the order, however each item came to it'
   assert.deepEqual(listed, sent);
 });
 
+test('an approver who has left starts afresh elsewhere without touching the old items', async () => {
+  const { admin, lena, ben, ask } = await createTeam(server);
+  await admin.patch(`/members/${lena.id}`, { active: false });
+  const { id } = await ask(ben, '2027-03-01');
+  const own = { name: 'Mill', timeZone: 'Europe/Berlin', workDays: [1], dailyHours: 8 };
+
+  await server.db.transaction(async deciding => {
+    await deciding.run(sql`select from requests where id = ${id} for no key update`);
+    const giveUp = setTimeout(10_000, { name: 'still waiting' }, { ref: false });
+    assert.equal((await Promise.race([lena.post('/organizations', own), giveUp])).name, 'Mill');
+  });
+});
+
 test('items fall to the admins on the morning after their approver’s last day', async () => {
   const { admin, lena, ben, ask } = await createTeam(server);
   const before = await ask(ben, '2027-03-01');
@@ -111,4 +126,17 @@ test('items fall to the admins on the morning after their approver’s last day'
 
   await server.travelTo('2027-01-16');
   assert.deepEqual(await idsInQueue(admin), [before.id, after.id]);
+});
+
+test('a time zone that brings back an approver’s last day leaves no item out of sight', async () => {
+  await server.travelTo('2027-01-20T01:00:00Z');
+  const { admin, lena, ben, ask } = await createTeam(server);
+  const absent = await admin.post('/members', { name: 'No Login', role: 'approver' });
+  await admin.patch(`/members/${ben.id}`, { approverId: absent.id });
+  await admin.patch(`/members/${absent.id}`, { endDate: '2027-01-19' });
+  const { id } = await ask(ben, '2027-03-01');
+  assert.deepEqual([await idsInQueue(lena), await idsInQueue(admin)], [[id], []]);
+
+  await admin.patch('/organization', { timeZone: 'America/Los_Angeles' });
+  assert.deepEqual([await idsInQueue(lena), await idsInQueue(admin)], [[], [id]]);
 });

@@ -77,6 +77,16 @@ test('of new dates and a cancellation of the same leave, the one listed first co
   }
 });
 
+test('no days are given back for sickness that is cancelled along with it', async () => {
+  const { lena, ben, types, ask } = await createTeam(server);
+  await ask(lena, '2027-01-11', '2027-01-15', { memberId: ben.id });
+  const { id } = await ask(ben, '2027-01-12', '2027-01-13', { leaveTypeId: types.sick });
+  await ben.post(`/requests/${id}/cancel`);
+  assert.deepEqual(await approveAll(lena, await queueOf(lena)), [409, 'approved']);
+  assert.deepEqual(await queueOf(lena), []);
+  assert.equal((await ben.get('/balances')).items[0].used, 5);
+});
+
 test('an item named twice is approved once', async () => {
   const { lena, ben, types, ask } = await createTeam(server);
   await ask(lena, '2027-01-11', '2027-01-15', { memberId: ben.id });
