@@ -1,6 +1,7 @@
+import { logHours } from '../support/hours.js';
 import { createOrganization } from '../support/people.js';
 import { expect, test } from './support/fixtures.js';
-import { button, field, pickDate, pickTime, shown } from './support/pages.js';
+import { button, field, goTo, pickDate, pickTime, shown } from './support/pages.js';
 
 const notesIn = (person, isoWeek) =>
   expect.poll(async () => (await person.get(`/weeks/${isoWeek}`)).entries.map(({ note }) => note));
@@ -19,6 +20,16 @@ function fillTheDisk() {
     throw new DOMException('The disk is full.', 'QuotaExceededError');
   };
   return () => (IDBObjectStore.prototype.put = put);
+}
+
+/** Runs in the page: what a tap at a point would press just as the form has gone. */
+function controlOnceUncovered(point) {
+  const control = new Promise(resolve =>
+    new MutationObserver(() =>
+      resolve(document.elementFromPoint(...point).closest('a, button')?.textContent),
+    ).observe(document.querySelector('[inert]'), { attributeFilter: ['inert'] }),
+  );
+  return { control };
 }
 
 test('an entry that the device can’t store stays in its form', async ({ server, openAs }) => {
@@ -63,3 +74,49 @@ test('the keyboard does not reach the screen under a form', async ({ server, ope
     await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
   }
 });
+
+test(
+  'the second half of a double tap on Save presses nothing',
+  { tag: '@phone' },
+  async ({ server, openAs }) => {
+    const { admin } = await createOrganization(server);
+    const page = await beginEntry(openAs(admin, '/timesheet'), 'Rolls');
+    const { x, y, width, height } = await button(page, 'Save').boundingBox();
+    const tapped = await page.evaluateHandle(controlOnceUncovered, [x + width / 2, y + height / 2]);
+    await button(page, 'Save').click({ delay: 400 });
+    expect(await tapped.evaluate(({ control }) => control)).toBeUndefined();
+    await goTo(page, 'Calendar');
+    await expect(page).toHaveURL(/\/calendar/);
+  },
+);
+
+test(
+  'a tab that paints no more frames still sends its entry',
+  { tag: '@phone' },
+  async ({ server, openAs }) => {
+    const { admin } = await createOrganization(server);
+    const page = await beginEntry(openAs(admin), 'Rolls');
+    await page.evaluate(() => {
+      window.requestAnimationFrame = () => 0;
+    });
+    await page.keyboard.press('Enter');
+    await notesIn(admin, '2027-W02').toEqual(['Rolls']);
+  },
+);
+
+test(
+  'a form takes the focus, and Escape asks before dropping an edit',
+  { tag: '@phone' },
+  async ({ server, openAs }) => {
+    const { admin } = await createOrganization(server);
+    await logHours(admin, '2027-01-11');
+    const page = await openAs(admin, '/timesheet');
+    await button(page, /^Mon 11 Jan, /).press('Enter');
+    await expect(page.getByRole('heading', { name: 'Edit entry' })).toBeFocused();
+
+    await field(page, 'Note').fill('Rolls');
+    await page.keyboard.press('Escape');
+    await button(page, 'Keep editing').click();
+    await expect(field(page, 'Note')).toHaveValue('Rolls');
+  },
+);

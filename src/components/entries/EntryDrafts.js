@@ -10,12 +10,12 @@ import { Section } from '../ui/Section';
 import { IconAction } from '../ui/IconAction';
 import { ListItem } from '../ui/ListItem';
 
-/** The list holds still behind the dialog in which a draft is being typed. */
+/** Behind the form in which a draft is being typed, the list neither grows nor changes. */
 function useSettledDrafts() {
   const drafts = useDrafts('entry');
   const [shown, setShown] = useState(drafts);
   if (useIsFocused() && !shallowEqual(shown, drafts)) setShown(drafts);
-  return shown;
+  return shown.filter(({ id }) => drafts.some(draft => draft.id === id));
 }
 
 /** Entries that were begun and not saved, to finish or to delete. */

@@ -28,18 +28,29 @@ export function useSaveEntry({ entry, memberId, draft }) {
   const { today } = useMe();
   const [savedId, setSavedId] = useState();
 
+  async function uncoverWeek({ release }) {
+    stepAside(true);
+    release();
+    // A resumed draft is listed there too.
+    if (draft?.values) draft.discard();
+    await nextPaint();
+  }
+
+  // The release draws the screens beneath again, which the word need not wait for.
+  async function saySaved({ entryId, release }) {
+    setSavedId(entryId);
+    await nextPaint();
+    release();
+  }
+
   async function save(values) {
-    const { entryId, release } = await dispatch(storeEntry({ values, entry, memberId }));
+    if (savedId) return;
+    const stored = await dispatch(storeEntry({ values, entry, memberId }));
     const timesheet = timesheetRoute(isoWeekOf(values.date), memberId);
-    if (isDrawnBeneath(timesheet, navigation.getState(), today)) {
-      stepAside(true);
-      release();
-      await nextPaint();
-    } else {
-      setSavedId(entryId);
-      await nextPaint();
-      release();
-    }
+    const confirm = isDrawnBeneath(timesheet, navigation.getState(), today)
+      ? uncoverWeek
+      : saySaved;
+    await confirm(stored);
     draft?.discard();
     navigation.popTo(...timesheet);
   }

@@ -19,8 +19,11 @@ function FullScreen({ visible, title, subtitle, onClose, notice, footer, childre
   const styles = useStyles();
 
   // Keys pressed in a sheet over the form arrive here too, and are that sheet's to handle.
-  function closeOnEscape({ key, target, currentTarget }) {
-    if (key === 'Escape' && currentTarget.contains(target)) onClose();
+  function closeOnEscape(event) {
+    if (event.key !== 'Escape' || !event.currentTarget.contains(event.target)) return;
+    // The same press would go on to close the question about unsaved changes.
+    event.stopPropagation();
+    onClose();
   }
 
   return (

@@ -61,10 +61,15 @@ export function useForm({ schema, toInput = values => values, onSubmit, ...optio
     firstInvalid?.ref.current?.focus();
   });
 
-  async function send(input) {
+  async function tryToSend() {
+    const { data, error: invalid } = check(values);
+    if (invalid) {
+      await validateForm();
+      return {};
+    }
     const spinner = setTimeout(() => formik.setSubmitting(true), BUSY_AFTER_MS);
     try {
-      await onSubmit(input, values);
+      await onSubmit(data, values);
       return { saved: true };
     } catch (error) {
       return { refusal: error };
@@ -73,13 +78,13 @@ export function useForm({ schema, toInput = values => values, onSubmit, ...optio
     }
   }
 
-  // Formik's submitForm would draw the whole form twice before it sent anything.
+  // In place of Formik's submitForm, which would draw the whole form twice before it sent anything.
   async function submit() {
     if (sending.current) return;
     sending.current = true;
+    // The last refusal goes, so that it is noticed if it comes again.
     if (refusal) formik.setStatus({ values });
-    const { data, error } = check(values);
-    const outcome = error ? { errors: await validateForm() } : await send(data);
+    const outcome = await tryToSend();
     sending.current = false;
     formik.setSubmitting(false);
     formik.setStatus({ values, ...outcome });

@@ -52,7 +52,7 @@ export function AwayToday() {
         {(away.length > MOST_SHOWN || more) && (
           <ListItem
             left={<IconDisc icon="users" />}
-            title={more ? 'More in the calendar' : `${away.length - MOST_SHOWN} more`}
+            title={more ? 'See everyone who is away' : `${away.length - MOST_SHOWN} more`}
             onPress={openCalendar}
           />
         )}

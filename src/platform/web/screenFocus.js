@@ -1,4 +1,4 @@
-const isShown = element => element.getClientRects().length > 0;
+const isShown = element => element.getClientRects().length > 0 && !element.closest('[inert]');
 
 /**
  * A browser moves the focus when it loads a page, but not when the app changes its screen. The
