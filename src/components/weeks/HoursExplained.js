@@ -3,6 +3,7 @@ import { isLocked } from '@awaybook/rules/hours/weekStates';
 import { formatMinutes } from '@awaybook/rules/hours/wording';
 import { distinct } from '@awaybook/rules/lists';
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { Section } from '../ui/Section';
 import { ListItem } from '../ui/ListItem';
@@ -23,8 +24,7 @@ function BankRow({ week, change, memberId }) {
   );
 }
 
-/** Says in plain words what the week's figures mean, and how overtime and the time bank differ. */
-export function HoursExplained({ week, memberId }) {
+const Explanation = memo(function Explanation({ week, memberId }) {
   const change = useBankChange(week);
   const dailyHours = distinct(week.days.map(day => formatMinutes(day.dailyMinutes)));
   return (
@@ -42,4 +42,10 @@ export function HoursExplained({ week, memberId }) {
       {change !== null && <BankRow week={week} change={change} memberId={memberId} />}
     </Section>
   );
+});
+
+/** Says in plain words what the week's figures mean, and how overtime and the time bank differ. */
+export function HoursExplained({ week, memberId }) {
+  // A new entry is drawn first.
+  return <Explanation week={useDeferredValue(week)} memberId={memberId} />;
 }

@@ -1,10 +1,11 @@
 import { addWeeks, isoWeekOf } from '@awaybook/rules/dates';
 import { formatWeek } from '@awaybook/rules/format';
 import { useMe } from '../../hooks/useMe';
+import { memoByValue } from '../../utils/memoByValue';
 import { Stepper } from '../ui/Stepper';
 import { WEEK_STATUSES } from './WeekStatus';
 
-export function WeekStepper({ isoWeek, week, onChange }) {
+export const WeekStepper = memoByValue(function WeekStepper({ isoWeek, status, onChange }) {
   const { today } = useMe();
   const thisWeek = isoWeekOf(today);
   const names = {
@@ -17,10 +18,10 @@ export function WeekStepper({ isoWeek, week, onChange }) {
     <Stepper
       unit="week"
       title={formatWeek(isoWeek, today)}
-      caption={week && !week.assumed ? `${name} · ${WEEK_STATUSES[week.status].label}` : name}
+      caption={status ? `${name} · ${WEEK_STATUSES[status].label}` : name}
       onPrevious={() => onChange(addWeeks(isoWeek, -1))}
       onNext={() => onChange(addWeeks(isoWeek, 1))}
       onReset={isoWeek === thisWeek ? undefined : () => onChange(undefined)}
     />
   );
-}
+});

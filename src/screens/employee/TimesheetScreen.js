@@ -93,7 +93,7 @@ export default function TimesheetScreen({ navigation, route: { name, params = {}
       <AttentionCallout />
       <WeekStepper
         isoWeek={isoWeek}
-        week={week}
+        status={!week?.assumed && week?.status}
         onChange={next => navigation.setParams({ week: next })}
       />
       <QueryState query={query}>{renderWeek}</QueryState>
