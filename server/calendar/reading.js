@@ -9,7 +9,7 @@ import { ownCircle } from '../staffing/circles.js';
 import { findTeam } from '../teams/queries.js';
 import { peopleOnCalendar } from './queries.js';
 
-const SPARE_PEOPLE = 30;
+const SPARE_PEOPLE = 15;
 
 const holidaysIn = (schedule, { from, to }) =>
   eachDate(from, to)

@@ -11,7 +11,7 @@ import { ListItem } from '../ui/ListItem';
 
 const MOST_SHOWN = 4;
 // A large organization has hundreds away each day, which Home does not count.
-const MOST_READ = 50;
+const MOST_READ = 20;
 
 function namesOf(items, more) {
   const names = items

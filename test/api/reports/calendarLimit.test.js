@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForThisFile } from '../../support/api.js';
+import { csv } from '../../support/spreadsheets.js';
 import { createTeam } from '../../support/team.js';
 
 const server = serverForThisFile();
@@ -29,3 +30,21 @@ for (const sick of [0, 1, 40]) {
     ]);
   });
 }
+
+test('with hundreds away, a limit still gives the start of the whole list', async () => {
+  const { admin, omar, ask } = await createTeam(server);
+  await admin.post(
+    '/members/import',
+    csv('Name', ...Array.from({ length: 320 }, (_, n) => `Bo ${n}`)),
+  );
+  for (let cursor; cursor !== null; ) {
+    const { items, nextCursor } = await admin.get('/members', { search: 'Bo', cursor });
+    await Promise.all(items.slice(1).map(({ id }) => ask(admin, DAY, DAY, { memberId: id })));
+    cursor = nextCursor;
+  }
+
+  const whole = await omar.get('/calendar', { from: DAY, to: DAY });
+  const { items, more } = await omar.get('/calendar', { from: DAY, to: DAY, limit: 30 });
+  assert.equal(whole.items.length, 313);
+  assert.deepEqual([items, more], [whole.items.slice(0, 30), true]);
+});
