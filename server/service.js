@@ -27,6 +27,7 @@ export async function startService({
   pool,
   mailer,
   clock,
+  timetable,
   log,
   webApp,
   server = createServer(),
@@ -35,7 +36,7 @@ export async function startService({
   const services = { settings, pool, clock, log, vault, db: createDatabase(pool) };
 
   await migrate(pool, log);
-  const worker = await startWorker(services, mailer);
+  const worker = await startWorker(services, { mailer, timetable });
   const live = await startLiveSockets(server, services);
   server.on('request', createApp(services, webApp));
   // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.

@@ -1,12 +1,16 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { Logger, run } from 'graphile-worker';
+import { Logger, parseCrontab, run } from 'graphile-worker';
 import { deliverMail } from '../mail/deliver.js';
 import { releaseAbandonedMail } from '../mail/queue.js';
 import { doChores } from './chores.js';
 
 const RESTART_MS = 5000;
 
-function runJobs(services, mailer) {
+const TIMETABLE = parseCrontab(
+  ['5 * * * * doChores ?max=3', '* * * * * releaseAbandonedMail ?max=1'].join('\n'),
+);
+
+function runJobs(services, { mailer, timetable = TIMETABLE }) {
   const { pool, log } = services;
   return run({
     pgPool: pool,
@@ -17,7 +21,7 @@ function runJobs(services, mailer) {
     logger: new Logger(
       () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
     ),
-    crontab: ['5 * * * * doChores ?max=3', '* * * * * releaseAbandonedMail ?max=1'].join('\n'),
+    parsedCronItems: timetable,
     taskList: {
       sendMail: payload => deliverMail(services, mailer, payload),
       doChores: () => doChores(services),
@@ -27,15 +31,15 @@ function runJobs(services, mailer) {
 }
 
 /** Runs queued e-mails and the hourly chores. Of several processes, one takes each job. */
-export async function startWorker(services, mailer) {
+export async function startWorker(services, options) {
   let stopped = false;
-  let runner = await runJobs(services, mailer);
+  let runner = await runJobs(services, options);
 
   // A runner gives up during a long outage.
   async function keepRunning() {
     while (!stopped) {
       try {
-        runner ??= await runJobs(services, mailer);
+        runner ??= await runJobs(services, options);
         await (stopped ? runner.stop() : runner.promise);
       } catch (err) {
         services.log.warn({ err }, 'the job worker is down');

@@ -51,6 +51,8 @@ export async function startTestServer({
     },
     pool,
     clock,
+    // The real one follows the wall clock, and would start chores in the middle of a test.
+    timetable: [],
     server,
     log: quietLog,
     mailer: mailer ?? mailbox,

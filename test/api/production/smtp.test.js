@@ -2,8 +2,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pg from 'pg';
-import { createDatabase } from '../../../server/db/database.js';
-import { releaseAbandonedMail } from '../../../server/mail/queue.js';
 import { processForThisFile } from '../../support/api.js';
 import { signUp } from '../../support/people.js';
 import { freePort } from '../../support/serverProcess.js';
@@ -57,6 +55,12 @@ test('mail that a dead process was sending goes out after all', async t => {
   await waitFor(async () => (await pool.query(abandon)).rowCount);
 
   const { mailTo } = await listenForMail(t);
-  await releaseAbandonedMail({ db: createDatabase(pool) });
+  const { rows: broughtForward } = await pool.query(`
+    select identifier, graphile_worker.add_job(identifier)
+    from graphile_worker._private_known_crontabs order by identifier`);
+  assert.deepEqual(
+    broughtForward.map(({ identifier }) => identifier),
+    ['doChores', 'releaseAbandonedMail'],
+  );
   assert.equal((await mailTo(email)).length, 1);
 });
