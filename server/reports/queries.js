@@ -6,8 +6,9 @@ import { raw, sql, when } from '../db/sql.js';
 import { IS_APPROVED } from '../requests/conditions.js';
 import { recordsIn, toRecords } from '../schedules/records.js';
 
+// A report takes two places, so the third lets others pass a long one.
+const readReportRows = cursorReader({ atOnce: 3, deadlineMs: REPORT_DEADLINE_MS });
 // Payroll files go at the pace of their download, so they queue apart from reports.
-const readReportRows = cursorReader({ atOnce: 2, deadlineMs: REPORT_DEADLINE_MS });
 const readPayrollRows = cursorReader({ atOnce: 2, deadlineMs: REPORT_DEADLINE_MS });
 
 /** How many people to fetch at a time: few enough that other requests get a turn in between. */
@@ -44,7 +45,7 @@ export async function* workOfEach(ctx, memberIds, { from, to }) {
     ) as worked
     order by m.place`;
 
-  for await (const row of readReportRows(ctx.pool, query, peopleFor(20_000, { from, to }))) {
+  for await (const row of readReportRows(ctx.pool, query, peopleFor(5000, { from, to }))) {
     const open = new Set(row.openMondays);
     const entries = row.days?.map((day, index) => ({
       date: dates[day],

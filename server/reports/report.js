@@ -20,9 +20,17 @@ async function countPeople(ctx, { range, memberIds, people, schedules }) {
   return counted;
 }
 
+/** Reading takes PostgreSQL twice as long as counting takes here, so two connections share it. */
+async function countInHalves(ctx, scope) {
+  const middle = Math.ceil(scope.memberIds.length / 2);
+  const halves = [scope.memberIds.slice(0, middle), scope.memberIds.slice(middle)];
+  const counting = halves.map(memberIds => countPeople(ctx, { ...scope, memberIds }));
+  return (await Promise.all(counting)).flat();
+}
+
 export async function buildReport(ctx, query) {
   const [scope, types] = await Promise.all([scopeOf(ctx, query), leaveTypesOf(ctx)]);
-  const counted = await countPeople(ctx, scope);
+  const counted = await countInHalves(ctx, scope);
   const counts = counted.map(({ count }) => count);
 
   const taken = type => counts.some(count => count.leaveDays[type.id]);
