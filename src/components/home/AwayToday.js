@@ -11,7 +11,7 @@ import { ListItem } from '../ui/ListItem';
 
 const MOST_SHOWN = 4;
 // A large organization has hundreds away each day, which Home does not count.
-const MOST_READ = 20;
+const MOST_READ = 10;
 
 function namesOf(items, more) {
   const names = items
@@ -40,7 +40,7 @@ export function AwayToday() {
     const atHome = colleagues.filter(item => item.working);
     return (
       <Section title="Away today" action={{ label: 'Open calendar', onPress: openCalendar }}>
-        {away.length === 0 && !more && (
+        {away.length === 0 && (
           <ListItem
             icon="users"
             title={member.teamId ? 'Nobody else in your team is away' : 'No colleagues are away'}
@@ -49,7 +49,7 @@ export function AwayToday() {
         {away.slice(0, MOST_SHOWN).map(item => (
           <AbsenceRow key={keyOfItem(item)} item={item} />
         ))}
-        {(away.length > MOST_SHOWN || more) && (
+        {away.length > MOST_SHOWN && (
           <ListItem
             left={<IconDisc icon="users" />}
             title={more ? 'See everyone who is away' : `${away.length - MOST_SHOWN} more`}
