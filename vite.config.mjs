@@ -1,4 +1,5 @@
 import { transformAsync } from '@babel/core';
+import { gzipAsync as zopfli } from '@gfx/zopfli';
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, normalizePath, transformWithOxc } from 'vite';
@@ -70,7 +71,8 @@ export default defineConfig(({ mode }) => {
       offlineCopy,
       compression({
         include: /\.(js|css|html|svg|ttf)$/,
-        algorithms: [defineAlgorithm('brotliCompress'), defineAlgorithm('gzip')],
+        // Over plain HTTP browsers take only gzip, which Zopfli packs 3 per cent tighter than zlib.
+        algorithms: ['brotliCompress', defineAlgorithm(zopfli, { numiterations: 1 })],
       }),
     ],
     optimizeDeps: {

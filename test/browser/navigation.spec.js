@@ -100,14 +100,21 @@ test(
   'the first load is under 300 kB of scripts, and can be installed',
   { tag: '@phone' },
   async ({ server, openAs, context }) => {
-    let bytes = 0;
-    context.on('response', response => {
-      if (response.url().endsWith('.js')) bytes += Number(response.headers()['content-length']);
-    });
+    const scripts = [];
+    context.on('response', response => response.url().endsWith('.js') && scripts.push(response));
     const page = await openAs((await createOrganization(server)).admin);
     await expect(shown(page, 'No entries yet')).toBeVisible();
-    expect(bytes).toBeGreaterThan(100_000);
-    expect(bytes).toBeLessThan(300_000);
+
+    for (const encoding of ['br', 'gzip']) {
+      let bytes = 0;
+      for (const script of scripts) {
+        const served = await fetch(script.url(), { headers: { 'Accept-Encoding': encoding } });
+        expect(Buffer.from(await served.arrayBuffer()).equals(await script.body())).toBe(true);
+        bytes += Number(served.headers.get('Content-Length'));
+      }
+      expect(bytes).toBeGreaterThan(100_000);
+      expect(bytes).toBeLessThan(300_000);
+    }
 
     const devTools = await context.newCDPSession(page);
     const { errors, data } = await devTools.send('Page.getAppManifest');
