@@ -57,3 +57,17 @@ test(
     await expect(day).toHaveText(/10\s*BO\s*KP\s*\+2/);
   },
 );
+
+test('Home names the absent first, and says when more work at home', async ({ server, openAs }) => {
+  const { join, hire, record } = await createEmptyBakery(server);
+  for (const name of ['Abe', 'Bea', 'Cem', 'Dan', 'Eva', 'Fay', 'Gus']) {
+    await record(await hire(`${name} Home`), 'home', '2027-01-15');
+    await record(await hire(`Zoe ${name}`), 'annual', '2027-01-15');
+  }
+
+  const page = await openAs(await join('Tom Miller'));
+  await expect(shown(page, 'Zoe Dan')).toBeVisible();
+  await expect(shown(page, 'Abe Home, Bea Home, Cem Home and others')).toBeVisible();
+  await button(page, 'See everyone who is away').click();
+  await expect(page).toHaveURL(/\/calendar/);
+});

@@ -18,8 +18,8 @@ function namesOf(items, more) {
     .slice(0, MOST_SHOWN)
     .map(item => item.name)
     .join(', ');
-  if (items.length <= MOST_SHOWN) return names;
-  return `${names} and ${more ? 'others' : `${items.length - MOST_SHOWN} more`}`;
+  if (more) return `${names} and others`;
+  return items.length > MOST_SHOWN ? `${names} and ${items.length - MOST_SHOWN} more` : names;
 }
 
 /** Who in one's team is away. For someone with no team, the server says who their colleagues are. */
